@@ -1,0 +1,37 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from canoplan.config import Settings
+from canoplan.database import create_database_engine
+from canoplan.errors import register_error_handlers
+from canoplan.health.router import router as health_router
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.engine.dispose()
+
+
+def build_api() -> FastAPI:
+    """Build the routes and error handlers, which is all that the OpenAPI export needs."""
+    app = FastAPI(
+        title="Canoplan API",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        generate_unique_id_function=lambda route: route.name,
+    )
+    register_error_handlers(app)
+    app.include_router(health_router)
+    return app
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = build_api()
+    app.state.settings = settings
+    app.state.engine = create_database_engine(settings.database_url)
+    return app
