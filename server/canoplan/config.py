@@ -1,6 +1,10 @@
 """Settings, read from the environment or from `.env`."""
 
-from pydantic import field_validator
+from typing import Annotated, Literal
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from pydantic import Field, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -23,3 +27,23 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     """All settings of the API and the worker. A field without a default is required."""
+
+    secret_key: SecretStr = Field(min_length=32)
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str
+
+    sign_in_codes_per_email_per_hour: PositiveInt = 5
+    sign_in_requests_per_address_per_hour: PositiveInt = 60
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+SettingsDependency = Annotated[Settings, Depends(get_settings)]

@@ -7,10 +7,13 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import DateTime, MetaData
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
 CONNECT_TIMEOUT_SECONDS = 5
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 NAMING_CONVENTION = {
     "ix": "ix_%(column_0_label)s",
     "uq": "uq_%(table_name)s_%(column_0_name)s",

@@ -3,16 +3,21 @@
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from fastapi import FastAPI, Request
-from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
 from pydantic import BaseModel
-from sqlalchemy.exc import OperationalError
 
 
 class ErrorCode(StrEnum):
     INVALID_REQUEST = "invalid_request"
+    NOT_FOUND = "not_found"
+    BODY_TOO_LARGE = "body_too_large"
     DATABASE_UNAVAILABLE = "database_unavailable"
+    RATE_LIMIT_EXCEEDED = "rate_limit_exceeded"
+
+    INVALID_SIGN_IN_CODE = "invalid_sign_in_code"
+    MAIL_UNAVAILABLE = "mail_unavailable"
+    INVALID_ACCESS_TOKEN = "invalid_access_token"
+    INVALID_REFRESH_TOKEN = "invalid_refresh_token"
+    ACCOUNT_DELETED = "account_deleted"
 
 
 class ErrorResponse(BaseModel):
@@ -24,10 +29,29 @@ class ApiError(Exception):
     status_code: ClassVar[int]
     code: ClassVar[ErrorCode]
 
+    def __init__(self, detail: str, headers: dict[str, str] | None = None) -> None:
+        super().__init__(detail)
+        self.headers = headers
+
 
 class InvalidRequestError(ApiError):
     status_code = 422
     code = ErrorCode.INVALID_REQUEST
+
+
+class MalformedBodyError(ApiError):
+    status_code = 400
+    code = ErrorCode.INVALID_REQUEST
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+    code = ErrorCode.NOT_FOUND
+
+
+class BodyTooLargeError(ApiError):
+    status_code = 413
+    code = ErrorCode.BODY_TOO_LARGE
 
 
 class DatabaseUnavailableError(ApiError):
@@ -35,34 +59,20 @@ class DatabaseUnavailableError(ApiError):
     code = ErrorCode.DATABASE_UNAVAILABLE
 
 
+COMMON_ERRORS: tuple[type[ApiError], ...] = (
+    MalformedBodyError,
+    BodyTooLargeError,
+    InvalidRequestError,
+    DatabaseUnavailableError,
+)
+
+
 def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
-    """Build a route's OpenAPI `responses` from the errors that it can raise."""
+    """Build a route's OpenAPI `responses` from `COMMON_ERRORS` and its own `error_types`."""
     codes_by_status: dict[int, list[str]] = {}
-    for error_type in error_types:
+    for error_type in (*COMMON_ERRORS, *error_types):
         codes_by_status.setdefault(error_type.status_code, []).append(error_type.code)
     return {
         status_code: {"model": ErrorResponse, "description": ", ".join(codes)}
-        for status_code, codes in codes_by_status.items()
+        for status_code, codes in sorted(codes_by_status.items())
     }
-
-
-def build_error_response(error: ApiError) -> JSONResponse:
-    body = ErrorResponse(code=error.code, detail=str(error))
-    return JSONResponse(body.model_dump(), status_code=error.status_code)
-
-
-def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(ApiError)
-    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
-        return build_error_response(error)
-
-    @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        detail = "; ".join(
-            f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in error.errors()
-        )
-        return build_error_response(InvalidRequestError(detail))
-
-    @app.exception_handler(OperationalError)
-    async def handle_database_error(_: Request, __: OperationalError) -> JSONResponse:
-        return build_error_response(DatabaseUnavailableError("PostgreSQL is unavailable"))

@@ -5,9 +5,11 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from canoplan.auth.router import router as auth_router
+from canoplan.body_limit import BodyLimitMiddleware
 from canoplan.config import Settings
 from canoplan.database import create_database_engine
-from canoplan.errors import register_error_handlers
+from canoplan.error_handlers import register_error_handlers
 from canoplan.health.router import router as health_router
 
 
@@ -26,7 +28,9 @@ def build_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path_prefix={})
     app.include_router(health_router)
+    app.include_router(auth_router)
     return app
 
 

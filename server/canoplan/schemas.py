@@ -1,4 +1,6 @@
-"""The base of request and response bodies."""
+"""Types that several features' request and response bodies share."""
+
+from enum import StrEnum
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
@@ -8,3 +10,10 @@ class ApiSchema(BaseModel):
     """Fields are snake_case in Python and camelCase in JSON."""
 
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True)
+
+
+class Language(StrEnum):
+    ENGLISH = "en"
+    SPANISH = "es"
+    GERMAN = "de"
+    DUTCH = "nl"

@@ -1,22 +1,26 @@
 """Create, migrate and drop development and test databases on an existing PostgreSQL server."""
 
-import os
+import sys
 from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import Connection, NullPool, create_engine, make_url, text
+from sqlalchemy.exc import DBAPIError
 
 from canoplan.config import DatabaseSettings
 
-DEFAULT_DATABASE_URL = "postgresql+psycopg:///canoplan_dev"
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+
+
+class DevDatabaseSettings(DatabaseSettings):
+    database_url: str = "postgresql+psycopg:///canoplan_dev"
+    dev_database_name: str | None = None
 
 
 def get_database_url(database_name: str | None = None) -> str:
     """Return `DATABASE_URL` or the local default, optionally with another `database_name`."""
-    settings = DatabaseSettings(database_url=os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
-    url = make_url(settings.database_url).set(database=database_name)
+    url = make_url(DevDatabaseSettings().database_url).set(database=database_name)
     return url.render_as_string(hide_password=False)
 
 
@@ -30,13 +34,36 @@ def quote_database_name(connection: Connection, database_url: str) -> str:
 
 
 def prepare_database(database_url: str) -> None:
-    """Create the database if it is missing, then apply all migrations."""
+    """Create the database if it is missing, then apply all migrations.
+
+    The API and the worker start together, so an advisory lock serializes them.
+    """
+    parameters = {"name": make_url(database_url).database}
     with connect_to_maintenance_database(database_url) as connection:
+        connection.execute(text("SELECT pg_advisory_lock(hashtext(:name))"), parameters)
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
-        if not connection.scalar(query, {"name": make_url(database_url).database}):
+        if not connection.scalar(query, parameters):
             name = quote_database_name(connection, database_url)
             connection.execute(text(f"CREATE DATABASE {name}"))
-    command.upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url}), "head")
+        command.upgrade(build_alembic_config(database_url), "head")
+
+
+def build_alembic_config(database_url: str) -> Config:
+    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+
+
+def prepare_dev_database() -> str:
+    """Prepare the development database and return its URL, or exit with a one-line remedy."""
+    database_url = get_database_url(DevDatabaseSettings().dev_database_name)
+    try:
+        prepare_database(database_url)
+    except DBAPIError as error:
+        reason = str(error.orig).splitlines()[0]
+        sys.exit(
+            "Cannot use the database: start PostgreSQL and run "
+            f"`sudo -u postgres createuser --createdb $USER`, or set DATABASE_URL ({reason})"
+        )
+    return database_url
 
 
 def drop_database(database_url: str) -> None:

@@ -2,10 +2,13 @@ from uuid import uuid4
 
 import pytest
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import create_engine
 
 from canoplan.config import Settings
+from canoplan.database import Base
 from canoplan.main import create_app
 from dev.database import drop_database, get_database_url, prepare_database
+from dev.inbox import Inbox
 
 
 @pytest.fixture(scope="session")
@@ -16,9 +19,50 @@ def database_url():
     drop_database(url)
 
 
+@pytest.fixture(scope="session")
+def database_engine(database_url):
+    engine = create_engine(database_url, isolation_level="AUTOCOMMIT", pool_pre_ping=True)
+    yield engine
+    engine.dispose()
+
+
 @pytest.fixture
-async def client(database_url):
-    app = create_app(Settings(database_url=database_url, _env_file=None))
+def database(database_engine):
+    """A connection to the emptied test database, for arranging and inspecting rows."""
+    with database_engine.connect() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(table.delete())
+        yield connection
+
+
+@pytest.fixture
+async def inbox():
+    inbox = Inbox()
+    async with inbox.serve_smtp():
+        yield inbox
+
+
+@pytest.fixture
+def settings(database_url, database, inbox):
+    return Settings(
+        _env_file=None,
+        database_url=database_url,
+        secret_key="test-secret-key-with-32-characters",
+        smtp_host="127.0.0.1",
+        smtp_port=inbox.port,
+        smtp_security="none",
+        mail_sender="Canoplan <sign-in@example.com>",
+    )
+
+
+@pytest.fixture
+async def app(settings):
+    app = create_app(settings)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+async def client(app):
     async with AsyncClient(transport=ASGITransport(app), base_url="http://localhost") as client:
         yield client
-    await app.state.engine.dispose()

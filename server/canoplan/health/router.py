@@ -4,7 +4,7 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from canoplan.database import SessionDependency
-from canoplan.errors import DatabaseUnavailableError, describe_errors
+from canoplan.errors import describe_errors
 from canoplan.schemas import ApiSchema
 
 router = APIRouter(tags=["health"])
@@ -14,7 +14,7 @@ class HealthResponse(ApiSchema):
     status: Literal["ok"]
 
 
-@router.get("/health", responses=describe_errors(DatabaseUnavailableError))
+@router.get("/health", responses=describe_errors())
 async def get_health(session: SessionDependency) -> HealthResponse:
     await session.execute(select(1))
     return HealthResponse(status="ok")

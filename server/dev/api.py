@@ -1,0 +1,53 @@
+"""The real API with a local inbox, fake outside services and CORS for the browser preview."""
+
+import asyncio
+from contextlib import suppress
+
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from canoplan.main import create_app
+from dev.database import prepare_dev_database
+from dev.inbox import Inbox
+from dev.settings import DevSettings
+
+BANNER = """
+Canoplan API: http://localhost:{port}
+Open the app: http://localhost:8081, or scan the QR code with Expo Go.
+Sign in with any email address; its code is printed here.
+The dev menu signs in as the test grower, grower@example.com.
+"""
+
+
+def create_dev_app(settings: DevSettings, inbox: Inbox) -> FastAPI:
+    app = create_app(settings)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=["*"],
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Retry-After"],
+    )
+
+    @app.get("/dev/inbox/latest-code", include_in_schema=False)
+    async def get_latest_code(email: str) -> dict[str, str]:
+        return {"code": inbox.get_latest_code(email)}
+
+    return app
+
+
+async def serve_dev_api(database_url: str) -> None:
+    inbox = Inbox()
+    async with inbox.serve_smtp():
+        settings = DevSettings(database_url=database_url, smtp_port=inbox.port)
+        app = create_dev_app(settings, inbox)
+        config = uvicorn.Config(app, host="0.0.0.0", port=settings.api_port, log_level="warning")
+        print(BANNER.format(port=settings.api_port), flush=True)
+        await uvicorn.Server(config).serve()
+
+
+def run_dev_api() -> None:
+    database_url = prepare_dev_database()
+    with suppress(KeyboardInterrupt):
+        asyncio.run(serve_dev_api(database_url))
