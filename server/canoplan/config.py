@@ -1,20 +1,26 @@
-"""Settings, read from the environment or from `.env`."""
+"""Settings, read from the environment or from `.env`. A field without a default is required.
 
+The settings of an outside service are declared beside its client.
+"""
+
+from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, PositiveInt, SecretStr, field_validator
+from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
 
-class DatabaseSettings(BaseSettings):
-    """The subset of the settings that migrations need."""
-
+class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(
         env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
     )
+
+
+class DatabaseSettings(EnvironmentSettings):
+    """The settings of migrations."""
 
     database_url: str
 
@@ -25,10 +31,19 @@ class DatabaseSettings(BaseSettings):
         return url.render_as_string(hide_password=False)
 
 
+class WorkerSettings(DatabaseSettings):
+    """The settings of the Celery worker."""
+
+    photo_directory: Path
+    broker_url: str | None = None
+    photo_cleanup_interval_seconds: PositiveFloat = 60
+
+
 class Settings(DatabaseSettings):
-    """All settings of the API and the worker. A field without a default is required."""
+    """The settings of the API."""
 
     secret_key: SecretStr = Field(min_length=32)
+    database_pool_size: PositiveInt = 10
 
     smtp_host: str
     smtp_port: int = 587
@@ -37,8 +52,12 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     mail_sender: str
 
+    photo_directory: Path
+    photo_quota_bytes: PositiveInt = 2 * 1024**3
+
     sign_in_codes_per_email_per_hour: PositiveInt = 5
     sign_in_requests_per_address_per_hour: PositiveInt = 60
+    weather_requests_per_account_per_hour: PositiveInt = 300
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

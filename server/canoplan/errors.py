@@ -19,6 +19,13 @@ class ErrorCode(StrEnum):
     INVALID_REFRESH_TOKEN = "invalid_refresh_token"
     ACCOUNT_DELETED = "account_deleted"
 
+    PHOTO_NOT_FOUND = "photo_not_found"
+    PHOTO_QUOTA_EXCEEDED = "photo_quota_exceeded"
+    UNSUPPORTED_FILE_TYPE = "unsupported_file_type"
+    STORAGE_UNAVAILABLE = "storage_unavailable"
+
+    WEATHER_UNAVAILABLE = "weather_unavailable"
+
 
 class ErrorResponse(BaseModel):
     code: ErrorCode
@@ -52,6 +59,11 @@ class NotFoundError(ApiError):
 class BodyTooLargeError(ApiError):
     status_code = 413
     code = ErrorCode.BODY_TOO_LARGE
+
+
+class UnsupportedFileTypeError(ApiError):
+    status_code = 415
+    code = ErrorCode.UNSUPPORTED_FILE_TYPE
 
 
 class DatabaseUnavailableError(ApiError):

@@ -7,8 +7,9 @@ import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from canoplan.main import create_app
+from canoplan.main import Clients, create_app
 from dev.database import prepare_dev_database
+from dev.fake_weather import FakeWeatherProvider
 from dev.inbox import Inbox
 from dev.settings import DevSettings
 
@@ -21,7 +22,10 @@ The dev menu signs in as the test grower, grower@example.com.
 
 
 def create_dev_app(settings: DevSettings, inbox: Inbox) -> FastAPI:
-    app = create_app(settings)
+    clients = Clients(
+        weather_provider=FakeWeatherProvider(),
+    )
+    app = create_app(settings, clients)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=["*"],

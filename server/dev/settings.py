@@ -1,14 +1,24 @@
 """Development defaults. The environment and `server/.env` override them."""
 
+from pathlib import Path
 from typing import Literal
 
 from pydantic import SecretStr
 
-from canoplan.config import Settings
+from canoplan.config import Settings, WorkerSettings
+
+PHOTO_DIRECTORY = Path(__file__).parent.parent / ".data" / "photos"
+
+
+class DevWorkerSettings(WorkerSettings):
+    photo_directory: Path = PHOTO_DIRECTORY
+    photo_cleanup_interval_seconds: float = 2
 
 
 class DevSettings(Settings):
     api_port: int = 8000
+    database_pool_size: int = 5
+    photo_directory: Path = PHOTO_DIRECTORY
 
     secret_key: SecretStr = SecretStr("development-secret-key-of-no-value")
     smtp_host: str = "127.0.0.1"
@@ -18,3 +28,4 @@ class DevSettings(Settings):
     # End-to-end tests sign in hundreds of times from one address.
     sign_in_codes_per_email_per_hour: int = 100_000
     sign_in_requests_per_address_per_hour: int = 100_000
+    weather_requests_per_account_per_hour: int = 100_000

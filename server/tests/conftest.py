@@ -6,9 +6,11 @@ from sqlalchemy import create_engine
 
 from canoplan.config import Settings
 from canoplan.database import Base
-from canoplan.main import create_app
+from canoplan.main import Clients, create_app
 from dev.database import drop_database, get_database_url, prepare_database
+from dev.fake_weather import FakeWeatherProvider
 from dev.inbox import Inbox
+from tests.support.accounts import sign_in
 
 
 @pytest.fixture(scope="session")
@@ -43,7 +45,7 @@ async def inbox():
 
 
 @pytest.fixture
-def settings(database_url, database, inbox):
+def settings(database_url, database, inbox, tmp_path):
     return Settings(
         _env_file=None,
         database_url=database_url,
@@ -52,12 +54,18 @@ def settings(database_url, database, inbox):
         smtp_port=inbox.port,
         smtp_security="none",
         mail_sender="Canoplan <sign-in@example.com>",
+        photo_directory=tmp_path / "photos",
     )
 
 
 @pytest.fixture
-async def app(settings):
-    app = create_app(settings)
+def weather_provider():
+    return FakeWeatherProvider()
+
+
+@pytest.fixture
+async def app(settings, weather_provider):
+    app = create_app(settings, Clients(weather_provider))
     async with app.router.lifespan_context(app):
         yield app
 
@@ -66,3 +74,9 @@ async def app(settings):
 async def client(app):
     async with AsyncClient(transport=ASGITransport(app), base_url="http://localhost") as client:
         yield client
+
+
+@pytest.fixture
+async def session(client, inbox):
+    """Signs `client` in as ana@example.com and returns the `SessionResponse` body."""
+    return await sign_in(client, inbox)

@@ -1,7 +1,16 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from canoplan.accounts.models import Account
+from canoplan.auth.errors import AccountDeletedError
+from canoplan.auth.models import DeviceSession
+from canoplan.photos.models import PhotoCleanupJob
+
+TOMBSTONE_LIFETIME = timedelta(days=365)
 
 
 async def get_or_create_account(session: AsyncSession, email: str) -> Account:
@@ -12,3 +21,23 @@ async def get_or_create_account(session: AsyncSession, email: str) -> Account:
         .returning(Account)
     )
     return (await session.scalars(statement)).one()
+
+
+async def lock_account(session: AsyncSession, account_id: UUID) -> None:
+    """Serialize the transaction with the account's other writes and with its deletion."""
+    query = select(Account.id).where(Account.id == account_id).with_for_update(key_share=True)
+    if await session.scalar(query) is None:
+        raise AccountDeletedError
+
+
+async def erase_account(session: AsyncSession, account_id: UUID) -> None:
+    """Delete the account's rows, turn its sessions into tombstones and queue the photo cleanup."""
+    await lock_account(session, account_id)
+    await session.execute(
+        update(DeviceSession)
+        .where(DeviceSession.account_id == account_id)
+        .values(expires_at=func.now() + TOMBSTONE_LIFETIME)
+    )
+    await session.execute(delete(Account).where(Account.id == account_id))
+    session.add(PhotoCleanupJob(account_id=account_id))
+    await session.commit()

@@ -3,6 +3,7 @@
 import hmac
 import secrets
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -20,23 +21,25 @@ def compute_keyed_hash(secret_key: SecretStr, purpose: str, value: str) -> str:
     return hmac.digest(key, f"{purpose}:{value}".encode(), "sha256").hex()
 
 
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ACCESS_TOKEN_ALGORITHM)
+
+
 def encode_access_token(secret_key: SecretStr, account_id: UUID, device_session_id: UUID) -> str:
     claims = {
         "sub": str(account_id),
         "sid": str(device_session_id),
         "exp": datetime.now(UTC) + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, secret_key.get_secret_value(), ACCESS_TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret_key))
 
 
 def decode_access_token(secret_key: SecretStr, access_token: str) -> UUID:
     """Verify `access_token` and return the id of its device session."""
     try:
         claims = jwt.decode(
-            access_token,
-            secret_key.get_secret_value(),
-            algorithms=[ACCESS_TOKEN_ALGORITHM],
-            options={"require": ["exp", "sid"]},
+            access_token, load_signing_key(secret_key), options={"require": ["exp", "sid"]}
         )
     except jwt.InvalidTokenError as error:
         raise InvalidAccessTokenError("the access token is invalid or expired") from error

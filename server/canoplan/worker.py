@@ -1,0 +1,47 @@
+"""The Celery application factory.
+
+Every task is periodic and idempotent, and finds its work in PostgreSQL or on disk. A message that
+the broker loses therefore delays the work by one interval and never drops it.
+"""
+
+from celery import Celery
+from sqlalchemy import Engine, NullPool, create_engine, delete, func, text
+
+from canoplan.auth.models import DeviceSession, SignInCode
+from canoplan.config import WorkerSettings
+from canoplan.photos.cleanup import remove_stale_staged_files, run_photo_cleanup_jobs
+from canoplan.rate_limits.models import RateLimitCounter
+
+PRUNE_INTERVAL_SECONDS = 10 * 60
+
+
+def delete_expired_rows(engine: Engine) -> None:
+    with engine.begin() as connection:
+        for model in (SignInCode, DeviceSession, RateLimitCounter):
+            connection.execute(delete(model).where(model.expires_at <= func.now()))
+
+
+def delete_consumed_messages(engine: Engine) -> None:
+    """Celery's SQLAlchemy transport marks a consumed message invisible and never deletes it."""
+    with engine.begin() as connection:
+        connection.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+
+
+def create_worker(settings: WorkerSettings) -> Celery:
+    engine = create_engine(settings.database_url, poolclass=NullPool, hide_parameters=True)
+    app = Celery("canoplan", broker=settings.broker_url or f"sqla+{settings.database_url}")
+
+    @app.task(name="clean_up_photos")
+    def clean_up_photos() -> None:
+        run_photo_cleanup_jobs(engine, settings.photo_directory)
+
+    @app.task(name="prune_expired_data")
+    def prune_expired_data() -> None:
+        delete_expired_rows(engine)
+        remove_stale_staged_files(settings.photo_directory)
+        if settings.broker_url is None:
+            delete_consumed_messages(engine)
+
+    app.add_periodic_task(settings.photo_cleanup_interval_seconds, clean_up_photos.s())
+    app.add_periodic_task(PRUNE_INTERVAL_SECONDS, prune_expired_data.s())
+    return app
