@@ -26,6 +26,11 @@ class ErrorCode(StrEnum):
 
     WEATHER_UNAVAILABLE = "weather_unavailable"
 
+    INVALID_PURCHASE = "invalid_purchase"
+    PURCHASE_IN_USE = "purchase_in_use"
+    STORE_UNAVAILABLE = "store_unavailable"
+    PREMIUM_REQUIRED = "premium_required"
+
 
 class ErrorResponse(BaseModel):
     code: ErrorCode

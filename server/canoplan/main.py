@@ -8,6 +8,8 @@ from fastapi import FastAPI
 
 from canoplan.accounts.router import router as accounts_router
 from canoplan.auth.router import router as auth_router
+from canoplan.billing.router import router as billing_router
+from canoplan.billing.verifier import PurchaseVerifiers
 from canoplan.body_limit import BodyLimitMiddleware
 from canoplan.config import Settings
 from canoplan.database import create_database_engine
@@ -26,6 +28,7 @@ class Clients:
     """The clients of outside services, which an entry point supplies."""
 
     weather_provider: WeatherProvider
+    purchase_verifiers: PurchaseVerifiers
 
 
 @asynccontextmanager
@@ -50,6 +53,7 @@ def build_api() -> FastAPI:
     app.include_router(accounts_router)
     app.include_router(photos_router)
     app.include_router(weather_router)
+    app.include_router(billing_router)
     return app
 
 
@@ -58,4 +62,5 @@ def create_app(settings: Settings, clients: Clients) -> FastAPI:
     app.state.settings = settings
     app.state.engine = create_database_engine(settings.database_url, settings.database_pool_size)
     app.state.weather_provider = CachingWeatherProvider(clients.weather_provider)
+    app.state.purchase_verifiers = clients.purchase_verifiers
     return app

@@ -7,8 +7,10 @@ import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from canoplan.billing.schemas import Store
 from canoplan.main import Clients, create_app
 from dev.database import prepare_dev_database
+from dev.fake_purchases import FakePurchaseVerifier
 from dev.fake_weather import FakeWeatherProvider
 from dev.inbox import Inbox
 from dev.settings import DevSettings
@@ -24,6 +26,7 @@ The dev menu signs in as the test grower, grower@example.com.
 def create_dev_app(settings: DevSettings, inbox: Inbox) -> FastAPI:
     clients = Clients(
         weather_provider=FakeWeatherProvider(),
+        purchase_verifiers=dict.fromkeys(Store, FakePurchaseVerifier()),
     )
     app = create_app(settings, clients)
     app.add_middleware(

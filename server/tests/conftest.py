@@ -4,10 +4,12 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import create_engine
 
+from canoplan.billing.schemas import Store
 from canoplan.config import Settings
 from canoplan.database import Base
 from canoplan.main import Clients, create_app
 from dev.database import drop_database, get_database_url, prepare_database
+from dev.fake_purchases import FakePurchaseVerifier
 from dev.fake_weather import FakeWeatherProvider
 from dev.inbox import Inbox
 from tests.support.accounts import sign_in
@@ -64,8 +66,13 @@ def weather_provider():
 
 
 @pytest.fixture
-async def app(settings, weather_provider):
-    app = create_app(settings, Clients(weather_provider))
+def purchase_verifiers():
+    return dict.fromkeys(Store, FakePurchaseVerifier())
+
+
+@pytest.fixture
+async def app(settings, weather_provider, purchase_verifiers):
+    app = create_app(settings, Clients(weather_provider, purchase_verifiers))
     async with app.router.lifespan_context(app):
         yield app
 

@@ -9,6 +9,7 @@ import aiosmtplib
 
 from canoplan.auth.errors import MailUnavailableError
 from canoplan.config import Settings
+from canoplan.redaction import summarize_failure
 from canoplan.schemas import Language
 
 logger = logging.getLogger(__name__)
@@ -73,6 +74,5 @@ async def send_mail(settings: Settings, message: EmailMessage) -> None:
             timeout=SMTP_TIMEOUT_SECONDS,
         )
     except (aiosmtplib.SMTPException, OSError) as error:
-        # The exception's message can quote the recipient, so only its type is logged.
-        logger.warning("SMTP delivery failed: %s", type(error).__name__)
+        logger.warning("SMTP delivery failed: %s", summarize_failure(error))
         raise MailUnavailableError("the SMTP server did not accept the message") from error

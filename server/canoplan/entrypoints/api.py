@@ -5,9 +5,27 @@ import logging
 import httpx
 from fastapi import FastAPI
 
-from canoplan.config import Settings
+from canoplan.billing.app_store import AppStoreSettings, AppStoreVerifier
+from canoplan.billing.play_store import PlayStoreSettings, PlayStoreVerifier
+from canoplan.billing.schemas import Store
+from canoplan.billing.verifier import PurchaseVerifier, PurchaseVerifiers
+from canoplan.config import EnvironmentSettings, Settings
 from canoplan.main import Clients, create_app
 from canoplan.weather.open_meteo import OpenMeteoClient, WeatherSettings
+
+
+class BillingSettings(EnvironmentSettings):
+    billing_stores: frozenset[Store] = frozenset(Store)
+
+
+def build_purchase_verifiers(http_client: httpx.AsyncClient) -> PurchaseVerifiers:
+    stores = BillingSettings().billing_stores
+    verifiers: dict[Store, PurchaseVerifier] = {}
+    if Store.APP_STORE in stores:
+        verifiers[Store.APP_STORE] = AppStoreVerifier(AppStoreSettings())
+    if Store.PLAY_STORE in stores:
+        verifiers[Store.PLAY_STORE] = PlayStoreVerifier(PlayStoreSettings(), http_client)
+    return verifiers
 
 
 def create_production_app() -> FastAPI:
@@ -17,5 +35,6 @@ def create_production_app() -> FastAPI:
     http_client = httpx.AsyncClient()
     clients = Clients(
         weather_provider=OpenMeteoClient(WeatherSettings(), http_client),
+        purchase_verifiers=build_purchase_verifiers(http_client),
     )
     return create_app(settings, clients)

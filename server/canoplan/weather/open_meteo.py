@@ -10,6 +10,7 @@ from pydantic import BaseModel, SecretStr
 from pydantic_settings import SettingsConfigDict
 
 from canoplan.config import EnvironmentSettings
+from canoplan.redaction import summarize_failure
 from canoplan.schemas import Language
 from canoplan.weather.provider import WeatherUnavailableError
 from canoplan.weather.schemas import DailyForecast, Location
@@ -68,14 +69,10 @@ class GeocodingReply(BaseModel):
 
 @contextmanager
 def translate_failures() -> Iterator[None]:
-    """Raise `WeatherUnavailableError`. The cause's message holds the URL, so it is not logged."""
     try:
         yield
-    except httpx.HTTPStatusError as error:
-        logger.warning("The weather source replied with status %d", error.response.status_code)
-        raise WeatherUnavailableError("the weather source refused the request") from error
     except (httpx.HTTPError, TimeoutError, ValueError) as error:
-        logger.warning("The weather request failed: %s", type(error).__name__)
+        logger.warning("The weather request failed: %s", summarize_failure(error))
         raise WeatherUnavailableError("the weather source sent no valid reply") from error
 
 
