@@ -58,6 +58,9 @@ class Settings(DatabaseSettings):
     sign_in_codes_per_email_per_hour: PositiveInt = 5
     sign_in_requests_per_address_per_hour: PositiveInt = 60
     weather_requests_per_account_per_hour: PositiveInt = 300
+    ai_requests_per_day: PositiveInt = 50
+    # Below the app's 30 s timeout, so that the app receives the server's error.
+    ai_timeout_seconds: PositiveFloat = 27
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -52,7 +52,7 @@ def register_error_handlers(app: FastAPI) -> None:
         return build_error_response(MalformedBodyError("the request body is incomplete"))
 
     async def handle_database_outage(_: Request, __: Exception) -> JSONResponse:
-        return build_error_response(DatabaseUnavailableError("PostgreSQL is unavailable"))
+        return build_error_response(DatabaseUnavailableError())
 
     for error_type in DATABASE_OUTAGE_ERRORS:
         app.add_exception_handler(error_type, handle_database_outage)

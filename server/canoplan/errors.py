@@ -31,6 +31,19 @@ class ErrorCode(StrEnum):
     STORE_UNAVAILABLE = "store_unavailable"
     PREMIUM_REQUIRED = "premium_required"
 
+    CONSENT_REQUIRED = "consent_required"
+    AI_QUOTA_EXCEEDED = "ai_quota_exceeded"
+    MODEL_REFUSED = "model_refused"
+    MODEL_TIMEOUT = "model_timeout"
+    INVALID_MODEL_OUTPUT = "invalid_model_output"
+    MODEL_NOT_CONFIGURED = "model_not_configured"
+    MODEL_UNAVAILABLE = "model_unavailable"
+    CORRUPT_FILE = "corrupt_file"
+    IMAGE_TOO_LARGE = "image_too_large"
+    ENCRYPTED_PDF = "encrypted_pdf"
+    TOO_MANY_PAGES = "too_many_pages"
+    NO_CHART_FOUND = "no_chart_found"
+
 
 class ErrorResponse(BaseModel):
     code: ErrorCode
@@ -74,6 +87,9 @@ class UnsupportedFileTypeError(ApiError):
 class DatabaseUnavailableError(ApiError):
     status_code = 503
     code = ErrorCode.DATABASE_UNAVAILABLE
+
+    def __init__(self) -> None:
+        super().__init__("PostgreSQL is unavailable")
 
 
 COMMON_ERRORS: tuple[type[ApiError], ...] = (

@@ -7,6 +7,9 @@ from dataclasses import dataclass
 from fastapi import FastAPI
 
 from canoplan.accounts.router import router as accounts_router
+from canoplan.ai.model import ModelClient
+from canoplan.ai.router import router as ai_router
+from canoplan.ai.uploads import MAX_MULTIPART_BYTES, MAX_TEXT_FIELDS_BYTES
 from canoplan.auth.router import router as auth_router
 from canoplan.billing.router import router as billing_router
 from canoplan.billing.verifier import PurchaseVerifiers
@@ -20,7 +23,12 @@ from canoplan.photos.router import router as photos_router
 from canoplan.weather.provider import CachingWeatherProvider, WeatherProvider
 from canoplan.weather.router import router as weather_router
 
-MAX_BODY_BYTES_BY_PATH_PREFIX = {"/photos/": MAX_PHOTO_BYTES}
+MAX_BODY_BYTES_BY_PATH_PREFIX = {
+    "/photos/": MAX_PHOTO_BYTES,
+    "/ai/chat": MAX_TEXT_FIELDS_BYTES,
+    "/ai/diagnose": MAX_MULTIPART_BYTES,
+    "/ai/import-recipe": MAX_MULTIPART_BYTES,
+}
 
 
 @dataclass(frozen=True)
@@ -29,6 +37,7 @@ class Clients:
 
     weather_provider: WeatherProvider
     purchase_verifiers: PurchaseVerifiers
+    model_client: ModelClient | None
 
 
 @asynccontextmanager
@@ -54,6 +63,7 @@ def build_api() -> FastAPI:
     app.include_router(photos_router)
     app.include_router(weather_router)
     app.include_router(billing_router)
+    app.include_router(ai_router)
     return app
 
 
@@ -63,4 +73,5 @@ def create_app(settings: Settings, clients: Clients) -> FastAPI:
     app.state.engine = create_database_engine(settings.database_url, settings.database_pool_size)
     app.state.weather_provider = CachingWeatherProvider(clients.weather_provider)
     app.state.purchase_verifiers = clients.purchase_verifiers
+    app.state.model_client = clients.model_client
     return app

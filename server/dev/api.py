@@ -7,9 +7,11 @@ import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from canoplan.ai.chat_completions import ModelSettings, build_model_client
 from canoplan.billing.schemas import Store
 from canoplan.main import Clients, create_app
 from dev.database import prepare_dev_database
+from dev.fake_model import FakeModelClient
 from dev.fake_purchases import FakePurchaseVerifier
 from dev.fake_weather import FakeWeatherProvider
 from dev.inbox import Inbox
@@ -27,6 +29,7 @@ def create_dev_app(settings: DevSettings, inbox: Inbox) -> FastAPI:
     clients = Clients(
         weather_provider=FakeWeatherProvider(),
         purchase_verifiers=dict.fromkeys(Store, FakePurchaseVerifier()),
+        model_client=build_model_client(ModelSettings()) or FakeModelClient(),
     )
     app = create_app(settings, clients)
     app.add_middleware(

@@ -9,10 +9,12 @@ from canoplan.config import Settings
 from canoplan.database import Base
 from canoplan.main import Clients, create_app
 from dev.database import drop_database, get_database_url, prepare_database
+from dev.fake_model import FakeModelClient
 from dev.fake_purchases import FakePurchaseVerifier
 from dev.fake_weather import FakeWeatherProvider
 from dev.inbox import Inbox
 from tests.support.accounts import sign_in
+from tests.support.billing import subscribe
 
 
 @pytest.fixture(scope="session")
@@ -71,8 +73,13 @@ def purchase_verifiers():
 
 
 @pytest.fixture
-async def app(settings, weather_provider, purchase_verifiers):
-    app = create_app(settings, Clients(weather_provider, purchase_verifiers))
+def model_client():
+    return FakeModelClient(delta_interval_seconds=0)
+
+
+@pytest.fixture
+async def app(settings, weather_provider, purchase_verifiers, model_client):
+    app = create_app(settings, Clients(weather_provider, purchase_verifiers, model_client))
     async with app.router.lifespan_context(app):
         yield app
 
@@ -87,3 +94,9 @@ async def client(app):
 async def session(client, inbox):
     """Signs `client` in as ana@example.com and returns the `SessionResponse` body."""
     return await sign_in(client, inbox)
+
+
+@pytest.fixture
+async def premium_session(client, session):
+    (await subscribe(client)).raise_for_status()
+    return session

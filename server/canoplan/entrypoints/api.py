@@ -5,6 +5,7 @@ import logging
 import httpx
 from fastapi import FastAPI
 
+from canoplan.ai.chat_completions import ModelSettings, build_model_client
 from canoplan.billing.app_store import AppStoreSettings, AppStoreVerifier
 from canoplan.billing.play_store import PlayStoreSettings, PlayStoreVerifier
 from canoplan.billing.schemas import Store
@@ -36,5 +37,6 @@ def create_production_app() -> FastAPI:
     clients = Clients(
         weather_provider=OpenMeteoClient(WeatherSettings(), http_client),
         purchase_verifiers=build_purchase_verifiers(http_client),
+        model_client=build_model_client(ModelSettings()),
     )
     return create_app(settings, clients)

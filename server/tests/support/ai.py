@@ -1,0 +1,55 @@
+import json
+from io import BytesIO
+
+from PIL import Image
+
+GROW_CONTEXT = {
+    "stage": "vegetative",
+    "day": 25,
+    "week": 2,
+    "daysToHarvest": 77,
+    "setting": "indoor",
+    "medium": "soil",
+    "pots": [{"label": "A", "volumeL": 11}],
+    "lamps": [{"watts": 300, "ppf": 810, "heightCm": 50, "dimmerPct": 60}],
+    "recipeWeek": {"recipeName": "Own mix", "doses": [{"product": "Grow", "mlPerL": 2}]},
+    "recentReadings": [{"date": "2026-05-01", "ph": 6.2}],
+}
+CHAT_REQUEST = {
+    "consent": True,
+    "language": "en",
+    "context": GROW_CONTEXT,
+    "history": [],
+    "message": "When do I water?",
+}
+
+
+def build_image(image_format="JPEG", size=(64, 48), mode="RGB", **save_options):
+    output = BytesIO()
+    Image.new(mode, size).save(output, image_format, **save_options)
+    return output.getvalue()
+
+
+def build_pdf(page_count):
+    extra_pages = [Image.new("RGB", (200, 10)) for _ in range(page_count - 1)]
+    return build_image("PDF", (200, 10), save_all=True, append_images=extra_pages)
+
+
+async def post_chat(client, **overrides):
+    return await client.post("/ai/chat", json=CHAT_REQUEST | overrides)
+
+
+async def post_diagnosis(client, photo=None, context=GROW_CONTEXT, **overrides):
+    form = {"consent": True, "language": "en", "region": "UK", "context": json.dumps(context)}
+    files = {"photo": ("leaf.jpg", photo or build_image())}
+    return await client.post("/ai/diagnose", data=form | overrides, files=files)
+
+
+async def post_recipe_text(client, text="Week 1: Grow 2 ml/L", consent=True):
+    files = {"text": (None, text)}
+    return await client.post("/ai/import-recipe", data={"consent": consent}, files=files)
+
+
+async def post_recipe_file(client, content):
+    files = {"file": ("chart", content)}
+    return await client.post("/ai/import-recipe", data={"consent": True}, files=files)
