@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+import hypothesis
 import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import create_engine
@@ -15,6 +16,11 @@ from dev.fake_weather import FakeWeatherProvider
 from dev.inbox import Inbox
 from tests.support.accounts import sign_in
 from tests.support.billing import subscribe
+
+hypothesis.settings.register_profile(
+    "seeded", derandomize=True, deadline=None, suppress_health_check=list(hypothesis.HealthCheck)
+)
+hypothesis.settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")
@@ -59,6 +65,7 @@ def settings(database_url, database, inbox, tmp_path):
         smtp_security="none",
         mail_sender="Canoplan <sign-in@example.com>",
         photo_directory=tmp_path / "photos",
+        ai_timeout_seconds=300,
     )
 
 

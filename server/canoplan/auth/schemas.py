@@ -5,7 +5,15 @@ from pydantic import AfterValidator, EmailStr, Field
 
 from canoplan.schemas import ApiSchema, Language
 
-NormalizedEmail = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    # The mail library decodes an RFC 2047 encoded word, and would deliver to another mailbox.
+    if "=?" in email:
+        raise ValueError("email must not contain '=?'")
+    return email.lower()
+
+
+NormalizedEmail = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 
 class SignInCodeRequest(ApiSchema):

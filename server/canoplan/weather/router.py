@@ -5,6 +5,7 @@ from fastapi import APIRouter, Depends, Query, Request
 
 from canoplan.auth.dependencies import CurrentAccountId
 from canoplan.auth.errors import AUTHENTICATION_ERRORS
+from canoplan.auth.tokens import compute_keyed_hash
 from canoplan.config import SettingsDependency
 from canoplan.database import SessionDependency
 from canoplan.errors import describe_errors
@@ -22,8 +23,9 @@ async def get_weather_provider(request: Request) -> WeatherProvider:
 async def limit_weather_requests(
     account_id: CurrentAccountId, session: SessionDependency, settings: SettingsDependency
 ) -> None:
+    account_hash = compute_keyed_hash(settings.secret_key, "account", str(account_id))
     limit = RateLimit(
-        key=f"weather:{account_id}",
+        key=f"weather:{account_hash}",
         max_requests=settings.weather_requests_per_account_per_hour,
         window=timedelta(hours=1),
     )

@@ -1,0 +1,82 @@
+import subprocess
+import sys
+
+import pytest
+from httpx import ASGITransport, AsyncClient
+
+from canoplan.entrypoints.api import create_production_app
+from dev.database import prepare_dev_database
+from tests.support.accounts import sign_in
+from tests.support.app_store import CertificateChain
+from tests.support.billing import subscribe
+from tests.support.play_store import write_service_account_key
+from tests.support.responses import get_error
+
+
+@pytest.fixture
+def production_environment(monkeypatch, tmp_path, settings):
+    variables = {
+        "DATABASE_URL": settings.database_url.replace("+psycopg", ""),
+        "SECRET_KEY": "k" * 32,
+        "SMTP_HOST": "127.0.0.1",
+        "SMTP_PORT": settings.smtp_port,
+        "SMTP_SECURITY": "none",
+        "MAIL_SENDER": "sign-in@example.com",
+        "PHOTO_DIRECTORY": tmp_path,
+        "WEATHER_FORECAST_BASE_URL": "http://localhost",
+        "WEATHER_GEOCODING_BASE_URL": "http://localhost",
+        "APP_STORE_BUNDLE_ID": "com.example.canoplan",
+        "APP_STORE_ROOT_CERTIFICATE_PATH": CertificateChain().write_root(tmp_path),
+        "PLAY_STORE_PACKAGE_NAME": "com.example.canoplan",
+        "PLAY_STORE_BASE_URL": "http://localhost",
+        "PLAY_STORE_SERVICE_ACCOUNT_PATH": write_service_account_key(tmp_path, "http://localhost"),
+    }
+    monkeypatch.chdir(tmp_path)
+    for name, value in variables.items():
+        monkeypatch.setenv(name, str(value))
+
+
+async def test_production_refuses_a_fake_purchase(production_environment, inbox):
+    app = create_production_app()
+    async with (
+        app.router.lifespan_context(app),
+        AsyncClient(transport=ASGITransport(app), base_url="http://localhost") as client,
+    ):
+        await sign_in(client, inbox)
+
+        assert get_error(await subscribe(client)) == (400, "invalid_purchase")
+
+
+@pytest.mark.parametrize(
+    ("name", "value", "expected_message"),
+    [
+        ("SECRET_KEY", "", "secret_key"),
+        ("SECRET_KEY", "short", "secret_key"),
+        ("APP_STORE_BUNDLE_ID", "", "bundle_id"),
+        ("MODEL_BASE_URL", "http://localhost", "requires MODEL_API_KEY and MODEL_NAME"),
+    ],
+)
+async def test_production_refuses_incomplete_settings(
+    production_environment, monkeypatch, name, value, expected_message
+):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(ValueError, match=expected_message):
+        create_production_app()
+
+
+@pytest.mark.parametrize("module", ["dev", "dev.worker"])
+def test_dev_entry_explains_missing_packages(module):
+    result = subprocess.run(
+        [sys.executable, "-S", "-E", "-m", module], capture_output=True, text=True
+    )
+
+    [line] = result.stderr.splitlines()
+    assert line.endswith("is missing: run `poetry -C server install`")
+
+
+def test_dev_entry_explains_an_unreachable_database(monkeypatch, tmp_path):
+    monkeypatch.setenv("DATABASE_URL", f"postgresql:///canoplan_dev?host={tmp_path}")
+
+    with pytest.raises(SystemExit, match=r"^Cannot use the database: start PostgreSQL.*$"):
+        prepare_dev_database()
