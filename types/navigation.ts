@@ -1,0 +1,45 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { EntryType } from '@/domain/entry';
+import type { GrowFormInput } from '@/domain/growForm';
+import type { LocalDate } from '@/domain/localDate';
+
+export type AuthStackParamList = {
+  AgeGate: undefined;
+  AgeBlock: undefined;
+  SignIn: undefined;
+  SignInCode: { email: string; resendAfterSeconds: number };
+};
+
+export type TabParamList = {
+  Grows: undefined;
+  Today: undefined;
+  Doctor: undefined;
+  Tools: undefined;
+  Settings: undefined;
+};
+
+export type GrowSection = 'today' | 'plan' | 'room' | 'journal' | 'photos';
+
+export type RootStackParamList = {
+  FirstPaywall: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Paywall: undefined;
+  Grow: { growId: string; section?: GrowSection };
+  /** Without `growId` it creates a grow, starting from `preset`. */
+  GrowEditor: { growId?: string; preset?: Partial<GrowFormInput> };
+  PlanDay: { growId: string; date: LocalDate };
+  EntryEditor: { growId: string; type?: EntryType; potId?: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParamList> =
+  StackScreenProps<AuthStackParamList, Name>;
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  StackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
