@@ -1,0 +1,43 @@
+import type { GrowState } from './dayPlan';
+import type { LocalDate } from './localDate';
+import { resolveStagePlan } from './progress';
+import { isPotPresent } from './room';
+import { STAGES } from './stage';
+import { listPlanTasks } from './tasks';
+import { listWateringDates } from './watering';
+
+export const CALENDAR_MARKS = ['water', 'check', 'train', 'stage'] as const;
+export type CalendarMark = (typeof CALENDAR_MARKS)[number];
+
+/**
+ * Returns the kinds of work on each of `dates`. Waterings come from
+ * `wateredDates` for the past and from the plan for `today` and later.
+ */
+export function buildCalendarMarks(
+  state: GrowState,
+  dates: LocalDate[],
+  wateredDates: LocalDate[],
+  today: LocalDate
+): Map<LocalDate, CalendarMark[]> {
+  const { grow, taskRecords } = state;
+  const plan = resolveStagePlan(grow, today);
+  const plannedDates = state.pots
+    .filter(pot => isPotPresent(pot, today))
+    .flatMap(pot =>
+      listWateringDates(grow, plan, pot, today, dates.at(-1) ?? today)
+    );
+  const wateringDates = new Set([...wateredDates, ...plannedDates]);
+
+  return new Map(
+    dates.map(date => {
+      const tasks = listPlanTasks(grow, plan, taskRecords, date, today);
+      const hasMark: Record<CalendarMark, boolean> = {
+        water: wateringDates.has(date),
+        check: tasks.some(task => task.kind === 'check'),
+        train: tasks.some(task => task.kind !== 'check'),
+        stage: STAGES.some(stage => plan[stage] === date),
+      };
+      return [date, CALENDAR_MARKS.filter(mark => hasMark[mark])];
+    })
+  );
+}

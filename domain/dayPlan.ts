@@ -1,0 +1,88 @@
+import { CLIMATE_TARGETS, type ClimateTargets } from './climate';
+import type { Grow } from './grow';
+import { buildLightPlan, type LightPlan } from './light';
+import type { LocalDate } from './localDate';
+import {
+  findStageChange,
+  getProgress,
+  resolveStagePlan,
+  type GrowProgress,
+  type StageChange,
+} from './progress';
+import { isPotPresent, type Lamp } from './room';
+import { isGrowingStage } from './stage';
+import type { StagePlan } from './stagePlan';
+import { listPlanTasks, type PlanTask, type TaskRecord } from './tasks';
+import {
+  buildWateringPlan,
+  type PotState,
+  type WateringPlan,
+} from './watering';
+
+/** Everything that a day's plan is computed from. Its size does not depend on the journal's. */
+export interface GrowState {
+  grow: Grow;
+  /** Includes removed pots. */
+  pots: PotState[];
+  lamps: Lamp[];
+  taskRecords: TaskRecord[];
+}
+
+export interface DayPlan {
+  date: LocalDate;
+  /** The resolved plan: see `resolveStagePlan`. */
+  stagePlan: StagePlan;
+  progress: GrowProgress;
+  stageChange: StageChange | null;
+  tasks: PlanTask[];
+  watering: WateringPlan | null;
+  climate: ClimateTargets | null;
+  light: LightPlan | null;
+}
+
+/** Computes the card of `date` as seen on `today`. Later days assume that the plan is followed. */
+export function buildDayPlan(
+  state: GrowState,
+  date: LocalDate,
+  today: LocalDate
+): DayPlan {
+  const { grow, lamps, taskRecords } = state;
+  const stagePlan = resolveStagePlan(grow, today);
+  const progress = getProgress(stagePlan, date);
+  const { stage } = progress;
+  const pots = state.pots.filter(pot => isPotPresent(pot, date));
+  const isOutside = grow.setting === 'outdoor' && isGrowingStage(stage);
+
+  return {
+    date,
+    stagePlan,
+    progress,
+    stageChange: findStageChange(grow, date, today),
+    tasks: listPlanTasks(grow, stagePlan, taskRecords, date, today),
+    watering: buildWateringPlan(grow, stagePlan, pots, date, today),
+    climate: stage === 'finished' || isOutside ? null : CLIMATE_TARGETS[stage],
+    light:
+      isGrowingStage(stage) && !isOutside
+        ? buildLightPlan(stage, grow.photoperiod, pots, lamps)
+        : null,
+  };
+}
+
+export function countOpenTasks({
+  stageChange,
+  tasks,
+  watering,
+}: DayPlan): number {
+  const openTasks = tasks.filter(task => task.status === 'open');
+  return (
+    openTasks.length +
+    (stageChange ? 1 : 0) +
+    (watering?.status === 'due' ? 1 : 0)
+  );
+}
+
+export function hasAnsweredTask({ tasks, watering }: DayPlan): boolean {
+  return (
+    watering?.status === 'done' || tasks.some(task => task.status !== 'open')
+  );
+}

@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import {
+  parseNumberInput,
+  type NumberInput,
+  type NumberInputError,
+  type NumberRule,
+} from './numberInput';
+import type { UnitPreferences } from './units';
+
+/** Issue messages are these codes, which the field components translate. */
+export type FieldErrorCode = NumberInputError | 'required' | 'tooLong';
+
+export function buildOptionalNumberSchema(
+  rule: NumberRule,
+  preferences: UnitPreferences
+): z.ZodType<number | null, NumberInput> {
+  return z.custom<NumberInput>().transform((input, context) => {
+    const { value, error } = parseNumberInput(input, rule, preferences);
+    if (error) context.addIssue(error);
+    return value;
+  });
+}
+
+export function buildNumberSchema(
+  rule: NumberRule,
+  preferences: UnitPreferences
+): z.ZodType<number, NumberInput> {
+  return buildOptionalNumberSchema(rule, preferences).pipe(
+    z.number('required')
+  );
+}
+
+/** Trims the text. Blank gives an empty string. */
+export function buildOptionalTextSchema(maxLength: number): z.ZodString {
+  return z.string().trim().max(maxLength, 'tooLong');
+}
+
+export function buildTextSchema(maxLength: number): z.ZodString {
+  return buildOptionalTextSchema(maxLength).min(1, 'required');
+}

@@ -1,0 +1,133 @@
+import * as z from 'zod';
+import {
+  buildNumberSchema,
+  buildOptionalNumberSchema,
+  buildTextSchema,
+} from './fieldSchemas';
+import {
+  GROW_SETTINGS,
+  PHOTOPERIODS,
+  type Grow,
+  type GrowLocation,
+  type GrowStrain,
+} from './grow';
+import { DEFAULT_LAMP } from './lampForm';
+import { MAX_NAME_LENGTH, NUMBER_RULES } from './limits';
+import type { LocalDate } from './localDate';
+import { MEDIUMS } from './medium';
+import type { Recipe } from './recipe';
+import type { LampSpecification } from './room';
+import { ACTIVE_STAGES } from './stage';
+import {
+  buildStagePlan,
+  changeStageDuration,
+  getDefaultDurations,
+  type StageDurations,
+  type StageSchedule,
+} from './stagePlan';
+import type { UnitPreferences } from './units';
+
+export function buildGrowFormSchema(preferences: UnitPreferences) {
+  const roomSide = buildNumberSchema(NUMBER_RULES.roomSide, preferences);
+  const interval = buildOptionalNumberSchema(
+    NUMBER_RULES.wateringInterval,
+    preferences
+  );
+  return z.object({
+    name: buildTextSchema(MAX_NAME_LENGTH),
+    setting: z.enum(GROW_SETTINGS),
+    location: z.custom<GrowLocation | null>(),
+    strain: z.custom<GrowStrain | null>(),
+    photoperiod: z.enum(PHOTOPERIODS),
+    medium: z.enum(MEDIUMS),
+    recipe: z.custom<Recipe | null>(),
+    feedStrengthPct: buildNumberSchema(NUMBER_RULES.feedStrength, preferences),
+    disabledProducts: z.array(z.string()),
+    wateringIntervals: z
+      .object({ seedling: interval, vegetative: interval, flowering: interval })
+      .transform((intervals): Grow['wateringIntervals'] =>
+        Object.fromEntries(
+          Object.entries(intervals).filter(([, dayCount]) => dayCount !== null)
+        )
+      ),
+    schedule: z.custom<StageSchedule>(),
+    // The fields below apply to a new grow only; the room layout edits them afterwards.
+    room: z.object({
+      widthCm: roomSide,
+      depthCm: roomSide,
+      heightCm: buildNumberSchema(NUMBER_RULES.roomHeight, preferences),
+    }),
+    potCount: buildNumberSchema(NUMBER_RULES.potCount, preferences),
+    potVolumeL: buildNumberSchema(NUMBER_RULES.potVolume, preferences),
+    lamp: z.custom<LampSpecification>(),
+  });
+}
+
+type GrowFormSchema = ReturnType<typeof buildGrowFormSchema>;
+export type GrowFormInput = z.input<GrowFormSchema>;
+export type GrowFormValues = z.output<GrowFormSchema>;
+
+export function buildNewGrowInput(today: LocalDate): GrowFormInput {
+  return {
+    name: '',
+    setting: 'indoor',
+    location: null,
+    strain: null,
+    photoperiod: 'photo',
+    medium: 'soil',
+    recipe: null,
+    feedStrengthPct: 100,
+    disabledProducts: [],
+    wateringIntervals: { seedling: null, vegetative: null, flowering: null },
+    schedule: {
+      stagePlan: buildStagePlan(today, getDefaultDurations('photo', null)),
+      confirmedStages: [],
+    },
+    room: { widthCm: 80, depthCm: 80, heightCm: 180 },
+    potCount: 3,
+    potVolumeL: 11,
+    lamp: DEFAULT_LAMP,
+  };
+}
+
+export function toGrowFormInput(grow: Grow): GrowFormInput {
+  const { id, createdOn, finishedOn, stagePlan, confirmedStages, ...fields } =
+    grow;
+  const defaults = buildNewGrowInput(createdOn);
+  return {
+    ...defaults,
+    ...fields,
+    wateringIntervals: {
+      ...defaults.wateringIntervals,
+      ...grow.wateringIntervals,
+    },
+    schedule: { stagePlan, confirmedStages },
+  };
+}
+
+export type Genetics = Pick<Grow, 'strain' | 'photoperiod'>;
+
+export function getGeneticsDurations({
+  strain,
+  photoperiod,
+}: Genetics): StageDurations {
+  return getDefaultDurations(photoperiod, strain?.floweringWeeks ?? null);
+}
+
+/** Moves the boundaries that lie ahead and whose default differs between the two genetics. */
+export function rescheduleForGenetics(
+  schedule: StageSchedule,
+  previous: Genetics,
+  next: Genetics,
+  today: LocalDate
+): StageSchedule {
+  const previousDurations = getGeneticsDurations(previous);
+  const nextDurations = getGeneticsDurations(next);
+  return ACTIVE_STAGES.filter(
+    stage => nextDurations[stage] !== previousDurations[stage]
+  ).reduce(
+    (result, stage) =>
+      changeStageDuration(result, stage, nextDurations[stage], today),
+    schedule
+  );
+}

@@ -1,0 +1,135 @@
+import type { Grow } from './grow';
+import {
+  addDays,
+  countDaysBetween,
+  getEarlierDate,
+  type LocalDate,
+} from './localDate';
+import {
+  listStagesAfter,
+  MANUAL_STAGES,
+  STAGES,
+  type ManualStage,
+  type Stage,
+} from './stage';
+import {
+  countStageDays,
+  DAYS_PER_WEEK,
+  mapStages,
+  type StagePlan,
+} from './stagePlan';
+
+export interface GrowProgress {
+  stage: Stage;
+  /** Day 1 is the start date. It stops at the last day of a finished grow. */
+  dayNumber: number;
+  dayInStage: number;
+  week: number;
+  weekCount: number;
+  /** Above 0 only before the start date, where the other fields describe day 1. */
+  daysUntilStart: number;
+}
+
+export type StageChangeKind = 'flip' | 'firstFlowers' | 'harvest' | 'jar';
+
+export interface StageChange {
+  stage: ManualStage;
+  kind: StageChangeKind;
+  dueDate: LocalDate;
+}
+
+type GrowSchedule = Pick<Grow, 'stagePlan' | 'confirmedStages' | 'finishedOn'>;
+
+/**
+ * Returns the plan as it stands on `today`: flowering lasts until the harvest is
+ * confirmed, and no stage outlasts `finishedOn`.
+ */
+export function resolveStagePlan(
+  grow: GrowSchedule,
+  today: LocalDate
+): StagePlan {
+  const { stagePlan, confirmedStages, finishedOn } = grow;
+  const overdueDays = confirmedStages.includes('drying')
+    ? 0
+    : Math.max(countDaysBetween(stagePlan.drying, finishedOn ?? today) + 1, 0);
+  const delayedStages = overdueDays > 0 ? listStagesAfter('flowering') : [];
+  return mapStages(stage => {
+    const startDate = delayedStages.includes(stage)
+      ? addDays(stagePlan[stage], overdueDays)
+      : stagePlan[stage];
+    return finishedOn ? getEarlierDate(startDate, finishedOn) : startDate;
+  });
+}
+
+export function getStageAtDate(plan: StagePlan, date: LocalDate): Stage {
+  return STAGES.findLast(stage => plan[stage] <= date) ?? 'germination';
+}
+
+export function isGrowFinished(grow: GrowSchedule, today: LocalDate): boolean {
+  return (
+    grow.finishedOn !== null || resolveStagePlan(grow, today).finished <= today
+  );
+}
+
+export function getProgress(plan: StagePlan, date: LocalDate): GrowProgress {
+  const stage = getStageAtDate(plan, date);
+  const elapsedDays = countDaysBetween(plan.germination, date);
+  if (stage === 'finished') {
+    const dayNumber = Math.max(
+      countDaysBetween(plan.germination, plan.finished),
+      1
+    );
+    return {
+      stage,
+      dayNumber,
+      dayInStage: 1,
+      week: 1,
+      weekCount: 1,
+      daysUntilStart: 0,
+    };
+  }
+  const dayInStage = Math.max(countDaysBetween(plan[stage], date), 0) + 1;
+  return {
+    stage,
+    dayNumber: Math.max(elapsedDays, 0) + 1,
+    dayInStage,
+    week: Math.ceil(dayInStage / DAYS_PER_WEEK),
+    weekCount: Math.ceil(countStageDays(plan, stage) / DAYS_PER_WEEK),
+    daysUntilStart: Math.max(-elapsedDays, 0),
+  };
+}
+
+export function getStageChangeKind(
+  grow: Pick<Grow, 'setting' | 'photoperiod'>,
+  stage: ManualStage
+): StageChangeKind {
+  if (stage === 'drying') return 'harvest';
+  if (stage === 'curing') return 'jar';
+  return grow.setting === 'indoor' && grow.photoperiod === 'photo'
+    ? 'flip'
+    : 'firstFlowers';
+}
+
+/**
+ * Returns the earliest unanswered stage change for `today`, and the one planned
+ * for `date` on any other day.
+ */
+export function findStageChange(
+  grow: Grow,
+  date: LocalDate,
+  today: LocalDate
+): StageChange | null {
+  if (grow.finishedOn !== null) return null;
+  const stage = MANUAL_STAGES.find(candidate =>
+    date === today
+      ? grow.stagePlan[candidate] <= today &&
+        !grow.confirmedStages.includes(candidate)
+      : grow.stagePlan[candidate] === date
+  );
+  if (!stage) return null;
+  return {
+    stage,
+    kind: getStageChangeKind(grow, stage),
+    dueDate: grow.stagePlan[stage],
+  };
+}

@@ -1,0 +1,37 @@
+import type { UnitPreferences } from './units';
+
+export const THEME_MODES = ['system', 'light', 'dark'] as const;
+export type ThemeMode = (typeof THEME_MODES)[number];
+
+export const LANGUAGES = ['en', 'es', 'de', 'nl'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const REGIONS = ['ES', 'DE', 'NL', 'UK', 'US_CA'] as const;
+export type Region = (typeof REGIONS)[number];
+
+export type PhotoMode = 'device' | 'cloud';
+
+export interface Settings extends UnitPreferences {
+  themeMode: ThemeMode;
+  language: Language | 'system';
+  /** Null until the user chooses one. */
+  region: Region | null;
+  /** `HH:mm` in the phone's time zone. */
+  reminderTime: string;
+  isReminderEnabled: boolean;
+  photoMode: PhotoMode;
+  /** The ISO 8601 instant at which AI consent was given, or null without consent. */
+  aiConsentAt: string | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  unitSystem: 'metric',
+  ecScale: 'mS',
+  themeMode: 'system',
+  language: 'system',
+  region: null,
+  reminderTime: '08:00',
+  isReminderEnabled: true,
+  photoMode: 'device',
+  aiConsentAt: null,
+};

@@ -1,0 +1,110 @@
+import type { Range } from './range';
+
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+export const EC_SCALES = ['mS', 'ppm500', 'ppm700'] as const;
+export type EcScale = (typeof EC_SCALES)[number];
+
+export interface UnitPreferences {
+  unitSystem: UnitSystem;
+  ecScale: EcScale;
+}
+
+/** A display unit: displayed value = stored value × `factor` + `offset`. */
+export interface Unit {
+  symbol: string;
+  /** The most decimals to show. */
+  decimals: number;
+  /** The fewest decimals to show. */
+  minDecimals?: number;
+  factor?: number;
+  offset?: number;
+  /** True when values above 999 are plausible, so that "1,200" means 1200. */
+  hasThousands?: boolean;
+}
+
+const LITRES_PER_US_GALLON = 3.785411784;
+const CM_PER_INCH = 2.54;
+const GRAMS_PER_OUNCE = 28.349523125;
+
+/** The units in which values are stored. */
+const METRIC_UNITS = {
+  count: { symbol: '', decimals: 0, hasThousands: true },
+  percent: { symbol: '%', decimals: 0 },
+  volume: { symbol: 'L', decimals: 2 },
+  doseVolume: { symbol: 'ml', decimals: 2, hasThousands: true },
+  doseRate: { symbol: 'ml/L', decimals: 2 },
+  length: { symbol: 'cm', decimals: 1, hasThousands: true },
+  roundedLength: { symbol: 'cm', decimals: 0 },
+  weight: { symbol: 'g', decimals: 1, hasThousands: true },
+  temperature: { symbol: '°C', decimals: 1 },
+  roundedTemperature: { symbol: '°C', decimals: 0 },
+  temperatureDelta: { symbol: '°C', decimals: 1 },
+  ph: { symbol: '', decimals: 2, minDecimals: 1 },
+  ec: { symbol: 'mS/cm', decimals: 2, minDecimals: 1 },
+  vpd: { symbol: 'kPa', decimals: 2, minDecimals: 1 },
+  power: { symbol: 'W', decimals: 0, hasThousands: true },
+  ppf: { symbol: 'µmol/s', decimals: 0, hasThousands: true },
+  ppfd: { symbol: 'µmol/m²/s', decimals: 0, hasThousands: true },
+} satisfies Record<string, Unit>;
+
+export type Quantity = keyof typeof METRIC_UNITS;
+
+const IMPERIAL_UNITS: Partial<Record<Quantity, Unit>> = {
+  volume: { symbol: 'US gal', decimals: 2, factor: 1 / LITRES_PER_US_GALLON },
+  doseRate: { symbol: 'ml/US gal', decimals: 2, factor: LITRES_PER_US_GALLON },
+  length: { symbol: 'in', decimals: 1, factor: 1 / CM_PER_INCH },
+  roundedLength: { symbol: 'in', decimals: 0, factor: 1 / CM_PER_INCH },
+  weight: { symbol: 'oz', decimals: 2, factor: 1 / GRAMS_PER_OUNCE },
+  temperature: { symbol: '°F', decimals: 1, factor: 1.8, offset: 32 },
+  roundedTemperature: { symbol: '°F', decimals: 0, factor: 1.8, offset: 32 },
+  temperatureDelta: { symbol: '°F', decimals: 1, factor: 1.8 },
+};
+
+const EC_UNITS: Record<EcScale, Unit> = {
+  mS: METRIC_UNITS.ec,
+  ppm500: { symbol: 'ppm', decimals: 0, factor: 500, hasThousands: true },
+  ppm700: { symbol: 'ppm', decimals: 0, factor: 700, hasThousands: true },
+};
+
+export function getUnit(
+  quantity: Quantity,
+  preferences: UnitPreferences
+): Unit {
+  if (quantity === 'ec') return EC_UNITS[preferences.ecScale];
+  const imperialUnit =
+    preferences.unitSystem === 'imperial'
+      ? IMPERIAL_UNITS[quantity]
+      : undefined;
+  return imperialUnit ?? METRIC_UNITS[quantity];
+}
+
+export function toDisplayValue(
+  storedValue: number,
+  { factor = 1, offset = 0 }: Unit
+): number {
+  return storedValue * factor + offset;
+}
+
+export function toStoredValue(
+  displayValue: number,
+  { factor = 1, offset = 0 }: Unit
+): number {
+  return (displayValue - offset) / factor;
+}
+
+/** Narrows a stored range so that both ends are still inside it when shown in `unit`. */
+export function roundRangeInward(range: Range, unit: Unit): Range {
+  const scale = 10 ** unit.decimals;
+  const roundBound = (bound: number, round: (value: number) => number) =>
+    // toFixed removes floating-point error, which ceil and floor would amplify.
+    toStoredValue(
+      round(Number((toDisplayValue(bound, unit) * scale).toFixed(6))) / scale,
+      unit
+    );
+  return {
+    min: roundBound(range.min, Math.ceil),
+    max: roundBound(range.max, Math.floor),
+  };
+}
