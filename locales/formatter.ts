@@ -1,0 +1,147 @@
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import {
+  countDaysBetween,
+  parseLocalDate,
+  type LocalDate,
+} from '@/domain/localDate';
+import type { Range } from '@/domain/range';
+import type { LampSpecification, Pot } from '@/domain/room';
+import type { Language } from '@/domain/settings';
+import { DAYS_PER_WEEK } from '@/domain/stagePlan';
+import {
+  getUnit,
+  toDisplayValue,
+  type Quantity,
+  type UnitPreferences,
+} from '@/domain/units';
+import type { en } from './en';
+import { i18n } from './i18n';
+
+export type DateStyle = keyof typeof en.common.datePatterns;
+
+/** Constructing an `Intl.NumberFormat` is slow on Hermes. */
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+function getNumberFormat(
+  language: Language,
+  minDecimals: number,
+  maxDecimals: number
+): Intl.NumberFormat {
+  const key = `${language}:${minDecimals}:${maxDecimals}`;
+  const numberFormat =
+    numberFormats.get(key) ??
+    new Intl.NumberFormat(language, {
+      minimumFractionDigits: minDecimals,
+      maximumFractionDigits: maxDecimals,
+    });
+  numberFormats.set(key, numberFormat);
+  return numberFormat;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function createFormatter(
+  language: Language,
+  preferences: UnitPreferences
+) {
+  const t = i18n.getFixedT(language);
+
+  function formatNumber(
+    value: number,
+    maxDecimals = 0,
+    minDecimals = 0
+  ): string {
+    return getNumberFormat(language, minDecimals, maxDecimals).format(value);
+  }
+
+  function getUnitSymbol(quantity: Quantity): string {
+    return getUnit(quantity, preferences).symbol;
+  }
+
+  /** Converts a stored value or range to the user's unit: "2.2", "22–28". */
+  function formatValue(value: number | Range, quantity: Quantity): string {
+    if (typeof value !== 'number') {
+      const minText = formatValue(value.min, quantity);
+      const maxText = formatValue(value.max, quantity);
+      return minText === maxText ? minText : `${minText}–${maxText}`;
+    }
+    const unit = getUnit(quantity, preferences);
+    return formatNumber(
+      toDisplayValue(value, unit),
+      unit.decimals,
+      unit.minDecimals
+    );
+  }
+
+  /** `formatValue` with the unit, after a no-break space: "2.2 L". */
+  function formatQuantity(value: number | Range, quantity: Quantity): string {
+    return `${formatValue(value, quantity)}\u00a0${getUnitSymbol(quantity)}`.trim();
+  }
+
+  /** "pH 6.4", "EC 1.2", or "600 ppm" on a ppm scale. */
+  function formatReading(value: number | Range, quantity: 'ph' | 'ec'): string {
+    if (quantity === 'ec' && preferences.ecScale !== 'mS')
+      return formatQuantity(value, quantity);
+    return `${t(`common.${quantity}`)}\u00a0${formatValue(value, quantity)}`;
+  }
+
+  function formatDate(date: LocalDate | Date, style: DateStyle): string {
+    const instant = typeof date === 'string' ? parseLocalDate(date) : date;
+    return format(instant, t(`common.datePatterns.${style}`), { locale: enGB });
+  }
+
+  /** For use inside a sentence: "today", "yesterday", "Wednesday" or "3 Mar". */
+  function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+    const dayCount = countDaysBetween(today, date);
+    if (dayCount === 0) return t('common.relativeDays.today');
+    if (dayCount === 1) return t('common.relativeDays.tomorrow');
+    if (dayCount === -1) return t('common.relativeDays.yesterday');
+    return formatDate(
+      date,
+      Math.abs(dayCount) < DAYS_PER_WEEK ? 'weekday' : 'short'
+    );
+  }
+
+  function formatPotName(pot: Pick<Pot, 'label'>): string {
+    return t('common.potName', { label: pot.label });
+  }
+
+  /** "120 × 60 cm" */
+  function formatDimensions(widthCm: number, depthCm: number): string {
+    return `${formatValue(widthCm, 'roundedLength')}\u00a0×\u00a0${formatQuantity(depthCm, 'roundedLength')}`;
+  }
+
+  function formatLampRating(
+    lamp: Pick<
+      LampSpecification,
+      'watts' | 'ppf' | 'footprintWCm' | 'footprintDCm'
+    >
+  ): string {
+    return joinDetails(
+      formatQuantity(lamp.watts, 'power'),
+      formatQuantity(lamp.ppf, 'ppf'),
+      formatDimensions(lamp.footprintWCm, lamp.footprintDCm)
+    );
+  }
+
+  return {
+    formatNumber,
+    getUnitSymbol,
+    formatValue,
+    formatQuantity,
+    formatReading,
+    formatDate,
+    formatRelativeDate,
+    formatPotName,
+    formatDimensions,
+    formatLampRating,
+  };
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;

@@ -1,0 +1,29 @@
+import { getAdapter } from 'axios';
+import type { Adapters } from './adapters';
+import type { Billing } from './billing';
+import { systemClock } from './clock';
+import { ExpoDatabaseStorage } from './databaseStorage';
+import { ExpoNetworkStatus } from './networkStatus';
+import { ExpoNotifier } from './notifier';
+import { expoSecureStorage } from './secureStorage';
+
+export interface DeviceAdapterOptions {
+  apiUrl: string;
+  /** Passed in because it needs a local native module, which Expo Go cannot load. */
+  billing: Billing;
+}
+
+export function createDeviceAdapters({
+  apiUrl,
+  billing,
+}: DeviceAdapterOptions): Adapters {
+  return {
+    apiTransport: { baseUrl: apiUrl, sendRequest: getAdapter('xhr') },
+    billing,
+    clock: systemClock,
+    databaseStorage: new ExpoDatabaseStorage(),
+    networkStatus: new ExpoNetworkStatus(),
+    notifier: new ExpoNotifier(),
+    secureStorage: expoSecureStorage,
+  };
+}

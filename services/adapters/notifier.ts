@@ -1,0 +1,90 @@
+import * as Notifications from 'expo-notifications';
+import { i18n } from '@/locales/i18n';
+import type { Unsubscribe } from './listenerSet';
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface NotificationContent {
+  title: string;
+  body: string;
+}
+
+/** Local notifications. */
+export interface Notifier {
+  /** Returns the id to pass to `cancel`. */
+  schedule(time: Date, content: NotificationContent): Promise<string>;
+  cancel(id: string): Promise<void>;
+  notifyNow(content: NotificationContent): Promise<void>;
+  /** Never prompts the user. */
+  getPermissionStatus(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Also reports the tap that launched the app. */
+  addTapListener(listener: () => void): Unsubscribe;
+}
+
+const CHANNEL_ID = 'reminders';
+
+export class ExpoNotifier implements Notifier {
+  constructor() {
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
+  }
+
+  async schedule(time: Date, content: NotificationContent): Promise<string> {
+    await this.createChannel();
+    return Notifications.scheduleNotificationAsync({
+      content,
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: time,
+        channelId: CHANNEL_ID,
+      },
+    });
+  }
+
+  cancel(id: string): Promise<void> {
+    return Notifications.cancelScheduledNotificationAsync(id);
+  }
+
+  async notifyNow(content: NotificationContent): Promise<void> {
+    await this.createChannel();
+    await Notifications.scheduleNotificationAsync({
+      content,
+      trigger: { channelId: CHANNEL_ID },
+    });
+  }
+
+  async getPermissionStatus(): Promise<NotificationPermission> {
+    return (await Notifications.getPermissionsAsync()).status;
+  }
+
+  async requestPermission(): Promise<NotificationPermission> {
+    // Android 13 shows the prompt only once a channel exists.
+    await this.createChannel();
+    return (await Notifications.requestPermissionsAsync()).status;
+  }
+
+  addTapListener(listener: () => void): Unsubscribe {
+    const handleTap = () => {
+      Notifications.clearLastNotificationResponse();
+      listener();
+    };
+    if (Notifications.getLastNotificationResponse()) handleTap();
+    const subscription =
+      Notifications.addNotificationResponseReceivedListener(handleTap);
+    return () => subscription.remove();
+  }
+
+  private async createChannel(): Promise<void> {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: i18n.t('reminders.channelName'),
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+  }
+}

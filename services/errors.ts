@@ -1,0 +1,25 @@
+import type { ApiSchemas } from '@/types/api';
+
+export type AppErrorCode =
+  | ApiSchemas['ErrorCode']
+  | 'offline'
+  | 'request_timeout'
+  | 'server_error'
+  | 'signed_out'
+  | 'read_only'
+  | 'store_unavailable';
+
+/** An expected failure. The UI translates `code`; the message never holds user text. */
+export class AppError extends Error {
+  constructor(readonly code: AppErrorCode) {
+    super(`operation failed with code "${code}"`);
+    this.name = 'AppError';
+  }
+}
+
+export function hasErrorCode(
+  error: unknown,
+  ...codes: AppErrorCode[]
+): error is AppError {
+  return error instanceof AppError && codes.includes(error.code);
+}

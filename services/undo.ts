@@ -1,0 +1,2 @@
+/** Reverts the write that returned it. */
+export type UndoAction = () => void | Promise<void>;

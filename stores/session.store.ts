@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { ApiSchemas } from '@/types/api';
+
+export type Account = ApiSchemas['AccountResponse'];
+
+interface SessionState {
+  isAgeConfirmed: boolean;
+  account: Account | null;
+}
+
+export const useSessionStore = create<SessionState>()(
+  persist((): SessionState => ({ isAgeConfirmed: false, account: null }), {
+    name: 'session',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  })
+);
