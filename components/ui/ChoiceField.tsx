@@ -1,0 +1,13 @@
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { PillGroup, type PillGroupProps } from './Pill';
+
+interface ChoiceFieldProps<Value> extends FieldProps, PillGroupProps<Value> {}
+
+/** A labelled single choice. */
+export function ChoiceField<Value>(props: ChoiceFieldProps<Value>) {
+  return (
+    <FieldFrame {...props}>
+      <PillGroup {...props} />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { Touchable } from './Touchable';
+
+interface CollapsibleCardProps extends PropsWithChildren {
+  title: string;
+  summary?: string | undefined;
+  /** Opens the card when it is or becomes true, for example on an error in a field inside. */
+  shouldOpen?: boolean;
+}
+
+export function CollapsibleCard({
+  title,
+  summary,
+  shouldOpen = false,
+  children,
+}: CollapsibleCardProps) {
+  const [state, setState] = useState({ isOpen: shouldOpen, shouldOpen });
+  const isOpen = state.isOpen || (shouldOpen && !state.shouldOpen);
+  if (state.shouldOpen !== shouldOpen) setState({ isOpen, shouldOpen });
+
+  return (
+    <Card gap="none" style={styles.card}>
+      <Touchable
+        aria-expanded={isOpen}
+        onPress={() => setState({ isOpen: !isOpen, shouldOpen })}
+        style={styles.header}
+      >
+        <AppText variant="bodyStrong" style={styles.title}>
+          {title}
+        </AppText>
+        {summary ? (
+          <AppText variant="caption" color="muted">
+            {summary}
+          </AppText>
+        ) : null}
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" />
+      </Touchable>
+      {isOpen && (
+        <Column gap="md" style={styles.content}>
+          {children}
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 2 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: CONTROL_HEIGHT,
+  },
+  title: { flexGrow: 1 },
+  content: { paddingBottom: SPACING.md },
+});

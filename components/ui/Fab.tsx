@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { useStyles } from '@/contexts/AppThemeContext';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import type { ThemeColors } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { AppButton } from './AppButton';
+import type { IconName } from './Icon';
+import type { LabelledAction } from './TextButton';
+
+interface FabProps extends LabelledAction {
+  icon?: IconName;
+}
+
+export function Fab({ label, onPress, icon = 'add' }: FabProps) {
+  const styles = useStyles(buildStyles);
+  const bottom = useBottomInset() + SPACING.lg;
+  return (
+    <AppButton
+      variant="accent"
+      label={label}
+      icon={icon}
+      onPress={onPress}
+      style={[styles.fab, { bottom }]}
+    />
+  );
+}
+
+const buildStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    fab: {
+      position: 'absolute',
+      right: SPACING.lg,
+      minHeight: 54,
+      paddingHorizontal: 20,
+      borderRadius: RADIUS.card,
+      boxShadow: `0 6px 16px ${colors.floatingShadow}`,
+    },
+  });

@@ -1,0 +1,119 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStyles } from '@/contexts/AppThemeContext';
+import type { ThemeColors } from '@/theme/colors';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import type { LabelledAction } from './TextButton';
+import { Touchable } from './Touchable';
+
+interface PillProps extends LabelledAction {
+  isSelected: boolean;
+  role?: 'radio' | 'checkbox' | 'tab';
+  icon?: IconName | undefined;
+}
+
+export function Pill({
+  label,
+  onPress,
+  isSelected,
+  role = 'checkbox',
+  icon,
+}: PillProps) {
+  const styles = useStyles(buildStyles);
+  const color = isSelected ? 'onPrimary' : 'muted';
+  const state =
+    role === 'tab'
+      ? { 'aria-selected': isSelected }
+      : { 'aria-checked': isSelected };
+  return (
+    <Touchable
+      {...state}
+      role={role}
+      aria-label={label}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row
+        gap="xs"
+        justify="center"
+        style={[styles.pill, isSelected && styles.selected]}
+      >
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <AppText variant="label" color={color}>
+          {label}
+        </AppText>
+      </Row>
+    </Touchable>
+  );
+}
+
+export interface PillGroupProps<Value> {
+  options: readonly Value[];
+  value: Value;
+  onChange: (value: Value) => void;
+  getLabel: (value: Value) => string;
+  /** `tabs` scrolls sideways across the full screen width; `choices` wraps. */
+  layout?: 'choices' | 'tabs';
+}
+
+export function PillGroup<Value>({
+  options,
+  value,
+  onChange,
+  getLabel,
+  layout = 'choices',
+}: PillGroupProps<Value>) {
+  const styles = useStyles(buildStyles);
+  const pills = options.map((option, index) => (
+    <Pill
+      key={index}
+      role={layout === 'tabs' ? 'tab' : 'radio'}
+      label={getLabel(option)}
+      isSelected={option === value}
+      onPress={() => onChange(option)}
+    />
+  ));
+  if (layout === 'choices')
+    return (
+      <Row wrap role="radiogroup" style={styles.choices}>
+        {pills}
+      </Row>
+    );
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.tabs}
+    >
+      {pills}
+    </ScrollView>
+  );
+}
+
+const buildStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    target: {
+      minHeight: MIN_TOUCH_SIZE,
+      minWidth: MIN_TOUCH_SIZE,
+      flexShrink: 1,
+      justifyContent: 'center',
+      borderRadius: RADIUS.pill,
+    },
+    pill: {
+      paddingHorizontal: SPACING.md,
+      paddingVertical: 7,
+      borderRadius: RADIUS.hero,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+    },
+    selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+    choices: { columnGap: 6 },
+    scroller: { flexGrow: 0, flexShrink: 0 },
+    tabs: { gap: 6, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  });

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '@/theme/metrics';
+import { AppIconButton } from './AppIconButton';
+import { AppText } from './AppText';
+import { Column, Row } from './Layout';
+
+interface ScreenHeaderProps extends PropsWithChildren {
+  title?: string | undefined;
+  subtitle?: string | undefined;
+  /** Shows a close button in place of the back button. */
+  isModal?: boolean;
+}
+
+/** The header of a pushed or modal screen. `children` are its actions. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  isModal = false,
+  children,
+}: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row style={styles.header}>
+      <AppIconButton
+        icon={isModal ? 'close' : 'chevron-back'}
+        label={t(isModal ? 'common.close' : 'common.back')}
+        onPress={navigation.goBack}
+      />
+      <Column fill>
+        {title ? (
+          <AppText variant="section" role="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+        ) : null}
+        {subtitle ? (
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+interface TabHeaderProps extends PropsWithChildren {
+  title: string;
+  overline?: string;
+}
+
+/** The large header of a tab. `children` are its actions. */
+export function TabHeader({ title, overline, children }: TabHeaderProps) {
+  return (
+    <Row align="flex-end" style={styles.tabHeader}>
+      <Column fill>
+        {overline ? (
+          <AppText variant="overline" color="muted">
+            {overline}
+          </AppText>
+        ) : null}
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: 6, paddingBottom: SPACING.xs },
+  tabHeader: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+});

@@ -1,0 +1,97 @@
+import {
+  createContext,
+  use,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Button, Dialog, Portal, Text } from 'react-native-paper';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
+import { TEXT_STYLES } from '@/theme/typography';
+import { useAppTheme } from './AppThemeContext';
+
+interface ConfirmOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+/** Resolves to true when the user confirms, and to false when they cancel or dismiss. */
+type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;
+
+interface OpenDialog extends ConfirmOptions {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+const ConfirmDialogContext = createContext<RequestConfirmation | null>(null);
+
+export function ConfirmDialogProvider({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const requestConfirmation = useCallback<RequestConfirmation>(options => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setDialog({ ...options, resolve }));
+  }, []);
+
+  function closeDialog(isConfirmed: boolean): void {
+    dialog?.resolve(isConfirmed);
+    setDialog(null);
+  }
+
+  return (
+    <ConfirmDialogContext value={requestConfirmation}>
+      {children}
+      {dialog && (
+        <Portal>
+          <Dialog
+            visible
+            onDismiss={() => closeDialog(false)}
+            style={styles.dialog}
+          >
+            <Dialog.Title style={TEXT_STYLES.value}>
+              {dialog.title}
+            </Dialog.Title>
+            <Dialog.Content>
+              <Text style={[TEXT_STYLES.body, { color: colors.muted }]}>
+                {dialog.message}
+              </Text>
+            </Dialog.Content>
+            <Dialog.Actions style={styles.actions}>
+              <Button
+                contentStyle={styles.button}
+                onPress={() => closeDialog(false)}
+              >
+                {dialog.cancelLabel ?? t('common.cancel')}
+              </Button>
+              <Button
+                contentStyle={styles.button}
+                textColor={dialog.isDestructive ? colors.red : colors.primary}
+                onPress={() => closeDialog(true)}
+              >
+                {dialog.confirmLabel}
+              </Button>
+            </Dialog.Actions>
+          </Dialog>
+        </Portal>
+      )}
+    </ConfirmDialogContext>
+  );
+}
+
+export function useConfirmDialog(): RequestConfirmation {
+  const requestConfirmation = use(ConfirmDialogContext);
+  if (!requestConfirmation)
+    throw new Error('ConfirmDialogContext has no provider');
+  return requestConfirmation;
+}
+
+const styles = StyleSheet.create({
+  dialog: { borderRadius: RADIUS.hero },
+  actions: { flexWrap: 'wrap' },
+  button: { minHeight: MIN_TOUCH_SIZE },
+});

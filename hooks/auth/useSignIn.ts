@@ -1,0 +1,22 @@
+import { useMutation } from '@tanstack/react-query';
+import { useAppScope } from '@/contexts/ScopeContext';
+import {
+  requestSignInCode,
+  verifySignInCode,
+} from '@/services/session.service';
+import { useLanguage } from '../useLanguage';
+
+export function useRequestSignInCode() {
+  const scope = useAppScope();
+  const language = useLanguage();
+  return useMutation({
+    mutationFn: (email: string) => requestSignInCode(scope, email, language),
+  });
+}
+
+export function useVerifySignInCode(email: string) {
+  const scope = useAppScope();
+  return useMutation({
+    mutationFn: (code: string) => verifySignInCode(scope, { email, code }),
+  });
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import type { DayPlan } from '@/domain/dayPlan';
+import type { Grow } from '@/domain/grow';
+import { countDaysBetween } from '@/domain/localDate';
+import { getStageChangeKind } from '@/domain/progress';
+import { isManualStage, NEXT_STAGE } from '@/domain/stage';
+import { useFormatter } from '../useFormatter';
+
+interface GrowLabels {
+  /** "Day 27", or "Starts in 5 days". */
+  day: string;
+  /** "Vegetative" */
+  stage: string;
+  /** "Vegetative · week 2" */
+  stageWeek: string;
+  /** "Vegetative, week 2 of 4" */
+  stageWeekOfTotal: string;
+  /** "Harvest in 24 days" */
+  nextMilestone: string;
+}
+
+export function useGrowLabels(
+  grow: Grow,
+  { date, progress, stagePlan, stageChange }: DayPlan
+): GrowLabels {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { dayNumber, week, weekCount, daysUntilStart } = progress;
+  const stage = t(`common.stages.${progress.stage}`);
+
+  if (progress.stage === 'finished') {
+    const finishedOn = t('grows.finishedOn', {
+      date: formatDate(stagePlan.finished, 'full'),
+    });
+    return {
+      day: t('common.dayCount', { count: dayNumber }),
+      stage,
+      stageWeek: stage,
+      stageWeekOfTotal: finishedOn,
+      nextMilestone: finishedOn,
+    };
+  }
+
+  if (daysUntilStart > 0) {
+    const startsIn = t('grows.startsIn', { count: daysUntilStart });
+    const startsOn = t('grows.startsOn', {
+      date: formatDate(stagePlan.germination, 'medium'),
+    });
+    return {
+      day: startsIn,
+      stage: t('grows.planned'),
+      stageWeek: startsIn,
+      stageWeekOfTotal: startsOn,
+      nextMilestone: startsOn,
+    };
+  }
+
+  const nextStage = NEXT_STAGE[progress.stage];
+  const milestone = isManualStage(nextStage)
+    ? t(`tasks.stageChanges.${getStageChangeKind(grow, nextStage)}.milestone`)
+    : t(`common.stages.${nextStage}`);
+  return {
+    day: t('common.dayNumber', { day: dayNumber }),
+    stage,
+    stageWeek: t('grows.stageWeek', { stage, week }),
+    stageWeekOfTotal: t('grows.stageWeekOfTotal', { stage, week, weekCount }),
+    nextMilestone: stageChange
+      ? t('grows.milestoneDue', {
+          milestone: t(`tasks.stageChanges.${stageChange.kind}.milestone`),
+        })
+      : t('grows.milestoneIn', {
+          milestone,
+          count: countDaysBetween(date, stagePlan[nextStage]),
+        }),
+  };
+}

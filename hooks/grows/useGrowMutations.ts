@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { useSnackbar } from '@/contexts/SnackbarContext';
+import type { Grow } from '@/domain/grow';
+import type { GrowFormValues } from '@/domain/growForm';
+import type { LocalDate } from '@/domain/localDate';
+import type { Stage } from '@/domain/stage';
+import { getToday } from '@/services/accountScope';
+import {
+  changeGrow,
+  createGrow,
+  editGrow,
+  moveGrowStage,
+  removeGrow,
+} from '@/services/grow.service';
+import { useFormatter } from '../useFormatter';
+import {
+  useLocalMutation,
+  useUndoableMutation,
+  type LocalMutation,
+} from '../useLocalMutation';
+import { useToday } from '../useToday';
+
+/** Edits `grow`, or creates a grow when it is null. */
+export function useSaveGrow(
+  grow: Grow | null,
+  onSaved: (growId: string) => void
+): LocalMutation<GrowFormValues> {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  return useLocalMutation({
+    write: (scope, values: GrowFormValues) => {
+      if (!grow) return createGrow(scope, values);
+      editGrow(scope, grow, values);
+      return grow.id;
+    },
+    onSuccess: growId => {
+      showSnackbar({
+        text: t(grow ? 'growEditor.saved' : 'growEditor.created'),
+      });
+      onSaved(growId);
+    },
+  });
+}
+
+interface StageMove {
+  stage: Stage;
+  date: LocalDate;
+}
+
+export function useMoveStage(grow: Grow): LocalMutation<StageMove> {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  return useUndoableMutation({
+    write: (scope, { stage, date }: StageMove) =>
+      moveGrowStage(scope, grow, stage, date),
+    getMessage: ({ stage, date }) =>
+      t(date <= today ? 'plan.stageStarted' : 'plan.stageMoved', {
+        stage: t(`common.stages.${stage}`),
+        date: formatDate(date, 'short'),
+      }),
+  });
+}
+
+/** True finishes the grow today; false reopens it. */
+export function useSetGrowFinished(grow: Grow): LocalMutation<boolean> {
+  const { t } = useTranslation();
+  return useUndoableMutation({
+    write: (scope, isFinished: boolean) =>
+      changeGrow(scope, grow, {
+        finishedOn: isFinished ? getToday(scope) : null,
+      }),
+    getMessage: isFinished =>
+      t(isFinished ? 'grows.menu.finished' : 'grows.menu.reopened'),
+  });
+}
+
+export function useDeleteGrow(
+  growId: string,
+  onDeleted: () => void
+): LocalMutation<void> {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  return useLocalMutation({
+    write: scope => removeGrow(scope, growId),
+    onSuccess: () => {
+      showSnackbar({ text: t('grows.menu.deleted') });
+      onDeleted();
+    },
+  });
+}

@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  findGrowState,
+  groupGrowIds,
+  listGrowStates,
+  type GrowFilter,
+} from '@/database/growState.repository';
+import type { GrowState } from '@/domain/dayPlan';
+import { useLocalQuery } from '../useLocalQuery';
+import { useToday } from '../useToday';
+
+export function useGrowIds(): UseQueryResult<Record<GrowFilter, string[]>> {
+  const today = useToday();
+  return useLocalQuery(['growIds', today], database =>
+    groupGrowIds(database, today)
+  );
+}
+
+export function useGrowStates(filter: GrowFilter): UseQueryResult<GrowState[]> {
+  const today = useToday();
+  return useLocalQuery(['growStates', filter, today], database =>
+    listGrowStates(database, filter, today)
+  );
+}
+
+/** The data is null when no grow has `growId`. */
+export function useGrowState(growId: string): UseQueryResult<GrowState | null> {
+  const today = useToday();
+  return useLocalQuery(['growState', growId, today], database =>
+    findGrowState(database, growId, today)
+  );
+}

@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+import { buildDayPlan, type DayPlan, type GrowState } from '@/domain/dayPlan';
+import type { LocalDate } from '@/domain/localDate';
+import { useToday } from '../useToday';
+
+/** The plan of `date`, which defaults to today. */
+export function useDayPlan(state: GrowState, date?: LocalDate): DayPlan {
+  const today = useToday();
+  return useMemo(
+    () => buildDayPlan(state, date ?? today, today),
+    [state, date, today]
+  );
+}
