@@ -1,0 +1,35 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { ErrorView, Screen } from '@/components/ui';
+import { i18n } from '@/locales/i18n';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<
+  PropsWithChildren,
+  ErrorBoundaryState
+> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    hideSplashScreen();
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Screen>
+        <ErrorView
+          message={i18n.t('errors.crash')}
+          onRetry={() => this.setState({ hasError: false })}
+        />
+      </Screen>
+    );
+  }
+}

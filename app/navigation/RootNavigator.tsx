@@ -1,0 +1,45 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { Portal } from 'react-native-paper';
+import { useAppTheme } from '@/contexts/AppThemeContext';
+import { useEntitlement } from '@/hooks/billing/useEntitlement';
+import type { RootStackParamList } from '@/types/navigation';
+import { PaywallScreen } from '../screens/billing/PaywallScreen';
+import { GrowEditorScreen } from '../screens/grows/GrowEditorScreen';
+import { GrowScreen } from '../screens/grows/GrowScreen';
+import { PlanDayScreen } from '../screens/grows/PlanDayScreen';
+import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+const SUBSCRIBER_SCREENS = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Grow" component={GrowScreen} />
+    <Stack.Screen name="PlanDay" component={PlanDayScreen} />
+    <Stack.Group screenOptions={EDITOR_OPTIONS}>
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
+      <Stack.Screen name="GrowEditor" component={GrowEditorScreen} />
+    </Stack.Group>
+  </>
+);
+
+export function RootNavigator() {
+  const theme = useAppTheme();
+  const hasSubscribed = useEntitlement().tier !== 'none';
+  return (
+    <NavigationContainer theme={theme.navigation}>
+      {/* Sheets render in this host, inside the account's contexts. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          {hasSubscribed ? (
+            SUBSCRIBER_SCREENS
+          ) : (
+            <Stack.Screen name="FirstPaywall" component={PaywallScreen} />
+          )}
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

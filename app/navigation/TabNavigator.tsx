@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { TabParamList } from '@/types/navigation';
+import { GrowListScreen } from '../screens/grows/GrowListScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Grows" component={GrowListScreen} />
+      <Tab.Screen name="Today" component={TodayScreen} />
+    </Tab.Navigator>
+  );
+}

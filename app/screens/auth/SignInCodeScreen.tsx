@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CodeInput } from '@/components/auth/CodeInput';
+import { OnboardingHero } from '@/components/auth/OnboardingHero';
+import {
+  AppButton,
+  Card,
+  FormBody,
+  Notice,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
+import { useSnackbar } from '@/contexts/SnackbarContext';
+import { SIGN_IN_CODE_LENGTH } from '@/domain/signIn';
+import { useCountdown } from '@/hooks/auth/useCountdown';
+import {
+  useRequestSignInCode,
+  useVerifySignInCode,
+} from '@/hooks/auth/useSignIn';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { hasErrorCode } from '@/services/errors';
+import type { AuthScreenProps } from '@/types/navigation';
+
+export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>) {
+  const { email, resendAfterSeconds } = route.params;
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const showSnackbar = useSnackbar();
+  const verifyCode = useVerifySignInCode(email);
+  const requestCode = useRequestSignInCode();
+  const { remainingSeconds, restartCountdown } =
+    useCountdown(resendAfterSeconds);
+  const [code, setCode] = useState('');
+  const isCodeRefused = hasErrorCode(verifyCode.error, 'invalid_sign_in_code');
+  const verifyFailure = isCodeRefused ? null : verifyCode.error;
+  const failure = verifyFailure ?? requestCode.error;
+
+  function changeCode(nextCode: string): void {
+    if (verifyCode.isPending || nextCode === code) return;
+    setCode(nextCode);
+    verifyCode.reset();
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) verifyCode.mutate(nextCode);
+  }
+
+  function resendCode(): void {
+    requestCode.mutate(email, {
+      onSuccess: response => {
+        changeCode('');
+        restartCountdown(response.resendAfterSeconds);
+        showSnackbar({ text: t('auth.code.resent') });
+      },
+    });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('auth.code.header')} />
+      <FormBody
+        footer={
+          <AppButton
+            label={t(verifyFailure ? 'common.retry' : 'auth.code.submit')}
+            isDisabled={code.length < SIGN_IN_CODE_LENGTH || isCodeRefused}
+            isLoading={verifyCode.isPending}
+            onPress={() => verifyCode.mutate(code)}
+          />
+        }
+      >
+        <OnboardingHero
+          stage="vegetative"
+          title={t('auth.code.title')}
+          message={t('auth.code.message', { email })}
+        />
+        <Card>
+          <CodeInput
+            value={code}
+            onChange={changeCode}
+            error={
+              isCodeRefused ? getErrorMessage(verifyCode.error) : undefined
+            }
+          />
+        </Card>
+        {failure && <Notice tone="red" message={getErrorMessage(failure)} />}
+        <AppButton
+          variant="text"
+          label={
+            remainingSeconds > 0
+              ? t('auth.code.resendIn', { seconds: remainingSeconds })
+              : t('auth.code.resend')
+          }
+          isDisabled={remainingSeconds > 0}
+          isLoading={requestCode.isPending}
+          onPress={resendCode}
+        />
+      </FormBody>
+    </Screen>
+  );
+}

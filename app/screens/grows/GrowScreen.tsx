@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { GrowHeader } from '@/components/grows/GrowHeader';
+import { PlanSection } from '@/components/plan/PlanSection';
+import { TodaySection } from '@/components/today/TodaySection';
+import { PillGroup, QueryView, Screen, ScreenHeader } from '@/components/ui';
+import { useGrowState } from '@/hooks/grows/useGrowQueries';
+import type { GrowSection, RootScreenProps } from '@/types/navigation';
+
+const SECTIONS: GrowSection[] = ['today', 'plan', 'room', 'journal', 'photos'];
+
+export function GrowScreen({ navigation, route }: RootScreenProps<'Grow'>) {
+  const { growId, section = 'today' } = route.params;
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <QueryView query={useGrowState(growId)} fallbackHeader={<ScreenHeader />}>
+        {state => (
+          <>
+            <GrowHeader state={state} />
+            <PillGroup
+              layout="tabs"
+              options={SECTIONS}
+              getLabel={option => t(`grows.sections.${option}`)}
+              value={section}
+              onChange={option => navigation.setParams({ section: option })}
+            />
+            <SubscriptionBanner />
+            {section === 'today' && <TodaySection state={state} />}
+            {section === 'plan' && <PlanSection state={state} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

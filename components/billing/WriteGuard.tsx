@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ControlsDisabledContext, Notice } from '@/components/ui';
+import { useCanWrite } from '@/hooks/billing/useEntitlement';
+import { SPACING } from '@/theme/metrics';
+
+/** Disables the controls inside it while the subscription is expired. */
+export function WriteGuard({ children }: PropsWithChildren) {
+  return (
+    <ControlsDisabledContext value={!useCanWrite()}>
+      {children}
+    </ControlsDisabledContext>
+  );
+}
+
+/** Goes under the header of every screen that has a `WriteGuard`, and links to the paywall. */
+export function SubscriptionBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (useCanWrite()) return null;
+  return (
+    <View style={styles.banner}>
+      <Notice
+        icon="lock-closed-outline"
+        message={t('billing.readOnly.message')}
+        action={{
+          label: t('billing.readOnly.action'),
+          onPress: () => navigation.navigate('Paywall'),
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,80 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconChip, ListCard, ListRow, SwitchRow } from '@/components/ui';
+import { toRecipe } from '@/domain/catalog';
+import type { Medium } from '@/domain/medium';
+import {
+  isRecipeForMedium,
+  listRecipeProducts,
+  type Recipe,
+} from '@/domain/recipe';
+import { joinDetails } from '@/locales/formatter';
+import { programCatalog } from '@/services/catalog.service';
+import { SearchSheet } from './SearchSheet';
+
+interface RecipePickerSheetProps {
+  medium: Medium;
+  selectedId: string | undefined;
+  /** Null is water only. */
+  onSelect: (recipe: Recipe | null) => void;
+  onClose: () => void;
+}
+
+export function RecipePickerSheet({
+  medium,
+  selectedId,
+  onSelect,
+  onClose,
+}: RecipePickerSheetProps) {
+  const { t } = useTranslation();
+  const [includesOtherMediums, setIncludesOtherMediums] = useState(false);
+  const searchRecipes = useCallback(
+    (query: string) =>
+      programCatalog
+        .search(query)
+        .map(toRecipe)
+        .filter(
+          recipe => includesOtherMediums || isRecipeForMedium(recipe, medium)
+        ),
+    [includesOtherMediums, medium]
+  );
+
+  return (
+    <SearchSheet
+      title={t('catalog.recipePicker.title')}
+      searchLabel={t('catalog.recipePicker.search')}
+      noMatchMessage={t('catalog.recipePicker.noMatch')}
+      search={searchRecipes}
+      onClose={onClose}
+      getRowProps={recipe => ({
+        title: recipe.program,
+        subtitle: joinDetails(
+          recipe.brand,
+          recipe.medium
+            ? t(`common.mediums.${recipe.medium}`)
+            : t('catalog.anyMedium'),
+          t('catalog.productCount', {
+            count: listRecipeProducts(recipe).length,
+          })
+        ),
+        isSelected: recipe.id === selectedId,
+        onPress: () => onSelect(recipe),
+      })}
+      renderHeader={() => (
+        <ListCard>
+          <ListRow
+            title={t('common.waterOnly')}
+            leading={<IconChip icon="water-outline" tone="blue" />}
+            isSelected={selectedId === undefined}
+            onPress={() => onSelect(null)}
+          />
+          <SwitchRow
+            title={t('catalog.recipePicker.otherMediums')}
+            value={includesOtherMediums}
+            onChange={setIncludesOtherMediums}
+          />
+        </ListCard>
+      )}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { IconChip, ListCard, ListRow } from '@/components/ui';
+import { toGrowStrain } from '@/domain/catalog';
+import type { GrowStrain, Photoperiod } from '@/domain/grow';
+import { joinDetails } from '@/locales/formatter';
+import { strainCatalog } from '@/services/catalog.service';
+import { SearchSheet } from './SearchSheet';
+
+interface StrainPickerSheetProps {
+  selectedId: string | null | undefined;
+  /** `photoperiod` is known only for a catalog strain. */
+  onSelect: (strain: GrowStrain | null, photoperiod?: Photoperiod) => void;
+  onClose: () => void;
+}
+
+export function StrainPickerSheet({
+  selectedId,
+  onSelect,
+  onClose,
+}: StrainPickerSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <SearchSheet
+      title={t('catalog.strainPicker.title')}
+      searchLabel={t('catalog.strainPicker.search')}
+      noMatchMessage={t('catalog.strainPicker.noMatch')}
+      search={strainCatalog.search}
+      onClose={onClose}
+      getRowProps={strain => ({
+        title: strain.name,
+        subtitle: joinDetails(
+          t(`common.photoperiods.${strain.type}`),
+          t('catalog.floweringWeeks', { count: strain.floweringWeeks }),
+          t(`catalog.heightClasses.${strain.heightClass}`)
+        ),
+        isSelected: strain.id === selectedId,
+        onPress: () => onSelect(toGrowStrain(strain), strain.type),
+      })}
+      renderHeader={name => (
+        <ListCard>
+          <ListRow
+            title={
+              name
+                ? t('catalog.strainPicker.useName', { name })
+                : t('catalog.strainPicker.unknown')
+            }
+            leading={
+              <IconChip
+                icon={name ? 'create-outline' : 'help-outline'}
+                tone="primary"
+              />
+            }
+            onPress={() =>
+              onSelect(
+                name
+                  ? { id: null, name, floweringWeeks: null, heightClass: null }
+                  : null
+              )
+            }
+          />
+        </ListCard>
+      )}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StageDateList } from '@/components/plan/StageDateList';
+import { Card, ChoiceField, DateField, SectionHeader } from '@/components/ui';
+import { getGeneticsDurations } from '@/domain/growForm';
+import type { LocalDate } from '@/domain/localDate';
+import { getStageAtDate } from '@/domain/progress';
+import { ACTIVE_STAGES, type ActiveStage, type Stage } from '@/domain/stage';
+import {
+  buildMidGrowSchedule,
+  confirmPastStages,
+  moveStageStart,
+} from '@/domain/stagePlan';
+import { useGrowFormField } from '@/hooks/grows/useGrowFormField';
+import { useToday } from '@/hooks/useToday';
+
+interface ScheduleFieldsProps {
+  isNewGrow: boolean;
+}
+
+export function ScheduleFields({ isNewGrow }: ScheduleFieldsProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [schedule, setSchedule] = useGrowFormField('schedule');
+  const [strain] = useGrowFormField('strain');
+  const [photoperiod] = useGrowFormField('photoperiod');
+  const currentStage = getStageAtDate(schedule.stagePlan, today);
+
+  function moveStage(stage: Stage, date: LocalDate): void {
+    setSchedule(moveStageStart(schedule, stage, date, today));
+  }
+
+  function joinAtStage(stage: ActiveStage, sinceDate: LocalDate): void {
+    setSchedule(
+      buildMidGrowSchedule(
+        stage,
+        sinceDate,
+        getGeneticsDurations({ strain, photoperiod }),
+        today
+      )
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('growEditor.schedule')} />
+      <Card>
+        {isNewGrow && (
+          <ChoiceField<Stage>
+            label={t('growEditor.currentStage')}
+            options={ACTIVE_STAGES}
+            getLabel={stage => t(`common.stages.${stage}`)}
+            value={currentStage}
+            onChange={stage => {
+              if (stage !== currentStage && stage !== 'finished')
+                joinAtStage(stage, today);
+            }}
+          />
+        )}
+        {isNewGrow &&
+          currentStage !== 'germination' &&
+          currentStage !== 'finished' && (
+            <DateField
+              label={t('growEditor.stageSince', {
+                stage: t(`common.stages.${currentStage}`),
+              })}
+              value={schedule.stagePlan[currentStage]}
+              maxDate={today}
+              onChange={date => joinAtStage(currentStage, date)}
+            />
+          )}
+        <DateField
+          label={t('growEditor.startDate')}
+          hint={t('growEditor.startDateHint')}
+          value={schedule.stagePlan.germination}
+          onChange={date => moveStage('germination', date)}
+        />
+      </Card>
+      <StageDateList
+        schedule={
+          isNewGrow
+            ? {
+                ...schedule,
+                confirmedStages: confirmPastStages(schedule, today),
+              }
+            : schedule
+        }
+        onMove={moveStage}
+      />
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WriteGuard } from '@/components/billing/WriteGuard';
+import {
+  AppIconButton,
+  IconChip,
+  ListCard,
+  ListRow,
+  Sheet,
+} from '@/components/ui';
+import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
+import type { Grow } from '@/domain/grow';
+import { isGrowFinished } from '@/domain/progress';
+import {
+  useDeleteGrow,
+  useSetGrowFinished,
+} from '@/hooks/grows/useGrowMutations';
+import { useToday } from '@/hooks/useToday';
+
+interface GrowMenuProps {
+  grow: Grow;
+}
+
+export function GrowMenu({ grow }: GrowMenuProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmDialog();
+  const isFinished = isGrowFinished(grow, useToday());
+  const setFinished = useSetGrowFinished(grow);
+  const deleteGrow = useDeleteGrow(grow.id, navigation.goBack);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function closeAndRun(action: () => void): void {
+    setIsOpen(false);
+    action();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('grows.menu.deleteTitle'),
+      message: t('grows.menu.deleteMessage', { name: grow.name }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteGrow.mutate();
+  }
+
+  return (
+    <>
+      <AppIconButton
+        icon="ellipsis-vertical"
+        label={t('grows.menu.open')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={grow.name} onClose={() => setIsOpen(false)}>
+          <WriteGuard>
+            <ListCard>
+              <ListRow
+                title={t('grows.menu.edit')}
+                leading={<IconChip icon="create-outline" tone="primary" />}
+                onPress={() =>
+                  closeAndRun(() =>
+                    navigation.navigate('GrowEditor', { growId: grow.id })
+                  )
+                }
+              />
+              {!isFinished && (
+                <ListRow
+                  title={t('grows.menu.finish')}
+                  subtitle={t('grows.menu.finishHint')}
+                  leading={<IconChip icon="flag-outline" tone="green" />}
+                  onPress={() => closeAndRun(() => setFinished.mutate(true))}
+                />
+              )}
+              {grow.finishedOn !== null && (
+                <ListRow
+                  title={t('grows.menu.reopen')}
+                  leading={<IconChip icon="refresh-outline" tone="green" />}
+                  onPress={() => closeAndRun(() => setFinished.mutate(false))}
+                />
+              )}
+              <ListRow
+                title={t('grows.menu.delete')}
+                titleColor="red"
+                leading={<IconChip icon="trash-outline" tone="red" />}
+                onPress={() => closeAndRun(confirmDeletion)}
+              />
+            </ListCard>
+          </WriteGuard>
+        </Sheet>
+      )}
+    </>
+  );
+}

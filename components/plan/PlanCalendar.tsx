@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+import { AppText, Card, Icon, Row } from '@/components/ui';
+import { CALENDAR_MARKS } from '@/domain/calendar';
+import type { GrowState } from '@/domain/dayPlan';
+import {
+  getEarlierDate,
+  getLaterDate,
+  getMonthStart,
+  type LocalDate,
+} from '@/domain/localDate';
+import { resolveStagePlan } from '@/domain/progress';
+import { useCalendarMarks } from '@/hooks/plan/useCalendarMarks';
+import { useToday } from '@/hooks/useToday';
+import { SPACING } from '@/theme/metrics';
+import { CalendarDay, MARK_APPEARANCE } from './CalendarDay';
+import { CalendarHeader } from './CalendarHeader';
+
+const CALENDAR_THEME = {
+  calendarBackground: 'transparent',
+  weekVerticalMargin: 1,
+};
+
+function renderNothing(): null {
+  return null;
+}
+
+interface PlanCalendarProps {
+  state: GrowState;
+  onSelectDate: (date: LocalDate) => void;
+}
+
+export function PlanCalendar({ state, onSelectDate }: PlanCalendarProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { germination: startDate, finished: endDate } = resolveStagePlan(
+    state.grow,
+    today
+  );
+  const [monthStart, setMonthStart] = useState(() =>
+    getMonthStart(getEarlierDate(getLaterDate(today, startDate), endDate))
+  );
+  const marksByDate = useCalendarMarks(state, monthStart);
+
+  function renderDay({ date }: { date?: DateData }) {
+    if (!date) return null;
+    const { dateString } = date;
+    return (
+      <CalendarDay
+        date={dateString}
+        marks={marksByDate.get(dateString) ?? []}
+        isToday={dateString === today}
+        isInGrow={dateString >= startDate && dateString <= endDate}
+        onPress={onSelectDate}
+      />
+    );
+  }
+
+  return (
+    <Card gap="none" style={styles.card}>
+      <CalendarHeader monthStart={monthStart} onChangeMonth={setMonthStart} />
+      <Calendar
+        key={monthStart}
+        initialDate={monthStart}
+        firstDay={1}
+        hideExtraDays
+        customHeader={renderNothing}
+        dayComponent={renderDay}
+        theme={CALENDAR_THEME}
+        style={styles.calendar}
+      />
+      <Row wrap justify="center" style={styles.legend}>
+        {CALENDAR_MARKS.map(mark => (
+          <Row key={mark} gap="xs">
+            <Icon
+              name={MARK_APPEARANCE[mark].icon}
+              color={MARK_APPEARANCE[mark].tone}
+              size={12}
+            />
+            <AppText variant="small" color="muted">
+              {t(`plan.marks.${mark}`)}
+            </AppText>
+          </Row>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  legend: { columnGap: SPACING.md, rowGap: SPACING.xs, paddingTop: SPACING.sm },
+});

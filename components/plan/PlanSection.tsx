@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { WriteGuard } from '@/components/billing/WriteGuard';
+import { AppButton, ScrollBody, SectionHeader } from '@/components/ui';
+import type { GrowState } from '@/domain/dayPlan';
+import { NEXT_STAGE } from '@/domain/stage';
+import { useMoveStage } from '@/hooks/grows/useGrowMutations';
+import { useDayPlan } from '@/hooks/today/useDayPlan';
+import { PlanCalendar } from './PlanCalendar';
+import { StageDateList } from './StageDateList';
+
+interface PlanSectionProps {
+  state: GrowState;
+}
+
+export function PlanSection({ state }: PlanSectionProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { grow } = state;
+  const { date: today, progress } = useDayPlan(state);
+  const moveStage = useMoveStage(grow);
+  // A stage lasts at least one day.
+  const nextStage =
+    progress.stage !== 'finished' && progress.dayInStage > 1
+      ? NEXT_STAGE[progress.stage]
+      : null;
+
+  return (
+    <ScrollBody>
+      <PlanCalendar
+        state={state}
+        onSelectDate={date =>
+          navigation.navigate('PlanDay', { growId: grow.id, date })
+        }
+      />
+      <SectionHeader title={t('plan.stages')} />
+      <WriteGuard>
+        <StageDateList
+          schedule={grow}
+          finishedOn={grow.finishedOn}
+          onMove={(stage, date) => moveStage.mutate({ stage, date })}
+        />
+        {nextStage && (
+          <AppButton
+            variant="tonal"
+            icon="play-skip-forward-outline"
+            label={t(`plan.startToday.${nextStage}`)}
+            onPress={() => moveStage.mutate({ stage: nextStage, date: today })}
+          />
+        )}
+      </WriteGuard>
+    </ScrollBody>
+  );
+}

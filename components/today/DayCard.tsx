@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { Column, ListCard, Notice, SectionHeader } from '@/components/ui';
+import type { GrowState } from '@/domain/dayPlan';
+import type { LocalDate } from '@/domain/localDate';
+import { isGrowingStage } from '@/domain/stage';
+import { useDayPlan } from '@/hooks/today/useDayPlan';
+import { DayHero } from './DayHero';
+import { PlanTaskRow } from './PlanTaskRow';
+import { StageChangeCard } from './StageChangeCard';
+import { TargetTiles } from './TargetTiles';
+import { WateringCard } from './WateringCard';
+
+interface DayCardProps {
+  state: GrowState;
+  /** Defaults to today. Any other day is read-only. */
+  date?: LocalDate;
+  onOpenGrow?: () => void;
+}
+
+/** Everything that one grow needs on one day. */
+export function DayCard({
+  state,
+  date: requestedDate,
+  onOpenGrow,
+}: DayCardProps) {
+  const { t } = useTranslation();
+  const { grow } = state;
+  const dayPlan = useDayPlan(state, requestedDate);
+  const { date, stageChange, tasks, watering, climate, light } = dayPlan;
+  const { stage, daysUntilStart } = dayPlan.progress;
+  const stageNote = isGrowingStage(stage) ? 'noPots' : stage;
+
+  return (
+    <Column gap="md">
+      <DayHero grow={grow} dayPlan={dayPlan} onPress={onOpenGrow} />
+      {stageChange && (
+        <StageChangeCard grow={grow} stageChange={stageChange} date={date} />
+      )}
+      {tasks.length > 0 && (
+        <ListCard>
+          {tasks.map(task => (
+            <PlanTaskRow
+              key={task.key}
+              growId={grow.id}
+              task={task}
+              date={date}
+            />
+          ))}
+        </ListCard>
+      )}
+      {watering ? (
+        <WateringCard
+          growId={grow.id}
+          watering={watering}
+          stage={stage}
+          date={date}
+        />
+      ) : (
+        <Notice
+          tone="primary"
+          message={t(
+            `today.notes.${daysUntilStart > 0 ? 'notStarted' : stageNote}`
+          )}
+        />
+      )}
+      {climate && (
+        <>
+          <SectionHeader title={t('today.targets.title')} />
+          <TargetTiles stage={stage} climate={climate} light={light} />
+        </>
+      )}
+    </Column>
+  );
+}

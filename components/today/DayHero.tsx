@@ -1,0 +1,45 @@
+import { GrowCover } from '@/components/grows/GrowCover';
+import { StageProgressBar } from '@/components/grows/StageProgressBar';
+import { AppText, Column, HeroCard, Row } from '@/components/ui';
+import type { DayPlan } from '@/domain/dayPlan';
+import type { Grow } from '@/domain/grow';
+import { useGrowLabels } from '@/hooks/grows/useGrowLabels';
+import { useFormatter } from '@/hooks/useFormatter';
+import { joinDetails } from '@/locales/formatter';
+
+interface DayHeroProps {
+  grow: Grow;
+  dayPlan: DayPlan;
+  onPress: (() => void) | undefined;
+}
+
+export function DayHero({ grow, dayPlan, onPress }: DayHeroProps) {
+  const { formatDate } = useFormatter();
+  const labels = useGrowLabels(grow, dayPlan);
+  const { date, progress, stagePlan } = dayPlan;
+  return (
+    <HeroCard hasGlow onPress={onPress}>
+      <Row gap="sm" align="flex-start">
+        <Column fill>
+          <AppText variant="overline" color="onHeroMuted">
+            {joinDetails(grow.name, formatDate(date, 'medium'))}
+          </AppText>
+          <AppText
+            variant={progress.daysUntilStart > 0 ? 'title' : 'display'}
+            color="onHero"
+          >
+            {labels.day}
+          </AppText>
+          <AppText color="onHeroMuted">{labels.stageWeekOfTotal}</AppText>
+        </Column>
+        <GrowCover growId={grow.id} stage={progress.stage} size={88} />
+      </Row>
+      <StageProgressBar
+        stagePlan={stagePlan}
+        date={date}
+        color="accent"
+        trackColor="heroTrack"
+      />
+    </HeroCard>
+  );
+}

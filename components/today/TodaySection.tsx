@@ -1,0 +1,15 @@
+import { ScrollBody } from '@/components/ui';
+import type { GrowState } from '@/domain/dayPlan';
+import { DayCard } from './DayCard';
+
+interface TodaySectionProps {
+  state: GrowState;
+}
+
+export function TodaySection({ state }: TodaySectionProps) {
+  return (
+    <ScrollBody>
+      <DayCard state={state} />
+    </ScrollBody>
+  );
+}

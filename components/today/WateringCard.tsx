@@ -1,0 +1,124 @@
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { WriteGuard } from '@/components/billing/WriteGuard';
+import {
+  AppButton,
+  AppText,
+  Card,
+  CheckCircle,
+  Column,
+  IconChip,
+  Row,
+  ValueText,
+} from '@/components/ui';
+import type { LocalDate } from '@/domain/localDate';
+import type { Stage } from '@/domain/stage';
+import { getWaterRangeL, type WateringPlan } from '@/domain/watering';
+import { useLogDueWatering } from '@/hooks/today/useTodayMutations';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useToday';
+import { joinDetails } from '@/locales/formatter';
+import { FeedMix } from './FeedMix';
+import { StillWetButton } from './StillWetButton';
+import { TASK_APPEARANCE } from './taskAppearance';
+
+interface WateringCardProps {
+  growId: string;
+  watering: WateringPlan;
+  stage: Stage;
+  date: LocalDate;
+}
+
+export function WateringCard({
+  growId,
+  watering,
+  stage,
+  date,
+}: WateringCardProps) {
+  const { t } = useTranslation();
+  const {
+    formatValue,
+    formatQuantity,
+    formatRelativeDate,
+    formatPotName,
+    getUnitSymbol,
+  } = useFormatter();
+  const today = useToday();
+  const logWatering = useLogDueWatering(growId, watering);
+  const { status, pots, lastWateredOn, nextDueDate } = watering;
+  const action = watering.feed.doses.length > 0 ? 'feed' : 'water';
+  const isToday = date === today;
+  const canLog = isToday && status === 'due';
+
+  function getTitle(): string {
+    if (status === 'due')
+      return t(`today.${action}.due`, { count: pots.length });
+    if (status === 'done') return t(`today.${action}.done`);
+    if (date < today) return t('today.watering.plannedAmount');
+    if (nextDueDate === null) return t('today.watering.noneLeft');
+    return t('today.watering.nextTitle', {
+      date: formatRelativeDate(nextDueDate, today),
+    });
+  }
+
+  const title = getTitle();
+  const subtitle = joinDetails(
+    pots.length > 1
+      ? t('today.watering.perPot', {
+          volume: formatQuantity(getWaterRangeL(watering), 'volume'),
+        })
+      : pots.map(({ pot }) => formatPotName(pot)).join(),
+    status === 'done'
+      ? nextDueDate &&
+          t('today.watering.next', {
+            date: formatRelativeDate(nextDueDate, today),
+          })
+      : isToday &&
+          lastWateredOn &&
+          t(`today.${action}.last`, {
+            date: formatRelativeDate(lastWateredOn, today),
+          })
+  );
+
+  return (
+    <WriteGuard>
+      <Card>
+        <Row gap="md">
+          {canLog || status === 'done' ? (
+            <CheckCircle
+              label={title}
+              isChecked={!canLog}
+              onPress={canLog ? logWatering.mutate : undefined}
+            />
+          ) : (
+            <IconChip {...TASK_APPEARANCE.water} />
+          )}
+          <Column fill>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="muted">
+              {subtitle}
+            </AppText>
+          </Column>
+          <ValueText
+            variant="title"
+            value={formatValue(watering.totalWaterL, 'volume')}
+            unit={getUnitSymbol('volume')}
+          />
+        </Row>
+        <Divider bold />
+        <FeedMix watering={watering} stage={stage} />
+        {canLog && (
+          <Row gap="sm" wrap>
+            <AppButton
+              fill
+              icon="water"
+              label={t(`today.${action}.log`, { count: pots.length })}
+              onPress={logWatering.mutate}
+            />
+            <StillWetButton pots={pots.map(({ pot }) => pot)} />
+          </Row>
+        )}
+      </Card>
+    </WriteGuard>
+  );
+}
