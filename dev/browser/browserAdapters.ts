@@ -1,0 +1,39 @@
+import type { Adapters } from '@/services/adapters/adapters';
+import { systemClock } from '@/services/adapters/clock';
+import type { DeviceAdapterOptions } from '@/services/adapters/deviceAdapters';
+import { ExpoNetworkStatus } from '@/services/adapters/networkStatus';
+import { getAdapter } from 'axios';
+import { Asset } from 'expo-asset';
+import { createStore, del, get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
+import sqlWasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
+import { FakeNotifier } from '../fakes/fakeNotifier';
+import { fakeSecureStorage } from '../fakes/fakeSecureStorage';
+import { SqlJsDatabaseStorage } from '../fakes/sqlJsDatabaseStorage';
+
+async function createDatabaseStorage(): Promise<SqlJsDatabaseStorage> {
+  const sqlJs = await initSqlJs({
+    locateFile: () => Asset.fromModule(sqlWasmAsset).uri,
+  });
+  const store = createStore('canoplan-databases', 'files');
+  return new SqlJsDatabaseStorage(sqlJs, {
+    get: accountId => get(accountId, store),
+    set: (accountId, bytes) => set(accountId, bytes, store),
+    delete: accountId => del(accountId, store),
+  });
+}
+
+export async function createBrowserAdapters({
+  apiUrl,
+  billing,
+}: DeviceAdapterOptions): Promise<Adapters> {
+  return {
+    apiTransport: { baseUrl: apiUrl, sendRequest: getAdapter('xhr') },
+    billing,
+    clock: systemClock,
+    databaseStorage: await createDatabaseStorage(),
+    networkStatus: new ExpoNetworkStatus(),
+    notifier: new FakeNotifier(),
+    secureStorage: fakeSecureStorage,
+  };
+}

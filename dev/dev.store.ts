@@ -1,0 +1,36 @@
+import { NO_ENTITLEMENT, type Entitlement } from '@/domain/entitlement';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface DevState {
+  dayOffset: number;
+  isOffline: boolean;
+  /** What the fake store has sold. */
+  storeEntitlement: Entitlement;
+}
+
+/** The state of the fakes, which survives a reload. */
+export const useDevStore = create<DevState>()(
+  persist(
+    (): DevState => ({
+      dayOffset: 0,
+      isOffline: false,
+      storeEntitlement: NO_ENTITLEMENT,
+    }),
+    {
+      name: 'dev',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    }
+  )
+);
+
+export function subscribeToDevField(
+  field: keyof DevState,
+  listener: () => void
+): () => void {
+  return useDevStore.subscribe((state, previousState) => {
+    if (state[field] !== previousState[field]) listener();
+  });
+}

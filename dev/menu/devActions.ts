@@ -1,0 +1,98 @@
+import type { Entitlement } from '@/domain/entitlement';
+import { openAccountScope, type AccountScope } from '@/services/accountScope';
+import {
+  createAppScope,
+  requestSignInCode,
+  verifySignInCode,
+} from '@/services/session.service';
+import { useEntitlementStore } from '@/stores/entitlement.store';
+import { useSessionStore } from '@/stores/session.store';
+import { useDevStore } from '../dev.store';
+import type { DevAdapters } from '../devAdapters';
+import { loadSampleData } from '../samples/sampleData';
+
+const TEST_GROWER_EMAIL = 'grower@example.com';
+
+export interface DevAction {
+  label: string;
+  run: (adapters: DevAdapters) => unknown;
+  /** True when the action writes to the database behind the app's query cache. */
+  needsRestart?: boolean;
+}
+
+async function signInAsTestGrower(adapters: DevAdapters): Promise<void> {
+  const scope = createAppScope(adapters);
+  await requestSignInCode(scope, TEST_GROWER_EMAIL, 'en');
+  const { code } = await scope.api.sendAnonymousRequest<{ code: string }>({
+    url: '/dev/inbox/latest-code',
+    params: { email: TEST_GROWER_EMAIL },
+  });
+  useSessionStore.setState({ isAgeConfirmed: true });
+  await verifySignInCode(scope, { email: TEST_GROWER_EMAIL, code });
+}
+
+function openCurrentAccount(adapters: DevAdapters): Promise<AccountScope> {
+  const { account } = useSessionStore.getState();
+  if (!account) throw new Error('account is null: sign in first');
+  return openAccountScope(createAppScope(adapters), account.id);
+}
+
+function buildEntitlementAction(
+  label: string,
+  tier: Entitlement['tier'],
+  status: Entitlement['status']
+): DevAction {
+  return {
+    label,
+    run: ({ billing }) =>
+      useEntitlementStore.setState({
+        entitlement: billing.setEntitlement({ tier, status, period: 'yearly' }),
+      }),
+  };
+}
+
+function buildDateAction(label: string, dayCount: number): DevAction {
+  return {
+    label,
+    run: () =>
+      useDevStore.setState(({ dayOffset }) => ({
+        dayOffset: dayOffset + dayCount,
+      })),
+  };
+}
+
+export const DEV_ACTION_GROUPS: Record<string, DevAction[]> = {
+  Account: [
+    { label: 'Sign in as test grower', run: signInAsTestGrower },
+    {
+      label: 'Load sample grows',
+      run: async adapters => loadSampleData(await openCurrentAccount(adapters)),
+      needsRestart: true,
+    },
+  ],
+  Entitlement: [
+    buildEntitlementAction('Trial', 'premium', 'trial'),
+    buildEntitlementAction('Plus', 'plus', 'active'),
+    buildEntitlementAction('Premium', 'premium', 'active'),
+    buildEntitlementAction('Grace', 'premium', 'grace'),
+    buildEntitlementAction('Expired', 'premium', 'expired'),
+    buildEntitlementAction('Never subscribed', 'none', 'expired'),
+  ],
+  Date: [
+    buildDateAction('−1 day', -1),
+    buildDateAction('+1 day', 1),
+    buildDateAction('+7 days', 7),
+    buildDateAction('+30 days', 30),
+    { label: 'Real date', run: () => useDevStore.setState({ dayOffset: 0 }) },
+  ],
+  Network: [
+    {
+      label: 'Go offline',
+      run: () => useDevStore.setState({ isOffline: true }),
+    },
+    {
+      label: 'Go online',
+      run: () => useDevStore.setState({ isOffline: false }),
+    },
+  ],
+};
