@@ -54,7 +54,7 @@ export const CLIMATE_TARGETS = {
 export const DEFAULT_LEAF_OFFSET_C = 2;
 
 /** Coefficients of the Tetens equation. */
-export const TETENS = { kPa: 0.6108, slope: 17.27, offsetC: 237.3 };
+const TETENS = { kPa: 0.6108, slope: 17.27, offsetC: 237.3 };
 
 export function calculateSaturationPressureKpa(tempC: number): number {
   return (
@@ -72,4 +72,23 @@ export function calculateVpdKpa(
     calculateSaturationPressureKpa(airTempC - leafOffsetC) -
     (calculateSaturationPressureKpa(airTempC) * rh) / 100
   );
+}
+
+/** The inverse of `calculateVpdKpa`. The result can lie outside 0 to 100. */
+export function calculateRhForVpd(
+  airTempC: number,
+  vpdKpa: number,
+  leafOffsetC: number
+): number {
+  const vapourPressureKpa =
+    calculateSaturationPressureKpa(airTempC - leafOffsetC) - vpdKpa;
+  return (vapourPressureKpa / calculateSaturationPressureKpa(airTempC)) * 100;
+}
+
+/** `rh` must be > 0. */
+export function calculateDewPointC(airTempC: number, rh: number): number {
+  const gamma =
+    Math.log(rh / 100) +
+    (TETENS.slope * airTempC) / (airTempC + TETENS.offsetC);
+  return (TETENS.offsetC * gamma) / (TETENS.slope - gamma);
 }

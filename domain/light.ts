@@ -25,6 +25,8 @@ export interface LightPlan extends LightTargets {
 type LampRating = Pick<LampSpecification, 'technology' | 'watts'>;
 
 const CM2_PER_M2 = 10_000;
+/** Converts µmol/s to mol per hour. */
+const MOL_PER_HOUR_FACTOR = 0.0036;
 const DIMMER_STEP_PCT = 5;
 const DISCHARGE_LAMP = {
   extraHeightCm: 15,
@@ -110,6 +112,26 @@ export function calculatePpfd(
   return (ppf * dimmerPct) / 100 / areaM2;
 }
 
+/** Returns mol per day: per m² (the DLI) for a PPFD, in total for a PPF. */
+export function calculateDailyLightMol(
+  photonFlux: number,
+  hours: number
+): number {
+  return photonFlux * hours * MOL_PER_HOUR_FACTOR;
+}
+
+export function calculatePpfdForDli(dli: number, hours: number): number {
+  return dli / (hours * MOL_PER_HOUR_FACTOR);
+}
+
+/** A result above 100 means that the lamp cannot reach `targetPpfd`. */
+export function calculateDimmerPct(
+  targetPpfd: number,
+  fullPowerPpfd: number
+): number {
+  return (targetPpfd / fullPowerPpfd) * 100;
+}
+
 function isInFootprint(position: Position, lamp: Lamp): boolean {
   return (
     Math.abs(position.xCm - lamp.xCm) <= lamp.footprintWCm / 2 &&
@@ -143,7 +165,7 @@ export function suggestDimmer(
   );
   if (maxPpfd === 0) return null;
 
-  const exactPct = (getMidpoint(ppfd) / maxPpfd) * 100;
+  const exactPct = calculateDimmerPct(getMidpoint(ppfd), maxPpfd);
   const roundedPct = Math.round(exactPct / DIMMER_STEP_PCT) * DIMMER_STEP_PCT;
   const allowedPct = { min: Math.max(...lamps.map(getMinDimmerPct)), max: 100 };
   return {

@@ -29,4 +29,6 @@ export const NUMBER_RULES = {
   lampFootprint: { quantity: 'length', min: 10, max: 1000 },
   feedStrength: { quantity: 'percent', min: 10, max: 200, isInteger: true },
   wateringInterval: { quantity: 'count', min: 1, max: 14, isInteger: true },
+  energyPrice: { quantity: 'energyPrice', min: 0, max: 1000 },
+  money: { quantity: 'money', min: 0, max: 1_000_000 },
 } satisfies Record<string, NumberRule>;

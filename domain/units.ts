@@ -26,6 +26,8 @@ export interface Unit {
 
 const LITRES_PER_US_GALLON = 3.785411784;
 const CM_PER_INCH = 2.54;
+const METRES_PER_FOOT = 0.3048;
+const LITRES_PER_CUBIC_FOOT = 28.316846592;
 const GRAMS_PER_OUNCE = 28.349523125;
 
 /** The units in which values are stored. */
@@ -47,6 +49,17 @@ const METRIC_UNITS = {
   power: { symbol: 'W', decimals: 0, hasThousands: true },
   ppf: { symbol: 'µmol/s', decimals: 0, hasThousands: true },
   ppfd: { symbol: 'µmol/m²/s', decimals: 0, hasThousands: true },
+  dli: { symbol: 'mol/m²/d', decimals: 1 },
+  hours: { symbol: 'h', decimals: 1 },
+  area: { symbol: 'm²', decimals: 2 },
+  roomVolume: { symbol: 'm³', decimals: 2 },
+  gasVolume: { symbol: 'L', decimals: 2 },
+  co2: { symbol: 'ppm', decimals: 0, hasThousands: true },
+  energy: { symbol: 'kWh', decimals: 1, hasThousands: true },
+  // Amounts of money are in the user's own currency, which the app never converts.
+  money: { symbol: '', decimals: 2, minDecimals: 2, hasThousands: true },
+  energyPrice: { symbol: '/kWh', decimals: 4, minDecimals: 2 },
+  weightPrice: { symbol: '/g', decimals: 2, minDecimals: 2 },
 } satisfies Record<string, Unit>;
 
 export type Quantity = keyof typeof METRIC_UNITS;
@@ -60,6 +73,15 @@ const IMPERIAL_UNITS: Partial<Record<Quantity, Unit>> = {
   temperature: { symbol: '°F', decimals: 1, factor: 1.8, offset: 32 },
   roundedTemperature: { symbol: '°F', decimals: 0, factor: 1.8, offset: 32 },
   temperatureDelta: { symbol: '°F', decimals: 1, factor: 1.8 },
+  area: { symbol: 'ft²', decimals: 1, factor: 1 / METRES_PER_FOOT ** 2 },
+  roomVolume: { symbol: 'ft³', decimals: 1, factor: 1 / METRES_PER_FOOT ** 3 },
+  gasVolume: { symbol: 'ft³', decimals: 3, factor: 1 / LITRES_PER_CUBIC_FOOT },
+  weightPrice: {
+    symbol: '/oz',
+    decimals: 2,
+    minDecimals: 2,
+    factor: GRAMS_PER_OUNCE,
+  },
 };
 
 const EC_UNITS: Record<EcScale, Unit> = {
