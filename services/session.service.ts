@@ -1,19 +1,30 @@
 import type { Language } from '@/domain/settings';
 import { useSessionStore } from '@/stores/session.store';
 import type { ApiSchemas } from '@/types/api';
-import { loadAccountStores, type AppScope } from './accountScope';
+import {
+  ACCOUNT_STORES,
+  loadAccountStores,
+  type AccountScope,
+  type AppScope,
+} from './accountScope';
 import type { Adapters } from './adapters/adapters';
 import { ApiClient } from './api/apiClient';
 import { deleteTokens, readTokens, writeTokens } from './api/tokenStorage';
+import { hasErrorCode } from './errors';
 
 export function createAppScope(adapters: Adapters): AppScope {
-  return { adapters, api: new ApiClient(adapters, () => endSession(adapters)) };
+  const api = new ApiClient(adapters, error => {
+    const { account } = useSessionStore.getState();
+    return account && error.code === 'account_deleted'
+      ? endDeletedSession(adapters, account.id)
+      : endSession(adapters);
+  });
+  return { adapters, api };
 }
 
 /** Loads the stored session without the network. */
-export async function restoreSession({
-  secureStorage,
-}: Adapters): Promise<void> {
+export async function restoreSession(adapters: Adapters): Promise<void> {
+  const { secureStorage } = adapters;
   await useSessionStore.persist.rehydrate();
   if (!useSessionStore.persist.hasHydrated())
     throw new Error('store "session" could not be read');
@@ -25,6 +36,7 @@ export async function restoreSession({
     // A system backup restores the stored account without its tokens.
     useSessionStore.setState({ account: null });
   }
+  await eraseDeletedAccounts(adapters);
 }
 
 export function requestSignInCode(
@@ -71,4 +83,44 @@ export async function signOut({ adapters, api }: AppScope): Promise<void> {
   void api
     .sendAnonymousRequest({ method: 'POST', url: '/auth/sign-out', data })
     .catch(() => undefined);
+}
+
+/** Every step is repeatable, and an id is dropped last, so the next start finishes an interrupted erasure. */
+async function eraseDeletedAccounts(adapters: Adapters): Promise<void> {
+  for (const accountId of useSessionStore.getState().deletedAccountIds) {
+    await adapters.databaseStorage.deleteDatabase(accountId);
+    await Promise.all(
+      ACCOUNT_STORES.map(store => store.eraseAccount(accountId))
+    );
+    await useSessionStore.setState(({ deletedAccountIds }) => ({
+      deletedAccountIds: deletedAccountIds.filter(id => id !== accountId),
+    }));
+  }
+}
+
+async function endDeletedSession(
+  adapters: Adapters,
+  accountId: string
+): Promise<void> {
+  await useSessionStore.setState(({ deletedAccountIds }) => ({
+    deletedAccountIds: [...deletedAccountIds, accountId],
+  }));
+  if (useSessionStore.getState().account?.id === accountId)
+    await endSession(adapters);
+  await eraseDeletedAccounts(adapters);
+}
+
+/** Erases local data only after the server confirms the deletion. */
+export async function deleteAccount({
+  adapters,
+  api,
+  accountId,
+}: AccountScope): Promise<void> {
+  try {
+    await api.sendRequest({ method: 'DELETE', url: '/account' });
+  } catch (error) {
+    // `account_deleted` confirms an earlier request whose response was lost.
+    if (!hasErrorCode(error, 'account_deleted')) throw error;
+  }
+  await endDeletedSession(adapters, accountId);
 }

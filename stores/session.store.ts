@@ -8,12 +8,21 @@ export type Account = ApiSchemas['AccountResponse'];
 interface SessionState {
   isAgeConfirmed: boolean;
   account: Account | null;
+  /** Accounts that the server has deleted and whose local data is not yet erased. */
+  deletedAccountIds: string[];
 }
 
 export const useSessionStore = create<SessionState>()(
-  persist((): SessionState => ({ isAgeConfirmed: false, account: null }), {
-    name: 'session',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  })
+  persist(
+    (): SessionState => ({
+      isAgeConfirmed: false,
+      account: null,
+      deletedAccountIds: [],
+    }),
+    {
+      name: 'session',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    }
+  )
 );

@@ -25,6 +25,7 @@ export type RootStackParamList = {
   FirstPaywall: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Paywall: undefined;
+  About: undefined;
   Grow: { growId: string; section?: GrowSection };
   /** Without `growId` it creates a grow, starting from `preset`. */
   GrowEditor: { growId?: string; preset?: Partial<GrowFormInput> };

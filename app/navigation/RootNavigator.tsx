@@ -4,10 +4,12 @@ import { Portal } from 'react-native-paper';
 import { useAppTheme } from '@/contexts/AppThemeContext';
 import { useEntitlement } from '@/hooks/billing/useEntitlement';
 import type { RootStackParamList } from '@/types/navigation';
+import { BackgroundTasks } from '../BackgroundTasks';
 import { PaywallScreen } from '../screens/billing/PaywallScreen';
 import { GrowEditorScreen } from '../screens/grows/GrowEditorScreen';
 import { GrowScreen } from '../screens/grows/GrowScreen';
 import { PlanDayScreen } from '../screens/grows/PlanDayScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
 import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
@@ -18,6 +20,7 @@ const SUBSCRIBER_SCREENS = (
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="Grow" component={GrowScreen} />
     <Stack.Screen name="PlanDay" component={PlanDayScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
     <Stack.Group screenOptions={EDITOR_OPTIONS}>
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="GrowEditor" component={GrowEditorScreen} />
@@ -39,6 +42,7 @@ export function RootNavigator() {
             <Stack.Screen name="FirstPaywall" component={PaywallScreen} />
           )}
         </Stack.Navigator>
+        <BackgroundTasks />
       </Portal.Host>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { TabParamList } from '@/types/navigation';
 import { GrowListScreen } from '../screens/grows/GrowListScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { TabBar } from './TabBar';
 
@@ -14,6 +15,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Grows" component={GrowListScreen} />
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,7 @@
+import { useReminderTap } from '@/hooks/reminders/useReminderTap';
+
+/** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
+export function BackgroundTasks() {
+  useReminderTap();
+  return null;
+}
