@@ -3,6 +3,11 @@ import {
   type AxiosAdapter,
   type InternalAxiosRequestConfig,
 } from 'axios';
+import type {
+  ApiTransport,
+  SocketRequest,
+  UploadFile,
+} from '@/services/adapters/apiTransport';
 import type { ApiSchemas } from '@/types/api';
 
 export const VALID_CODE = '482913';
@@ -27,6 +32,9 @@ export function buildErrorResponse(
 export class FakeApiServer {
   readonly baseUrl = 'http://localhost';
   readonly requests: InternalAxiosRequestConfig[] = [];
+  /** The open WebSockets. A test answers one through its `onFrame`. */
+  readonly sockets = new Set<SocketRequest>();
+  readonly uploadedFiles: UploadFile[] = [];
   private readonly routes = new Map<string, RouteHandler>();
   private sessionCount = 0;
 
@@ -73,6 +81,20 @@ export class FakeApiServer {
         response
       );
     return response;
+  };
+
+  readonly openSocket: ApiTransport['openSocket'] = request => {
+    this.sockets.add(request);
+    return () => this.sockets.delete(request);
+  };
+
+  readonly appendFile: ApiTransport['appendFile'] = async (
+    form,
+    fieldName,
+    file
+  ) => {
+    this.uploadedFiles.push(file);
+    form.append(fieldName, file.name);
   };
 
   private createSession(email: string): FakeResponse {

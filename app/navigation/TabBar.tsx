@@ -20,6 +20,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(buildStyles);
   const tabNames = state.routeNames as (keyof TabParamList)[];
 
+  function openTab(name: keyof TabParamList, index: number): void {
+    navigation.navigate(name);
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes[index]?.key ?? name,
+      canPreventDefault: true,
+    });
+  }
+
   return (
     <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabNames.map((name, index) => {
@@ -32,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={label}
             aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => openTab(name, index)}
             style={styles.tab}
           >
             <View style={[styles.pill, isActive && styles.activePill]}>

@@ -2,7 +2,6 @@ import type { Adapters } from '@/services/adapters/adapters';
 import { systemClock } from '@/services/adapters/clock';
 import type { DeviceAdapterOptions } from '@/services/adapters/deviceAdapters';
 import { ExpoNetworkStatus } from '@/services/adapters/networkStatus';
-import { getAdapter } from 'axios';
 import { Asset } from 'expo-asset';
 import { createStore, del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
@@ -10,6 +9,7 @@ import sqlWasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 import { FakeNotifier } from '../fakes/fakeNotifier';
 import { fakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { SqlJsDatabaseStorage } from '../fakes/sqlJsDatabaseStorage';
+import { createBrowserApiTransport } from './browserApiTransport';
 
 async function createDatabaseStorage(): Promise<SqlJsDatabaseStorage> {
   const sqlJs = await initSqlJs({
@@ -28,7 +28,7 @@ export async function createBrowserAdapters({
   billing,
 }: DeviceAdapterOptions): Promise<Adapters> {
   return {
-    apiTransport: { baseUrl: apiUrl, sendRequest: getAdapter('xhr') },
+    apiTransport: createBrowserApiTransport(apiUrl),
     billing,
     clock: systemClock,
     databaseStorage: await createDatabaseStorage(),

@@ -1,4 +1,8 @@
-import type { Adapters, ApiTransport } from '@/services/adapters/adapters';
+import type { Adapters } from '@/services/adapters/adapters';
+import type {
+  ApiTransport,
+  SocketRequest,
+} from '@/services/adapters/apiTransport';
 import type { Unsubscribe } from '@/services/adapters/listenerSet';
 import type { NetworkStatus } from '@/services/adapters/networkStatus';
 import { AxiosError } from 'axios';
@@ -23,6 +27,21 @@ export class DevNetwork implements NetworkStatus {
               )
             )
           : base.apiTransport.sendRequest(config),
+      openSocket: request => this.openSocket(request),
+    };
+  }
+
+  /** Going offline also cuts an open connection. */
+  private openSocket(request: SocketRequest): Unsubscribe {
+    if (useDevStore.getState().isOffline) {
+      const timer = setTimeout(request.onClose);
+      return () => clearTimeout(timer);
+    }
+    const closeSocket = this.base.apiTransport.openSocket(request);
+    const unsubscribe = subscribeToDevField('isOffline', request.onClose);
+    return () => {
+      unsubscribe();
+      closeSocket();
     };
   }
 

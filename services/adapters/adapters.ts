@@ -1,15 +1,10 @@
-import type { AxiosAdapter } from 'axios';
+import type { ApiTransport } from './apiTransport';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { DatabaseStorage } from './databaseStorage';
 import type { NetworkStatus } from './networkStatus';
 import type { Notifier } from './notifier';
 import type { SecureStorage } from './secureStorage';
-
-export interface ApiTransport {
-  baseUrl: string;
-  sendRequest: AxiosAdapter;
-}
 
 /** Everything outside the app's own code. The entry point passes it to `App`. */
 export interface Adapters {

@@ -1,5 +1,5 @@
-import { getAdapter } from 'axios';
 import type { Adapters } from './adapters';
+import { createApiTransport } from './apiTransport';
 import type { Billing } from './billing';
 import { systemClock } from './clock';
 import { ExpoDatabaseStorage } from './databaseStorage';
@@ -18,7 +18,7 @@ export function createDeviceAdapters({
   billing,
 }: DeviceAdapterOptions): Adapters {
   return {
-    apiTransport: { baseUrl: apiUrl, sendRequest: getAdapter('xhr') },
+    apiTransport: createApiTransport(apiUrl),
     billing,
     clock: systemClock,
     databaseStorage: new ExpoDatabaseStorage(),

@@ -11,7 +11,7 @@ import type { Adapters } from '../adapters/adapters';
 import { AppError, hasErrorCode } from '../errors';
 import { readTokens, writeTokens, type SessionTokens } from './tokenStorage';
 
-const REQUEST_TIMEOUT_MS = 30_000;
+export const REQUEST_TIMEOUT_MS = 30_000;
 const EXPIRY_MARGIN_MS = 30_000;
 
 function toAppError(error: unknown): unknown {
