@@ -5,7 +5,7 @@ export const BILLING_PERIODS = ['monthly', 'yearly'] as const;
 export type BillingPeriod = (typeof BILLING_PERIODS)[number];
 
 export interface Entitlement {
-  /** `none` for an account that has never subscribed. */
+  /** `none` when this phone has never seen a subscription for the account. */
   tier: 'none' | PaidTier;
   period: BillingPeriod;
   status: 'trial' | 'active' | 'grace' | 'expired';
@@ -27,4 +27,33 @@ export function hasWriteAccess(entitlement: Entitlement): boolean {
 
 export function hasPremiumAccess(entitlement: Entitlement): boolean {
   return hasWriteAccess(entitlement) && entitlement.tier === 'premium';
+}
+
+type Plan = Pick<Entitlement, 'tier' | 'period'>;
+
+export function isSamePlan(first: Plan, second: Plan): boolean {
+  return first.tier === second.tier && first.period === second.period;
+}
+
+interface EntitlementSources {
+  cached: Entitlement;
+  store: Entitlement;
+  /** Null when the server gave no answer. */
+  server: Entitlement | null;
+}
+
+/** Either the store or the server can grant access. It ends only when both deny it. */
+export function resolveEntitlement({
+  cached,
+  store,
+  server,
+}: EntitlementSources): Entitlement {
+  const verified = server ?? cached;
+  if (!hasWriteAccess(verified))
+    return hasWriteAccess(store) ? store : { ...cached, status: 'expired' };
+  if (!hasWriteAccess(store)) return verified;
+
+  // Google Play reports the trial, the grace period and the expiry only to the server.
+  if (store.expiresAt === null && isSamePlan(store, verified)) return verified;
+  return server?.tier === 'premium' && store.tier === 'plus' ? server : store;
 }

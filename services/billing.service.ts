@@ -1,24 +1,126 @@
-import { hasWriteAccess } from '@/domain/entitlement';
+import { shallow } from 'zustand/shallow';
+import {
+  hasPremiumAccess,
+  hasWriteAccess,
+  isSamePlan,
+  NO_ENTITLEMENT,
+  resolveEntitlement,
+  type Entitlement,
+} from '@/domain/entitlement';
+import type { Offer } from '@/domain/offer';
 import { useEntitlementStore } from '@/stores/entitlement.store';
-import type { AccountScope } from './accountScope';
-import type { Offer, PurchaseResult } from './adapters/billing';
+import { useSessionStore } from '@/stores/session.store';
+import type { ApiSchemas } from '@/types/api';
+import type { AccountScope, AppScope } from './accountScope';
+import type {
+  PurchaseProof,
+  PurchaseResult,
+  StoreEntitlement,
+} from './adapters/billing';
+import { hasErrorCode } from './errors';
+
+/** `deferred` is a plan change that starts at the next renewal. */
+export type PurchaseOutcome = PurchaseResult['outcome'] | 'deferred';
+
+const VERIFICATION_TIMEOUT_MS = 10_000;
+
+function getCachedEntitlement(): Entitlement {
+  return useEntitlementStore.getState().entitlement;
+}
+
+/** Ignores a result that arrives after its account signed out. */
+function cacheEntitlement(accountId: string, entitlement: Entitlement): void {
+  const isSignedIn = useSessionStore.getState().account?.id === accountId;
+  if (isSignedIn && !shallow(entitlement, getCachedEntitlement()))
+    useEntitlementStore.setState({ entitlement });
+}
+
+/** Submits `proof`, unless it is null, and returns the account's entitlement on the server. */
+async function fetchServerEntitlement(
+  { api }: AppScope,
+  proof: PurchaseProof | null
+): Promise<Entitlement> {
+  const response = await api.sendRequest<ApiSchemas['EntitlementResponse']>({
+    ...(proof
+      ? { method: 'POST', url: '/billing/purchases', data: proof }
+      : { url: '/billing/entitlement' }),
+    timeout: VERIFICATION_TIMEOUT_MS,
+  });
+  return { ...response, period: response.period ?? NO_ENTITLEMENT.period };
+}
+
+/** Grants access even when the server gives no answer, but rejects with `purchase_in_use`. */
+async function activateSubscription(
+  scope: AccountScope,
+  { proof, ...store }: StoreEntitlement
+): Promise<void> {
+  const server = await fetchServerEntitlement(scope, proof).catch(error => {
+    if (hasErrorCode(error, 'purchase_in_use')) throw error;
+    return null;
+  });
+  cacheEntitlement(
+    scope.accountId,
+    resolveEntitlement({ cached: getCachedEntitlement(), store, server })
+  );
+}
 
 export async function purchaseOffer(
-  { adapters }: AccountScope,
-  offer: Offer
-): Promise<PurchaseResult['outcome']> {
-  const result = await adapters.billing.purchase(offer.tier, offer.period);
-  if (result.outcome === 'purchased')
-    useEntitlementStore.setState({ entitlement: result.entitlement });
-  return result.outcome;
+  scope: AccountScope,
+  offer: Pick<Offer, 'tier' | 'period'>
+): Promise<PurchaseOutcome> {
+  const { adapters, accountId } = scope;
+  const result = await adapters.billing.purchase(offer.tier, offer.period, accountId);
+  if (result.outcome !== 'purchased') return result.outcome;
+  await activateSubscription(scope, result.entitlement);
+  return isSamePlan(result.entitlement, offer) ? 'purchased' : 'deferred';
 }
 
 /** Returns false, and changes nothing, when the store has no current subscription. */
-export async function restorePurchases({
-  adapters,
-}: AccountScope): Promise<boolean> {
-  const entitlement = await adapters.billing.restore();
+export async function restorePurchases(scope: AccountScope): Promise<boolean> {
+  const entitlement = await scope.adapters.billing.restore();
   if (!hasWriteAccess(entitlement)) return false;
-  useEntitlementStore.setState({ entitlement });
+  await activateSubscription(scope, entitlement);
   return true;
+}
+
+async function fetchEntitlements(
+  scope: AppScope
+): Promise<{ store: Entitlement; server: Entitlement | null }> {
+  const { proof, ...store } = await scope.adapters.billing.getEntitlement();
+  try {
+    return { store, server: await fetchServerEntitlement(scope, proof) };
+  } catch (error) {
+    if (!hasErrorCode(error, 'purchase_in_use')) return { store, server: null };
+    const server = await fetchServerEntitlement(scope, null);
+    return { store: NO_ENTITLEMENT, server };
+  }
+}
+
+/** Sends the store's proof and updates the cache. Returns false when the server gave no answer. */
+export async function refreshEntitlement(
+  scope: AccountScope,
+  signal?: AbortSignal
+): Promise<boolean> {
+  const cached = getCachedEntitlement();
+  const { store, server } = await fetchEntitlements(scope);
+  // A purchase that completed in the meantime is newer than these answers.
+  const isStale = signal?.aborted || getCachedEntitlement() !== cached;
+  if (!isStale)
+    cacheEntitlement(scope.accountId, resolveEntitlement({ cached, store, server }));
+  return server !== null;
+}
+
+/** Runs `request`. If the server lacks the store's proof of Premium, sends it and retries once. */
+export async function runPremiumRequest<Result>(
+  scope: AppScope,
+  request: () => Promise<Result>
+): Promise<Result> {
+  try {
+    return await request();
+  } catch (error) {
+    if (!hasErrorCode(error, 'premium_required')) throw error;
+    const { proof } = await scope.adapters.billing.getEntitlement();
+    if (!hasPremiumAccess(await fetchServerEntitlement(scope, proof))) throw error;
+    return request();
+  }
 }

@@ -9,7 +9,7 @@ import {
   ValueText,
 } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
-import type { Offer } from '@/services/adapters/billing';
+import type { Offer } from '@/domain/offer';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 

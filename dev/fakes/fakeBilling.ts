@@ -1,18 +1,18 @@
+import { addDays } from 'date-fns/addDays';
 import {
   BILLING_PERIODS,
+  NO_ENTITLEMENT,
   PAID_TIERS,
   type BillingPeriod,
   type Entitlement,
   type PaidTier,
 } from '@/domain/entitlement';
-import type {
-  Billing,
-  Offer,
-  PurchaseResult,
-} from '@/services/adapters/billing';
+import type { Offer } from '@/domain/offer';
+import type { Billing, PurchaseResult, StoreEntitlement } from '@/services/adapters/billing';
 import type { Clock } from '@/services/adapters/clock';
+import { ListenerSet, type Unsubscribe } from '@/services/adapters/listenerSet';
 import { AppError } from '@/services/errors';
-import { addDays } from 'date-fns/addDays';
+import { useSessionStore } from '@/stores/session.store';
 import { useDevStore } from '../dev.store';
 
 const PRICES = {
@@ -22,51 +22,74 @@ const PRICES = {
 const PERIOD_DAYS = { monthly: 30, yearly: 365 };
 const TRIAL_DAYS = 7;
 
-/** A store with fixed prices that charges nothing. The first purchase is a trial. */
+function getCustomerId(): string {
+  return useSessionStore.getState().account?.id ?? 'signed-out';
+}
+
+function readEntitlement(): Entitlement {
+  return useDevStore.getState().storeEntitlements[getCustomerId()] ?? NO_ENTITLEMENT;
+}
+
+function isEligibleForTrial(): boolean {
+  return readEntitlement().tier === 'none';
+}
+
+function requireConnection(): void {
+  if (useDevStore.getState().isOffline) throw new AppError('store_unavailable');
+}
+
+/** A store with fixed prices that charges nothing. Each account's first purchase is a trial. */
 export class FakeBilling implements Billing {
+  readonly managementUrl = 'https://example.com/subscriptions';
+  private readonly listeners = new ListenerSet();
+
   constructor(private readonly clock: Clock) {}
 
   async getOffers(): Promise<Offer[]> {
-    const isEligible = (await this.restore()).tier === 'none';
+    requireConnection();
     return PAID_TIERS.flatMap(tier =>
-      BILLING_PERIODS.map(period => {
-        const price = PRICES[tier][period];
-        return {
-          tier,
-          period,
-          price,
-          displayPrice: `€${price}`,
-          trialDays: isEligible ? TRIAL_DAYS : 0,
-        };
-      })
+      BILLING_PERIODS.map(period => ({
+        tier,
+        period,
+        price: PRICES[tier][period],
+        displayPrice: `€${PRICES[tier][period]}`,
+        trialDays: isEligibleForTrial() ? TRIAL_DAYS : 0,
+      }))
     );
   }
 
-  async purchase(
-    tier: PaidTier,
-    period: BillingPeriod
-  ): Promise<PurchaseResult> {
-    const isEligible = (await this.restore()).tier === 'none';
-    return {
-      outcome: 'purchased',
-      entitlement: this.setEntitlement({
-        tier,
-        period,
-        status: isEligible ? 'trial' : 'active',
-      }),
-    };
+  async purchase(tier: PaidTier, period: BillingPeriod): Promise<PurchaseResult> {
+    requireConnection();
+    const outcome = useDevStore.getState().purchaseOutcome;
+    if (outcome === 'failed') throw new AppError('purchase_failed');
+    if (outcome !== 'purchased') return { outcome };
+    const status = isEligibleForTrial() ? 'trial' : 'active';
+    this.setEntitlement({ tier, period, status });
+    return { outcome, entitlement: await this.getEntitlement() };
   }
 
-  async restore(): Promise<Entitlement> {
-    if (useDevStore.getState().isOffline)
-      throw new AppError('store_unavailable');
+  async restore(): Promise<StoreEntitlement> {
+    requireConnection();
     return this.getEntitlement();
   }
 
-  async getEntitlement(): Promise<Entitlement> {
-    return useDevStore.getState().storeEntitlement;
+  /** The proof has the format that `server/dev/fake_purchases.py` verifies. */
+  async getEntitlement(): Promise<StoreEntitlement> {
+    const entitlement = readEntitlement();
+    const { tier, period, status } = entitlement;
+    const proof = `fake:${tier}:${period}:${status}:${getCustomerId()}`;
+    return { ...entitlement, proof: tier === 'none' ? null : { store: 'app_store', proof } };
   }
 
+  addChangeListener(listener: () => void): Unsubscribe {
+    return this.listeners.add(listener);
+  }
+
+  notifyListeners(): void {
+    this.listeners.notify();
+  }
+
+  /** Changes what the store has sold to the signed-in account, without notifying the app. */
   setEntitlement(plan: Omit<Entitlement, 'expiresAt'>): Entitlement {
     const remainingDays = {
       trial: TRIAL_DAYS,
@@ -74,11 +97,13 @@ export class FakeBilling implements Billing {
       grace: 3,
       expired: -1,
     }[plan.status];
-    const storeEntitlement = {
+    const entitlement = {
       ...plan,
       expiresAt: addDays(this.clock.getNow(), remainingDays).toISOString(),
     };
-    useDevStore.setState({ storeEntitlement });
-    return storeEntitlement;
+    useDevStore.setState(({ storeEntitlements }) => ({
+      storeEntitlements: { ...storeEntitlements, [getCustomerId()]: entitlement },
+    }));
+    return entitlement;
   }
 }

@@ -1,4 +1,7 @@
-import { hasWriteAccess, type Entitlement } from '@/domain/entitlement';
+import { useMemo } from 'react';
+import { useAccountScope } from '@/contexts/ScopeContext';
+import { listGrowSummaries } from '@/database/grow.repository';
+import { hasPremiumAccess, hasWriteAccess, type Entitlement } from '@/domain/entitlement';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 
 export function useEntitlement(): Entitlement {
@@ -7,4 +10,18 @@ export function useEntitlement(): Entitlement {
 
 export function useCanWrite(): boolean {
   return hasWriteAccess(useEntitlement());
+}
+
+export function useHasPremium(): boolean {
+  return hasPremiumAccess(useEntitlement());
+}
+
+/** False once the account has grows: without a subscription they are read-only, never hidden. */
+export function useNeedsFirstPaywall(): boolean {
+  const { database } = useAccountScope();
+  const { tier } = useEntitlement();
+  return useMemo(
+    () => tier === 'none' && listGrowSummaries(database).length === 0,
+    [database, tier]
+  );
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import type { Offer } from '@/services/adapters/billing';
+import type { Offer } from '@/domain/offer';
 import { purchaseOffer, restorePurchases } from '@/services/billing.service';
 
 export function usePaywall() {

@@ -3,28 +3,37 @@ import type {
   Entitlement,
   PaidTier,
 } from '@/domain/entitlement';
+import type { Offer } from '@/domain/offer';
+import type { ApiSchemas } from '@/types/api';
 import { AppError } from '../errors';
+import type { Unsubscribe } from './listenerSet';
 
-export interface Offer {
-  tier: PaidTier;
-  period: BillingPeriod;
-  /** Formatted by the store, in the user's currency. */
-  displayPrice: string;
-  price: number;
-  /** 0 when the user is not eligible for a trial. */
-  trialDays: number;
+export type PurchaseProof = ApiSchemas['PurchaseRequest'];
+
+export interface StoreEntitlement extends Entitlement {
+  /** Null when the store reports no purchase. */
+  proof: PurchaseProof | null;
 }
 
 export type PurchaseResult =
-  | { outcome: 'purchased'; entitlement: Entitlement }
+  | { outcome: 'purchased'; entitlement: StoreEntitlement }
   | { outcome: 'pending' | 'cancelled' };
 
-/** The app store's subscriptions. A failure rejects. */
+/** The app store's subscriptions. A failure rejects with an `AppError`. */
 export interface Billing {
+  /** The store's page for cancelling and for payment details. */
+  readonly managementUrl: string;
   getOffers(): Promise<Offer[]>;
-  purchase(tier: PaidTier, period: BillingPeriod): Promise<PurchaseResult>;
-  restore(): Promise<Entitlement>;
-  getEntitlement(): Promise<Entitlement>;
+  /** Replaces the current subscription, if there is one. */
+  purchase(
+    tier: PaidTier,
+    period: BillingPeriod,
+    accountId: string
+  ): Promise<PurchaseResult>;
+  restore(): Promise<StoreEntitlement>;
+  getEntitlement(): Promise<StoreEntitlement>;
+  /** Calls `listener` after a renewal, a refund or the approval of a pending purchase. */
+  addChangeListener(listener: () => void): Unsubscribe;
 }
 
 function rejectAsUnavailable(): Promise<never> {
@@ -32,8 +41,10 @@ function rejectAsUnavailable(): Promise<never> {
 }
 
 export const unavailableBilling: Billing = {
+  managementUrl: '',
   getOffers: rejectAsUnavailable,
   purchase: rejectAsUnavailable,
   restore: rejectAsUnavailable,
   getEntitlement: rejectAsUnavailable,
+  addChangeListener: () => () => undefined,
 };
