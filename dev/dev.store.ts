@@ -1,4 +1,4 @@
-import { NO_ENTITLEMENT, type Entitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/entitlement';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -6,8 +6,9 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 interface DevState {
   dayOffset: number;
   isOffline: boolean;
-  /** What the fake store has sold. */
-  storeEntitlement: Entitlement;
+  /** What the fake store has sold, by account id. */
+  storeEntitlements: Record<string, Entitlement>;
+  purchaseOutcome: 'purchased' | 'pending' | 'cancelled' | 'failed';
 }
 
 /** The state of the fakes, which survives a reload. */
@@ -16,7 +17,8 @@ export const useDevStore = create<DevState>()(
     (): DevState => ({
       dayOffset: 0,
       isOffline: false,
-      storeEntitlement: NO_ENTITLEMENT,
+      storeEntitlements: {},
+      purchaseOutcome: 'purchased',
     }),
     {
       name: 'dev',

@@ -69,7 +69,11 @@ export async function purchaseOffer(
   offer: Pick<Offer, 'tier' | 'period'>
 ): Promise<PurchaseOutcome> {
   const { adapters, accountId } = scope;
-  const result = await adapters.billing.purchase(offer.tier, offer.period, accountId);
+  const result = await adapters.billing.purchase(
+    offer.tier,
+    offer.period,
+    accountId
+  );
   if (result.outcome !== 'purchased') return result.outcome;
   await activateSubscription(scope, result.entitlement);
   return isSamePlan(result.entitlement, offer) ? 'purchased' : 'deferred';
@@ -106,7 +110,10 @@ export async function refreshEntitlement(
   // A purchase that completed in the meantime is newer than these answers.
   const isStale = signal?.aborted || getCachedEntitlement() !== cached;
   if (!isStale)
-    cacheEntitlement(scope.accountId, resolveEntitlement({ cached, store, server }));
+    cacheEntitlement(
+      scope.accountId,
+      resolveEntitlement({ cached, store, server })
+    );
   return server !== null;
 }
 
@@ -120,7 +127,8 @@ export async function runPremiumRequest<Result>(
   } catch (error) {
     if (!hasErrorCode(error, 'premium_required')) throw error;
     const { proof } = await scope.adapters.billing.getEntitlement();
-    if (!hasPremiumAccess(await fetchServerEntitlement(scope, proof))) throw error;
+    if (!hasPremiumAccess(await fetchServerEntitlement(scope, proof)))
+      throw error;
     return request();
   }
 }

@@ -7,6 +7,7 @@ export type AppErrorCode =
   | 'server_error'
   | 'signed_out'
   | 'read_only'
+  | 'purchase_failed'
   | 'store_unavailable';
 
 /** An expected failure. The UI translates `code`; the message never holds user text. */

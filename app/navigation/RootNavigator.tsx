@@ -2,7 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Portal } from 'react-native-paper';
 import { useAppTheme } from '@/contexts/AppThemeContext';
-import { useEntitlement } from '@/hooks/billing/useEntitlement';
+import { useNeedsFirstPaywall } from '@/hooks/billing/useEntitlement';
+import { useEntitlementRefresh } from '@/hooks/billing/useEntitlementRefresh';
 import type { RootStackParamList } from '@/types/navigation';
 import { BackgroundTasks } from '../BackgroundTasks';
 import { PaywallScreen } from '../screens/billing/PaywallScreen';
@@ -30,16 +31,17 @@ const SUBSCRIBER_SCREENS = (
 
 export function RootNavigator() {
   const theme = useAppTheme();
-  const hasSubscribed = useEntitlement().tier !== 'none';
+  const needsFirstPaywall = useNeedsFirstPaywall();
+  useEntitlementRefresh();
   return (
     <NavigationContainer theme={theme.navigation}>
       {/* Sheets render in this host, inside the account's contexts. */}
       <Portal.Host>
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          {hasSubscribed ? (
-            SUBSCRIBER_SCREENS
-          ) : (
+          {needsFirstPaywall ? (
             <Stack.Screen name="FirstPaywall" component={PaywallScreen} />
+          ) : (
+            SUBSCRIBER_SCREENS
           )}
         </Stack.Navigator>
         <BackgroundTasks />

@@ -2,9 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StageIllustration } from '@/components/illustrations/StageIllustration';
-import { AppButton, AppText, Column, HeroCard, ListCard, Row, ScrollBody } from '@/components/ui';
+import {
+  AppButton,
+  AppText,
+  Column,
+  HeroCard,
+  ListCard,
+  Row,
+  ScrollBody,
+} from '@/components/ui';
 import { useHasPremium } from '@/hooks/billing/useEntitlement';
-import { FeatureRow, PREMIUM_FEATURES, type PremiumFeature } from './FeatureRow';
+import {
+  FeatureRow,
+  PREMIUM_FEATURES,
+  type PremiumFeature,
+} from './FeatureRow';
 
 interface PremiumUpsellProps {
   feature: PremiumFeature;
@@ -38,7 +50,10 @@ export function PremiumUpsell({ feature }: PremiumUpsellProps) {
 }
 
 /** Wraps a screen's body, and shows the upsell in its place without Premium. */
-export function PremiumGuard({ feature, children }: PropsWithChildren<PremiumUpsellProps>) {
+export function PremiumGuard({
+  feature,
+  children,
+}: PropsWithChildren<PremiumUpsellProps>) {
   if (useHasPremium()) return children;
   return (
     <ScrollBody>

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import {
   BILLING_PERIODS,
   NO_ENTITLEMENT,
@@ -8,11 +7,16 @@ import {
   type PaidTier,
 } from '@/domain/entitlement';
 import type { Offer } from '@/domain/offer';
-import type { Billing, PurchaseResult, StoreEntitlement } from '@/services/adapters/billing';
+import type {
+  Billing,
+  PurchaseResult,
+  StoreEntitlement,
+} from '@/services/adapters/billing';
 import type { Clock } from '@/services/adapters/clock';
 import { ListenerSet, type Unsubscribe } from '@/services/adapters/listenerSet';
 import { AppError } from '@/services/errors';
 import { useSessionStore } from '@/stores/session.store';
+import { addDays } from 'date-fns/addDays';
 import { useDevStore } from '../dev.store';
 
 const PRICES = {
@@ -27,7 +31,9 @@ function getCustomerId(): string {
 }
 
 function readEntitlement(): Entitlement {
-  return useDevStore.getState().storeEntitlements[getCustomerId()] ?? NO_ENTITLEMENT;
+  return (
+    useDevStore.getState().storeEntitlements[getCustomerId()] ?? NO_ENTITLEMENT
+  );
 }
 
 function isEligibleForTrial(): boolean {
@@ -58,7 +64,10 @@ export class FakeBilling implements Billing {
     );
   }
 
-  async purchase(tier: PaidTier, period: BillingPeriod): Promise<PurchaseResult> {
+  async purchase(
+    tier: PaidTier,
+    period: BillingPeriod
+  ): Promise<PurchaseResult> {
     requireConnection();
     const outcome = useDevStore.getState().purchaseOutcome;
     if (outcome === 'failed') throw new AppError('purchase_failed');
@@ -78,7 +87,10 @@ export class FakeBilling implements Billing {
     const entitlement = readEntitlement();
     const { tier, period, status } = entitlement;
     const proof = `fake:${tier}:${period}:${status}:${getCustomerId()}`;
-    return { ...entitlement, proof: tier === 'none' ? null : { store: 'app_store', proof } };
+    return {
+      ...entitlement,
+      proof: tier === 'none' ? null : { store: 'app_store', proof },
+    };
   }
 
   addChangeListener(listener: () => void): Unsubscribe {
@@ -102,7 +114,10 @@ export class FakeBilling implements Billing {
       expiresAt: addDays(this.clock.getNow(), remainingDays).toISOString(),
     };
     useDevStore.setState(({ storeEntitlements }) => ({
-      storeEntitlements: { ...storeEntitlements, [getCustomerId()]: entitlement },
+      storeEntitlements: {
+        ...storeEntitlements,
+        [getCustomerId()]: entitlement,
+      },
     }));
     return entitlement;
   }

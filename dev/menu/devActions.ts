@@ -1,15 +1,17 @@
-import type { Entitlement } from '@/domain/entitlement';
 import { openAccountScope, type AccountScope } from '@/services/accountScope';
 import {
   createAppScope,
   requestSignInCode,
   verifySignInCode,
 } from '@/services/session.service';
-import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useSessionStore } from '@/stores/session.store';
 import { useDevStore } from '../dev.store';
 import type { DevAdapters } from '../devAdapters';
 import { loadSampleData } from '../samples/sampleData';
+import {
+  ENTITLEMENT_ACTIONS,
+  PURCHASE_OUTCOME_ACTIONS,
+} from './billingActions';
 
 const TEST_GROWER_EMAIL = 'grower@example.com';
 
@@ -37,20 +39,6 @@ function openCurrentAccount(adapters: DevAdapters): Promise<AccountScope> {
   return openAccountScope(createAppScope(adapters), account.id);
 }
 
-function buildEntitlementAction(
-  label: string,
-  tier: Entitlement['tier'],
-  status: Entitlement['status']
-): DevAction {
-  return {
-    label,
-    run: ({ billing }) =>
-      useEntitlementStore.setState({
-        entitlement: billing.setEntitlement({ tier, status, period: 'yearly' }),
-      }),
-  };
-}
-
 function buildDateAction(label: string, dayCount: number): DevAction {
   return {
     label,
@@ -70,14 +58,8 @@ export const DEV_ACTION_GROUPS: Record<string, DevAction[]> = {
       needsRestart: true,
     },
   ],
-  Entitlement: [
-    buildEntitlementAction('Trial', 'premium', 'trial'),
-    buildEntitlementAction('Plus', 'plus', 'active'),
-    buildEntitlementAction('Premium', 'premium', 'active'),
-    buildEntitlementAction('Grace', 'premium', 'grace'),
-    buildEntitlementAction('Expired', 'premium', 'expired'),
-    buildEntitlementAction('Never subscribed', 'none', 'expired'),
-  ],
+  Entitlement: ENTITLEMENT_ACTIONS,
+  Store: PURCHASE_OUTCOME_ACTIONS,
   Date: [
     buildDateAction('−1 day', -1),
     buildDateAction('+1 day', 1),

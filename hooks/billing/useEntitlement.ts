@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 import { useAccountScope } from '@/contexts/ScopeContext';
 import { listGrowSummaries } from '@/database/grow.repository';
-import { hasPremiumAccess, hasWriteAccess, type Entitlement } from '@/domain/entitlement';
+import {
+  hasPremiumAccess,
+  hasWriteAccess,
+  type Entitlement,
+} from '@/domain/entitlement';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 
 export function useEntitlement(): Entitlement {

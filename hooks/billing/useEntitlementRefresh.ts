@@ -21,7 +21,9 @@ export function useEntitlementRefresh(): void {
       cancelRefresh();
       controller = new AbortController();
       const { signal } = controller;
-      const isVerified = await refreshEntitlement(scope, signal).catch(() => false);
+      const isVerified = await refreshEntitlement(scope, signal).catch(
+        () => false
+      );
       if (!isVerified && !signal.aborted)
         retryTimer = setTimeout(startRefresh, RETRY_DELAY_MS);
     }
