@@ -33,7 +33,7 @@ export function App({ adapters }: AppProps) {
           <I18nextProvider i18n={i18n}>
             <AppScopeContext value={scope}>
               <AppThemeProvider>
-                <ErrorBoundary>
+                <ErrorBoundary crashReporter={adapters.crashReporter}>
                   <SnackbarProvider>
                     <ConfirmDialogProvider>
                       <QueryCacheProvider>

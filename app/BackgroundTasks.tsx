@@ -1,7 +1,9 @@
+import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule';
 import { useReminderTap } from '@/hooks/reminders/useReminderTap';
 
 /** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
 export function BackgroundTasks() {
+  useReminderSchedule();
   useReminderTap();
   return null;
 }

@@ -2,13 +2,18 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { ErrorView, Screen } from '@/components/ui';
 import { i18n } from '@/locales/i18n';
+import type { CrashReporter } from '@/services/adapters/crashReporter';
+
+interface ErrorBoundaryProps extends PropsWithChildren {
+  crashReporter: CrashReporter;
+}
 
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
 export class ErrorBoundary extends Component<
-  PropsWithChildren,
+  ErrorBoundaryProps,
   ErrorBoundaryState
 > {
   override state: ErrorBoundaryState = { hasError: false };
@@ -17,7 +22,8 @@ export class ErrorBoundary extends Component<
     return { hasError: true };
   }
 
-  override componentDidCatch(): void {
+  override componentDidCatch(error: unknown): void {
+    this.props.crashReporter.reportError(error);
     hideSplashScreen();
   }
 

@@ -11,6 +11,7 @@ import type { Adapters } from './adapters/adapters';
 import { ApiClient } from './api/apiClient';
 import { deleteTokens, readTokens, writeTokens } from './api/tokenStorage';
 import { hasErrorCode } from './errors';
+import { cancelReminders } from './reminder.service';
 
 export function createAppScope(adapters: Adapters): AppScope {
   const api = new ApiClient(adapters, error => {
@@ -24,19 +25,21 @@ export function createAppScope(adapters: Adapters): AppScope {
 
 /** Loads the stored session without the network. */
 export async function restoreSession(adapters: Adapters): Promise<void> {
-  const { secureStorage } = adapters;
   await useSessionStore.persist.rehydrate();
   if (!useSessionStore.persist.hasHydrated())
     throw new Error('store "session" could not be read');
 
-  if (useSessionStore.getState().account === null) {
-    // The iOS keychain survives a reinstall; the stored account does not.
-    await deleteTokens(secureStorage);
-  } else if ((await readTokens(secureStorage)) === null) {
-    // A system backup restores the stored account without its tokens.
-    useSessionStore.setState({ account: null });
-  }
-  await eraseDeletedAccounts(adapters);
+  // The iOS keychain keeps tokens through a reinstall, and a system backup restores the account without them.
+  const { account, deletedAccountIds } = useSessionStore.getState();
+  const isSignedIn =
+    account !== null &&
+    !deletedAccountIds.includes(account.id) &&
+    (await readTokens(adapters.secureStorage)) !== null;
+  if (!isSignedIn) await endSession(adapters);
+  // A failed erasure must not block the start; the next one repeats it.
+  await eraseDeletedAccounts(adapters).catch(error =>
+    adapters.crashReporter.reportError(error)
+  );
 }
 
 export function requestSignInCode(
@@ -69,6 +72,7 @@ async function endSession(adapters: Adapters): Promise<void> {
   await deleteTokens(adapters.secureStorage);
   useSessionStore.setState({ account: null });
   await loadAccountStores(null);
+  await cancelReminders(adapters.notifier);
   if (account) await adapters.databaseStorage.closeDatabase(account.id);
 }
 

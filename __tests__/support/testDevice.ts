@@ -2,6 +2,7 @@ import initSqlJs from 'sql.js';
 import { DevNetwork } from '@/dev/fakes/devNetwork';
 import { FakeBilling } from '@/dev/fakes/fakeBilling';
 import { FakeClock } from '@/dev/fakes/fakeClock';
+import { FakeCrashReporter } from '@/dev/fakes/fakeCrashReporter';
 import { FakeNotifier } from '@/dev/fakes/fakeNotifier';
 import { fakeSecureStorage } from '@/dev/fakes/fakeSecureStorage';
 import { SqlJsDatabaseStorage } from '@/dev/fakes/sqlJsDatabaseStorage';
@@ -29,6 +30,7 @@ export async function createTestDevice() {
     apiTransport: network.apiTransport,
     billing: new FakeBilling(clock),
     clock,
+    crashReporter: new FakeCrashReporter(),
     databaseStorage: new SqlJsDatabaseStorage(await initSqlJs()),
     networkStatus: network,
     notifier: new FakeNotifier(),

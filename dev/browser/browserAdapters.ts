@@ -6,6 +6,7 @@ import { Asset } from 'expo-asset';
 import { createStore, del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import sqlWasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
+import { FakeCrashReporter } from '../fakes/fakeCrashReporter';
 import { FakeNotifier } from '../fakes/fakeNotifier';
 import { fakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { SqlJsDatabaseStorage } from '../fakes/sqlJsDatabaseStorage';
@@ -31,6 +32,7 @@ export async function createBrowserAdapters({
     apiTransport: createBrowserApiTransport(apiUrl),
     billing,
     clock: systemClock,
+    crashReporter: new FakeCrashReporter(),
     databaseStorage: await createDatabaseStorage(),
     networkStatus: new ExpoNetworkStatus(),
     notifier: new FakeNotifier(),

@@ -13,6 +13,7 @@ export class FakeNotifier implements Notifier {
   promptResult: NotificationPermission = 'granted';
   readonly scheduled = new Map<string, NotificationContent & { time: Date }>();
   readonly delivered: NotificationContent[] = [];
+  settingsOpenCount = 0;
   private readonly tapListeners = new ListenerSet();
 
   async schedule(time: Date, content: NotificationContent): Promise<string> {
@@ -23,6 +24,10 @@ export class FakeNotifier implements Notifier {
 
   async cancel(id: string): Promise<void> {
     this.scheduled.delete(id);
+  }
+
+  async listScheduledIds(): Promise<string[]> {
+    return [...this.scheduled.keys()];
   }
 
   async notifyNow(content: NotificationContent): Promise<void> {
@@ -38,8 +43,21 @@ export class FakeNotifier implements Notifier {
     return this.permission;
   }
 
+  async openSystemSettings(): Promise<void> {
+    this.settingsOpenCount += 1;
+  }
+
   addTapListener(listener: () => void): Unsubscribe {
     return this.tapListeners.add(listener);
+  }
+
+  /** Delivers what the system would have shown by `now`. */
+  deliverDueNotifications(now: Date): void {
+    for (const [id, { time, ...content }] of this.scheduled) {
+      if (time > now) continue;
+      this.scheduled.delete(id);
+      this.delivered.push(content);
+    }
   }
 
   tapNotification(): void {

@@ -1,6 +1,7 @@
 import type { ApiTransport } from './apiTransport';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
+import type { CrashReporter } from './crashReporter';
 import type { DatabaseStorage } from './databaseStorage';
 import type { NetworkStatus } from './networkStatus';
 import type { Notifier } from './notifier';
@@ -11,6 +12,7 @@ export interface Adapters {
   apiTransport: ApiTransport;
   billing: Billing;
   clock: Clock;
+  crashReporter: CrashReporter;
   databaseStorage: DatabaseStorage;
   networkStatus: NetworkStatus;
   notifier: Notifier;

@@ -1,7 +1,9 @@
+import { environment } from '@/config/environment';
 import type { Adapters } from './adapters';
 import { createApiTransport } from './apiTransport';
 import type { Billing } from './billing';
 import { systemClock } from './clock';
+import { createSentryCrashReporter } from './crashReporter';
 import { ExpoDatabaseStorage } from './databaseStorage';
 import { ExpoNetworkStatus } from './networkStatus';
 import { ExpoNotifier } from './notifier';
@@ -21,6 +23,7 @@ export function createDeviceAdapters({
     apiTransport: createApiTransport(apiUrl),
     billing,
     clock: systemClock,
+    crashReporter: createSentryCrashReporter(environment.sentryDsn),
     databaseStorage: new ExpoDatabaseStorage(),
     networkStatus: new ExpoNetworkStatus(),
     notifier: new ExpoNotifier(),

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
 import { i18n } from '@/locales/i18n';
 import type { Unsubscribe } from './listenerSet';
 
@@ -14,10 +15,13 @@ export interface Notifier {
   /** Returns the id to pass to `cancel`. */
   schedule(time: Date, content: NotificationContent): Promise<string>;
   cancel(id: string): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
   notifyNow(content: NotificationContent): Promise<void>;
-  /** Never prompts the user. */
+  /** Never prompts the user. Android reports `denied` before the first prompt too. */
   getPermissionStatus(): Promise<NotificationPermission>;
+  /** Prompts only if the system still allows it. */
   requestPermission(): Promise<NotificationPermission>;
+  openSystemSettings(): Promise<void>;
   /** Also reports the tap that launched the app. */
   addTapListener(listener: () => void): Unsubscribe;
 }
@@ -52,6 +56,11 @@ export class ExpoNotifier implements Notifier {
     return Notifications.cancelScheduledNotificationAsync(id);
   }
 
+  async listScheduledIds(): Promise<string[]> {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.map(request => request.identifier);
+  }
+
   async notifyNow(content: NotificationContent): Promise<void> {
     await this.createChannel();
     await Notifications.scheduleNotificationAsync({
@@ -68,6 +77,10 @@ export class ExpoNotifier implements Notifier {
     // Android 13 shows the prompt only once a channel exists.
     await this.createChannel();
     return (await Notifications.requestPermissionsAsync()).status;
+  }
+
+  openSystemSettings(): Promise<void> {
+    return Linking.openSettings();
   }
 
   addTapListener(listener: () => void): Unsubscribe {

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { NotificationBanner } from '@/components/reminders/NotificationBanner';
+import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { AccountCard } from '@/components/settings/AccountCard';
 import { AccountSettings } from '@/components/settings/AccountSettings';
 import { PreferenceSettings } from '@/components/settings/PreferenceSettings';
@@ -9,8 +11,10 @@ export function SettingsScreen() {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Settings')} />
+      <NotificationBanner />
       <ScrollBody>
         <AccountCard />
+        <ReminderSettings />
         <PreferenceSettings />
         <AccountSettings />
       </ScrollBody>

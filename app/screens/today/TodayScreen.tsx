@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { SubscriptionBanner } from '@/components/billing/WriteGuard';
 import { NoGrowsView } from '@/components/grows/NoGrowsView';
+import { NotificationBanner } from '@/components/reminders/NotificationBanner';
 import { DayCard } from '@/components/today/DayCard';
 import { QueryView, Screen } from '@/components/ui';
 import { useGrowStates } from '@/hooks/grows/useGrowQueries';
@@ -19,6 +20,7 @@ export function TodayScreen() {
   return (
     <Screen>
       <SubscriptionBanner />
+      <NotificationBanner />
       <QueryView query={useGrowStates('active')}>
         {states =>
           states.length === 0 ? (
