@@ -1,3 +1,4 @@
+import { useChatQueue } from '@/hooks/ai/useChat';
 import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule';
 import { useReminderTap } from '@/hooks/reminders/useReminderTap';
 
@@ -5,5 +6,6 @@ import { useReminderTap } from '@/hooks/reminders/useReminderTap';
 export function BackgroundTasks() {
   useReminderSchedule();
   useReminderTap();
+  useChatQueue();
   return null;
 }

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { LANGUAGES, type Language } from '@/domain/settings';
+import type { Language } from '@/domain/settings';
+import { getCurrentLanguage } from '@/locales/i18n';
 
 /** The language in which the app is shown. */
 export function useLanguage(): Language {
-  const { i18n } = useTranslation();
-  return LANGUAGES.find(language => language === i18n.resolvedLanguage) ?? 'en';
+  // Subscribes the component to language changes.
+  useTranslation();
+  return getCurrentLanguage();
 }

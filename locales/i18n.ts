@@ -4,6 +4,7 @@ import {
   en as datePickerEn,
   registerTranslation,
 } from 'react-native-paper-dates';
+import { LANGUAGES, type Language } from '@/domain/settings';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -24,3 +25,7 @@ void i18n.use(initReactI18next).init({
 });
 
 registerTranslation('en', datePickerEn);
+
+export function getCurrentLanguage(): Language {
+  return LANGUAGES.find(language => language === i18n.resolvedLanguage) ?? 'en';
+}

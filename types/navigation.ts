@@ -25,6 +25,8 @@ export type RootStackParamList = {
   FirstPaywall: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Paywall: undefined;
+  AiConsent: undefined;
+  Chat: { growId: string };
   About: undefined;
   Grow: { growId: string; section?: GrowSection };
   /** Without `growId` it creates a grow, starting from `preset`. */

@@ -6,6 +6,8 @@ import { useNeedsFirstPaywall } from '@/hooks/billing/useEntitlement';
 import { useEntitlementRefresh } from '@/hooks/billing/useEntitlementRefresh';
 import type { RootStackParamList } from '@/types/navigation';
 import { BackgroundTasks } from '../BackgroundTasks';
+import { AiConsentScreen } from '../screens/ai/AiConsentScreen';
+import { ChatScreen } from '../screens/ai/ChatScreen';
 import { PaywallScreen } from '../screens/billing/PaywallScreen';
 import { GrowEditorScreen } from '../screens/grows/GrowEditorScreen';
 import { GrowScreen } from '../screens/grows/GrowScreen';
@@ -22,7 +24,9 @@ const SUBSCRIBER_SCREENS = (
     <Stack.Screen name="Grow" component={GrowScreen} />
     <Stack.Screen name="PlanDay" component={PlanDayScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
+    <Stack.Screen name="Chat" component={ChatScreen} />
     <Stack.Group screenOptions={EDITOR_OPTIONS}>
+      <Stack.Screen name="AiConsent" component={AiConsentScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="GrowEditor" component={GrowEditorScreen} />
     </Stack.Group>

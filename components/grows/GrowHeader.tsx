@@ -1,3 +1,4 @@
+import { ChatButton } from '@/components/chat/ChatButton';
 import { ScreenHeader } from '@/components/ui';
 import type { GrowState } from '@/domain/dayPlan';
 import { useGrowLabels } from '@/hooks/grows/useGrowLabels';
@@ -16,6 +17,7 @@ export function GrowHeader({ state }: GrowHeaderProps) {
       title={state.grow.name}
       subtitle={joinDetails(labels.day, labels.stage)}
     >
+      <ChatButton growId={state.grow.id} />
       <GrowMenu grow={state.grow} />
     </ScreenHeader>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AiSettings } from '@/components/ai/AiSettings';
 import { NotificationBanner } from '@/components/reminders/NotificationBanner';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { AccountCard } from '@/components/settings/AccountCard';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
         <AccountCard />
         <ReminderSettings />
         <PreferenceSettings />
+        <AiSettings />
         <AccountSettings />
       </ScrollBody>
     </Screen>

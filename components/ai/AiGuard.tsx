@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PremiumFeature } from '@/components/billing/FeatureRow';
+import { PremiumUpsell } from '@/components/billing/PremiumGuard';
+import { AppButton, Card, IconChip, ListRow } from '@/components/ui';
+import { useHasAiConsent } from '@/hooks/ai/useAiConsent';
+import { useHasPremium } from '@/hooks/billing/useEntitlement';
+
+interface AiGuardProps extends PropsWithChildren {
+  feature: PremiumFeature;
+}
+
+/** Wraps the controls that start an AI request. Without Premium or consent it shows a card instead. */
+export function AiGuard({ feature, children }: AiGuardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasPremium = useHasPremium();
+  const hasConsent = useHasAiConsent();
+  if (!hasPremium) return <PremiumUpsell feature={feature} />;
+  if (hasConsent) return children;
+  return (
+    <Card gap="xs">
+      <ListRow
+        leading={<IconChip icon="shield-checkmark-outline" tone="violet" />}
+        title={t('ai.guard.title')}
+        subtitle={t('ai.guard.message')}
+      />
+      <AppButton
+        label={t('ai.guard.action')}
+        onPress={() => navigation.navigate('AiConsent')}
+      />
+    </Card>
+  );
+}

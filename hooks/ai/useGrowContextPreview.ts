@@ -1,0 +1,28 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { listGrowSummaries } from '@/database/grow.repository';
+import { readGrowContext } from '@/database/growContext.repository';
+import type { GrowContext } from '@/domain/growContext';
+import { isGrowFinished } from '@/domain/progress';
+import { useLocalQuery } from '../useLocalQuery';
+import { useToday } from '../useToday';
+
+interface GrowContextPreview {
+  growName: string;
+  context: GrowContext;
+}
+
+/** What a request would send today about one grow, an active one if possible. Null without grows. */
+export function useGrowContextPreview(): UseQueryResult<GrowContextPreview | null> {
+  const today = useToday();
+  return useLocalQuery(['growContextPreview', today], database => {
+    const grows = listGrowSummaries(database);
+    const grow =
+      grows.find(candidate => !isGrowFinished(candidate, today)) ??
+      grows.at(-1);
+    if (!grow) return null;
+    return {
+      growName: grow.name,
+      context: readGrowContext(database, grow.id, today),
+    };
+  });
+}
