@@ -19,7 +19,8 @@ export function findGrowState(
   return {
     grow,
     pots: listPotStates(database, growId, today),
-    lamps: listLamps(database, growId),
+    // An outdoor grow keeps its lamp rows, in case it moves indoors again.
+    lamps: grow.setting === 'indoor' ? listLamps(database, growId) : [],
     taskRecords: listTaskRecords(database, growId),
   };
 }

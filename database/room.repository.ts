@@ -7,6 +7,14 @@ export function insertPots(database: Database, newPots: Pot[]): void {
   database.insert(pots).values(newPots).run();
 }
 
+export function updatePot(
+  database: Database,
+  potId: string,
+  changes: Partial<Pot>
+): void {
+  database.update(pots).set(changes).where(eq(pots.id, potId)).run();
+}
+
 export function listLamps(database: Database, growId: string): Lamp[] {
   return database
     .select()
@@ -18,4 +26,16 @@ export function listLamps(database: Database, growId: string): Lamp[] {
 
 export function insertLamp(database: Database, lamp: Lamp): void {
   database.insert(lamps).values(lamp).run();
+}
+
+export function updateLamp(
+  database: Database,
+  lampId: string,
+  changes: Partial<Lamp>
+): void {
+  database.update(lamps).set(changes).where(eq(lamps.id, lampId)).run();
+}
+
+export function deleteLamp(database: Database, lampId: string): void {
+  database.delete(lamps).where(eq(lamps.id, lampId)).run();
 }

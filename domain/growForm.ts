@@ -17,6 +17,7 @@ import type { LocalDate } from './localDate';
 import { MEDIUMS } from './medium';
 import type { Recipe } from './recipe';
 import type { LampSpecification } from './room';
+import { buildRoomSchema, DEFAULT_POT_VOLUME_L } from './roomForms';
 import { ACTIVE_STAGES } from './stage';
 import {
   buildStagePlan,
@@ -28,7 +29,6 @@ import {
 import type { UnitPreferences } from './units';
 
 export function buildGrowFormSchema(preferences: UnitPreferences) {
-  const roomSide = buildNumberSchema(NUMBER_RULES.roomSide, preferences);
   const interval = buildOptionalNumberSchema(
     NUMBER_RULES.wateringInterval,
     preferences
@@ -52,11 +52,7 @@ export function buildGrowFormSchema(preferences: UnitPreferences) {
       ),
     schedule: z.custom<StageSchedule>(),
     // The fields below apply to a new grow only; the room layout edits them afterwards.
-    room: z.object({
-      widthCm: roomSide,
-      depthCm: roomSide,
-      heightCm: buildNumberSchema(NUMBER_RULES.roomHeight, preferences),
-    }),
+    room: buildRoomSchema(preferences),
     potCount: buildNumberSchema(NUMBER_RULES.potCount, preferences),
     potVolumeL: buildNumberSchema(NUMBER_RULES.potVolume, preferences),
     lamp: z.custom<LampSpecification>(),
@@ -85,7 +81,7 @@ export function buildNewGrowInput(today: LocalDate): GrowFormInput {
     },
     room: { widthCm: 80, depthCm: 80, heightCm: 180 },
     potCount: 3,
-    potVolumeL: 11,
+    potVolumeL: DEFAULT_POT_VOLUME_L,
     lamp: DEFAULT_LAMP,
   };
 }

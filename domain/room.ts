@@ -70,6 +70,10 @@ export function isPotPresent(pot: Pot, date: LocalDate): boolean {
   return pot.removedOn === null || pot.removedOn > date;
 }
 
+export function listCurrentPots<Item extends Pot>(pots: Item[]): Item[] {
+  return pots.filter(pot => pot.removedOn === null);
+}
+
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** Returns A to Z for indexes 0 to 25, then AA, AB and so on. */

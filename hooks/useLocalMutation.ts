@@ -16,6 +16,7 @@ interface LocalMutationOptions<Variables, Result> {
   ) => Result | Promise<Result>;
   /** Runs before the queries reload, so a screen can close before its row disappears. */
   onSuccess?: ((result: Result, variables: Variables) => void) | undefined;
+  onError?: (() => void) | undefined;
 }
 
 export interface LocalMutation<Variables> {
@@ -30,6 +31,7 @@ export interface LocalMutation<Variables> {
 export function useLocalMutation<Variables = void, Result = void>({
   write,
   onSuccess,
+  onError,
 }: LocalMutationOptions<Variables, Result>): LocalMutation<Variables> {
   const scope = useAccountScope();
   const queryClient = useQueryClient();
@@ -44,8 +46,10 @@ export function useLocalMutation<Variables = void, Result = void>({
       onSuccess?.(result, variables);
       return queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] });
     },
-    onError: error =>
-      showSnackbar({ text: getErrorMessage(error, 'errors.saveFailed') }),
+    onError: error => {
+      showSnackbar({ text: getErrorMessage(error, 'errors.saveFailed') });
+      onError?.();
+    },
     onSettled: () => {
       isPendingRef.current = false;
     },
@@ -69,6 +73,7 @@ interface UndoableMutationOptions<Variables> {
   write: LocalMutationOptions<Variables, UndoAction | null>['write'];
   getMessage: (variables: Variables) => string;
   onSuccess?: (() => void) | undefined;
+  onError?: (() => void) | undefined;
 }
 
 /** Like `useLocalMutation`, and confirms the write in a snackbar with Undo. */
@@ -76,6 +81,7 @@ export function useUndoableMutation<Variables = void>({
   write,
   getMessage,
   onSuccess,
+  onError,
 }: UndoableMutationOptions<Variables>): LocalMutation<Variables> {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
@@ -85,6 +91,7 @@ export function useUndoableMutation<Variables = void>({
 
   return useLocalMutation({
     write,
+    onError,
     onSuccess: (undo, variables) => {
       if (!undo) return;
       showSnackbar({

@@ -7,6 +7,9 @@ export type AppErrorCode =
   | 'server_error'
   | 'signed_out'
   | 'read_only'
+  | 'too_many_pots'
+  | 'too_many_lamps'
+  | 'lamp_outdoors'
   | 'purchase_failed'
   | 'store_unavailable';
 

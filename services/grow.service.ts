@@ -3,69 +3,13 @@ import { deleteGrow, insertGrow, updateGrow } from '@/database/grow.repository';
 import { insertLamp, insertPots } from '@/database/room.repository';
 import type { Grow } from '@/domain/grow';
 import type { GrowFormValues } from '@/domain/growForm';
-import { buildLightPlan } from '@/domain/light';
 import type { LocalDate } from '@/domain/localDate';
-import { getStageAtDate } from '@/domain/progress';
-import {
-  buildPotLabel,
-  estimatePotSizeCm,
-  listGridPositions,
-  type Lamp,
-  type LampSpecification,
-  type Pot,
-} from '@/domain/room';
-import { isGrowingStage, type Stage } from '@/domain/stage';
+import type { Stage } from '@/domain/stage';
 import { confirmPastStages, moveStageStart } from '@/domain/stagePlan';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
+import { buildLamp } from './lamp.service';
+import { buildInitialPots } from './pot.service';
 import type { UndoAction } from './undo';
-
-function buildInitialPots(
-  grow: Grow,
-  potCount: number,
-  volumeL: number
-): Pot[] {
-  return listGridPositions(grow.room, potCount).map((position, index) => ({
-    ...position,
-    id: randomUUID(),
-    growId: grow.id,
-    label: buildPotLabel(index),
-    plantName: '',
-    volumeL,
-    transplants: [],
-    shape: 'round',
-    sizeCm: estimatePotSizeCm(volumeL),
-    removedOn: null,
-  }));
-}
-
-/** Centres the lamp, at the height and dimmer setting that the current stage calls for. */
-function buildInitialLamp(
-  grow: Grow,
-  specification: LampSpecification,
-  pots: Pot[]
-): Lamp {
-  const lamp: Lamp = {
-    ...specification,
-    id: randomUUID(),
-    growId: grow.id,
-    xCm: grow.room.widthCm / 2,
-    yCm: grow.room.depthCm / 2,
-    heightCm: 0,
-    dimmerPct: 100,
-  };
-  const stage = getStageAtDate(grow.stagePlan, grow.createdOn);
-  const light = buildLightPlan(
-    isGrowingStage(stage) ? stage : 'seedling',
-    grow.photoperiod,
-    pots,
-    [lamp]
-  );
-  return {
-    ...lamp,
-    heightCm: light.heightCm.min,
-    dimmerPct: light.dimmer?.dimmerPct ?? lamp.dimmerPct,
-  };
-}
 
 /** Returns the id of the new grow. */
 export function createGrow(
@@ -88,7 +32,10 @@ export function createGrow(
     insertGrow(transaction, grow);
     insertPots(transaction, pots);
     if (grow.setting === 'indoor')
-      insertLamp(transaction, buildInitialLamp(grow, lamp, pots));
+      insertLamp(
+        transaction,
+        buildLamp({ grow, pots, lamps: [] }, lamp, createdOn)
+      );
   });
   return grow.id;
 }

@@ -31,6 +31,12 @@ export type RootStackParamList = {
   Grow: { growId: string; section?: GrowSection };
   /** Without `growId` it creates a grow, starting from `preset`. */
   GrowEditor: { growId?: string; preset?: Partial<GrowFormInput> };
+  PotDetail: { growId: string; potId: string };
+  /** Without `potId` it adds a pot. */
+  PotEditor: { growId: string; potId?: string };
+  Transplant: { growId: string; potId: string };
+  LampEditor: { growId: string; lampId: string };
+  RoomEditor: { growId: string };
   PlanDay: { growId: string; date: LocalDate };
   EntryEditor: { growId: string; type?: EntryType; potId?: string };
 };

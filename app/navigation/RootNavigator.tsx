@@ -12,6 +12,7 @@ import { PaywallScreen } from '../screens/billing/PaywallScreen';
 import { GrowEditorScreen } from '../screens/grows/GrowEditorScreen';
 import { GrowScreen } from '../screens/grows/GrowScreen';
 import { PlanDayScreen } from '../screens/grows/PlanDayScreen';
+import { PotDetailScreen } from '../screens/room/PotDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
@@ -22,6 +23,7 @@ const SUBSCRIBER_SCREENS = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="Grow" component={GrowScreen} />
+    <Stack.Screen name="PotDetail" component={PotDetailScreen} />
     <Stack.Screen name="PlanDay" component={PlanDayScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
     <Stack.Screen name="Chat" component={ChatScreen} />

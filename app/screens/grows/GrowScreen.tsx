@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SubscriptionBanner } from '@/components/billing/WriteGuard';
 import { GrowHeader } from '@/components/grows/GrowHeader';
 import { PlanSection } from '@/components/plan/PlanSection';
+import { RoomSection } from '@/components/room/RoomSection';
 import { TodaySection } from '@/components/today/TodaySection';
 import { PillGroup, QueryView, Screen, ScreenHeader } from '@/components/ui';
 import { useGrowState } from '@/hooks/grows/useGrowQueries';
@@ -28,6 +29,7 @@ export function GrowScreen({ navigation, route }: RootScreenProps<'Grow'>) {
             <SubscriptionBanner />
             {section === 'today' && <TodaySection state={state} />}
             {section === 'plan' && <PlanSection state={state} />}
+            {section === 'room' && <RoomSection state={state} />}
           </>
         )}
       </QueryView>

@@ -1,0 +1,112 @@
+import { randomUUID } from 'expo-crypto';
+import { deleteLamp, insertLamp, updateLamp } from '@/database/room.repository';
+import type { GrowState } from '@/domain/dayPlan';
+import { buildLightPlan } from '@/domain/light';
+import { MAX_LAMPS_PER_ROOM } from '@/domain/limits';
+import type { LocalDate } from '@/domain/localDate';
+import { getStageAtDate, resolveStagePlan } from '@/domain/progress';
+import { clampToRange } from '@/domain/range';
+import {
+  listCurrentPots,
+  type Lamp,
+  type LampSpecification,
+  type Pot,
+} from '@/domain/room';
+import { getDimmerRule, type LampFormValues } from '@/domain/roomForms';
+import {
+  clampToRoom,
+  findLampPosition,
+  getHousingSize,
+} from '@/domain/roomLayout';
+import { isGrowingStage } from '@/domain/stage';
+import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
+import { AppError } from './errors';
+import { runRoomWrite } from './room.service';
+import type { UndoAction } from './undo';
+
+/** Builds a lamp in free space, at the height and dimmer setting that the stage calls for. */
+export function buildLamp(
+  { grow, pots, lamps }: Pick<GrowState, 'grow' | 'lamps'> & { pots: Pot[] },
+  specification: LampSpecification,
+  today: LocalDate
+): Lamp {
+  const lamp: Lamp = {
+    ...specification,
+    ...findLampPosition(grow.room, specification, lamps),
+    id: randomUUID(),
+    growId: grow.id,
+    heightCm: 0,
+    dimmerPct: 100,
+  };
+  const stage = getStageAtDate(resolveStagePlan(grow, today), today);
+  const light = buildLightPlan(
+    isGrowingStage(stage) ? stage : 'seedling',
+    grow.photoperiod,
+    listCurrentPots(pots),
+    [...lamps, lamp]
+  );
+  return {
+    ...lamp,
+    heightCm: light.heightCm.min,
+    dimmerPct: light.dimmer?.dimmerPct ?? lamp.dimmerPct,
+  };
+}
+
+export function addLamp(
+  scope: AccountScope,
+  growId: string,
+  specification: LampSpecification
+): UndoAction {
+  return runRoomWrite(scope, growId, (transaction, state) => {
+    if (state.grow.setting === 'outdoor') throw new AppError('lamp_outdoors');
+    if (state.lamps.length >= MAX_LAMPS_PER_ROOM)
+      throw new AppError('too_many_lamps');
+    const lamp = buildLamp(state, specification, getToday(scope));
+    insertLamp(transaction, lamp);
+    return () =>
+      runGuardedWrite(scope, undoTransaction =>
+        deleteLamp(undoTransaction, lamp.id)
+      );
+  });
+}
+
+export function editLamp(
+  scope: AccountScope,
+  lamp: Lamp,
+  specification: LampSpecification,
+  { heightCm, dimmerPct, position }: LampFormValues
+): void {
+  runRoomWrite(scope, lamp.growId, (transaction, { grow: { room } }) =>
+    updateLamp(transaction, lamp.id, {
+      ...specification,
+      ...clampToRoom(position, getHousingSize(specification, room), room),
+      heightCm,
+      dimmerPct: clampToRange(dimmerPct, getDimmerRule(specification)),
+    })
+  );
+}
+
+export function removeLamp(scope: AccountScope, lamp: Lamp): UndoAction {
+  runGuardedWrite(scope, transaction => deleteLamp(transaction, lamp.id));
+  return () =>
+    runGuardedWrite(scope, transaction => insertLamp(transaction, lamp));
+}
+
+/** Sets every lamp of the grow to `dimmerPct`, or to the lowest setting that the lamp allows. */
+export function setRoomDimmer(
+  scope: AccountScope,
+  growId: string,
+  dimmerPct: number
+): UndoAction {
+  return runRoomWrite(scope, growId, (transaction, { lamps }) => {
+    for (const lamp of lamps)
+      updateLamp(transaction, lamp.id, {
+        dimmerPct: clampToRange(dimmerPct, getDimmerRule(lamp)),
+      });
+    return () =>
+      runGuardedWrite(scope, undoTransaction => {
+        for (const lamp of lamps)
+          updateLamp(undoTransaction, lamp.id, { dimmerPct: lamp.dimmerPct });
+      });
+  });
+}
