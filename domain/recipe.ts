@@ -58,3 +58,8 @@ export function listRecipeProducts(recipe: Pick<Recipe, 'weeks'>): string[] {
     ),
   ];
 }
+
+/** Compares product or brand names, ignoring case. */
+export function isSameName(first: string, second: string): boolean {
+  return first.toLowerCase() === second.toLowerCase();
+}

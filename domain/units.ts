@@ -29,9 +29,27 @@ const CM_PER_INCH = 2.54;
 const METRES_PER_FOOT = 0.3048;
 const LITRES_PER_CUBIC_FOOT = 28.316846592;
 const GRAMS_PER_OUNCE = 28.349523125;
+const ML_PER_US_GALLON = LITRES_PER_US_GALLON * 1000;
 
-/** The units in which values are stored. */
+/** Chosen per inventory item, whatever the unit system. The stored value is in ml or g. */
+const STOCK_DISPLAY_UNITS = {
+  millilitres: { symbol: 'ml', decimals: 1, hasThousands: true },
+  litres: { symbol: 'L', decimals: 3, factor: 1 / 1000 },
+  fluidOunces: {
+    symbol: 'US fl oz',
+    decimals: 2,
+    factor: 128 / ML_PER_US_GALLON,
+  },
+  gallons: { symbol: 'US gal', decimals: 3, factor: 1 / ML_PER_US_GALLON },
+  grams: { symbol: 'g', decimals: 1, hasThousands: true },
+  kilograms: { symbol: 'kg', decimals: 3, factor: 1 / 1000 },
+  ounces: { symbol: 'oz', decimals: 2, factor: 1 / GRAMS_PER_OUNCE },
+  pounds: { symbol: 'lb', decimals: 2, factor: 1 / (16 * GRAMS_PER_OUNCE) },
+} satisfies Record<string, Unit>;
+
+/** The units in which values are stored, unless they have a `factor`. */
 const METRIC_UNITS = {
+  ...STOCK_DISPLAY_UNITS,
   count: { symbol: '', decimals: 0, hasThousands: true },
   percent: { symbol: '%', decimals: 0 },
   volume: { symbol: 'L', decimals: 2 },

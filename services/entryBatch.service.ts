@@ -4,6 +4,7 @@ import {
   insertEntries,
   type NewEntry,
 } from '@/database/entry.repository';
+import { deductStock, restoreStock } from './stockDeduction.service';
 
 /** The one way in which entries are added. Call it inside `runGuardedWrite`. */
 export function addEntryBatch(
@@ -11,9 +12,11 @@ export function addEntryBatch(
   entries: NewEntry[]
 ): void {
   insertEntries(transaction, entries);
+  deductStock(transaction, entries);
 }
 
 /** The one way in which entries are removed. Call it inside `runGuardedWrite`. */
 export function removeEntryBatch(transaction: Database, batchId: string): void {
+  restoreStock(transaction, batchId);
   deleteEntryBatch(transaction, batchId);
 }
