@@ -1,0 +1,97 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createSampleGrow } from '@/dev/samples/sampleGrow';
+import { TODAY } from '../support/builders';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  setDate,
+} from '../support/renderApp';
+import { createSubscribedDevice } from '../support/testDevice';
+
+async function createDeviceWithGrow() {
+  const device = await createSubscribedDevice();
+  createSampleGrow(device.scope, { name: 'Tent', dayNumber: 25, potCount: 4 });
+  return { device, notifier: device.adapters.notifier };
+}
+
+it('requests the permission only after the first grow is created', async () => {
+  const device = await createSubscribedDevice();
+  const { notifier } = device.adapters;
+  await renderApp(device);
+  await pressControl('Create your first grow');
+  await fillField('Name', 'Tent');
+  expect(notifier.permission).toBe('undetermined');
+
+  await pressControl('Create grow');
+
+  await waitFor(() => expect(notifier.permission).toBe('granted'));
+});
+
+it('offers the system settings when the permission is denied', async () => {
+  const { device, notifier } = await createDeviceWithGrow();
+  notifier.promptResult = 'denied';
+  await renderApp(device);
+  await pressControl('Today', 'tab');
+
+  await pressControl('Open phone settings');
+
+  expect(notifier.settingsOpenCount).toBe(1);
+});
+
+it('schedules reminders on return from granting the permission', async () => {
+  const { device, notifier } = await createDeviceWithGrow();
+  notifier.promptResult = 'denied';
+  await renderApp(device);
+  await pressControl('Today', 'tab');
+  await screen.findByText(/^Notifications are off/);
+
+  notifier.permission = 'granted';
+  await setDate(device, TODAY);
+
+  await waitFor(() =>
+    expect(screen.queryByText(/^Notifications are off/)).not.toBeOnTheScreen()
+  );
+  await waitFor(() => expect(notifier.scheduled.size).toBe(30));
+});
+
+it('removes a logged watering from the reminder', async () => {
+  const { device, notifier } = await createDeviceWithGrow();
+  await renderApp(device);
+  await pressControl('Today', 'tab');
+
+  await pressControl('Log water for all 4');
+
+  await waitFor(() =>
+    expect([...notifier.scheduled.values()][0]?.body).toBe(
+      'Check under the leaves'
+    )
+  );
+});
+
+it('opens Today when a reminder is tapped on another screen', async () => {
+  const { device, notifier } = await createDeviceWithGrow();
+  await renderApp(device);
+  await pressControl('Settings', 'tab');
+  await pressControl('About Canoplan');
+
+  await act(async () => notifier.tapNotification());
+
+  expect(
+    await screen.findByRole('tab', { name: 'Today', selected: true })
+  ).toBeOnTheScreen();
+});
+
+it('opens Today when a reminder launches the app', async () => {
+  const { device, notifier } = await createDeviceWithGrow();
+  jest.spyOn(notifier, 'addTapListener').mockImplementationOnce(listener => {
+    listener();
+    return () => undefined;
+  });
+
+  await renderApp(device);
+
+  expect(
+    await screen.findByRole('button', { name: 'Log water for all 4' })
+  ).toBeOnTheScreen();
+});

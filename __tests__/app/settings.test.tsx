@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+import { createSampleGrow } from '@/dev/samples/sampleGrow';
+import {
+  pressControl,
+  renderApp,
+  restartApp,
+  setOffline,
+} from '../support/renderApp';
+import {
+  createSubscribedDevice,
+  setEntitlement,
+  type TestDevice,
+} from '../support/testDevice';
+
+async function openSettings(device: TestDevice) {
+  await renderApp(device);
+  await pressControl('Settings', 'tab');
+}
+
+it('shows Today in US gallons after Imperial is chosen', async () => {
+  const device = await createSubscribedDevice();
+  createSampleGrow(device.scope, {
+    name: 'Tent',
+    dayNumber: 27,
+    potCount: 1,
+    potVolumeL: 11,
+  });
+  await openSettings(device);
+
+  await pressControl('Units');
+  await pressControl('Imperial', 'radio');
+  await pressControl('Today', 'tab');
+
+  expect(await screen.findByText('0.58 US gal')).toBeOnTheScreen();
+});
+
+it('keeps a choice after a restart', async () => {
+  const device = await createSubscribedDevice();
+  await openSettings(device);
+  await pressControl('Region');
+  await pressControl('Netherlands', 'radio');
+
+  await restartApp(device);
+  await pressControl('Settings', 'tab');
+
+  expect(await screen.findByText('Netherlands')).toBeOnTheScreen();
+});
+
+it('shows the catalog credits and the educational notice in About', async () => {
+  await openSettings(await createSubscribedDevice());
+
+  await pressControl('About Canoplan');
+
+  expect(await screen.findByText('For education only')).toBeOnTheScreen();
+  expect(screen.getByText(/Database by Shannon Goddard/)).toBeOnTheScreen();
+  expect(screen.getByText(/© 2026 Loyal9 LLC/)).toBeOnTheScreen();
+});
+
+it('deletes the account while the subscription is expired', async () => {
+  const device = await createSubscribedDevice();
+  setEntitlement(device, 'premium', 'expired');
+  device.server.setRoute('DELETE /account', () => ({ status: 204 }));
+  await openSettings(device);
+
+  await pressControl('Delete account');
+  await pressControl('Delete everything');
+
+  expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+  expect(screen.getByText('Sign in with your email')).toBeOnTheScreen();
+});
+
+it('sends no request when the deletion is cancelled', async () => {
+  const device = await createSubscribedDevice();
+  await openSettings(device);
+
+  await pressControl('Delete account');
+  await pressControl('Cancel');
+
+  expect(device.server.listRequests('DELETE /account')).toEqual([]);
+});
+
+it('says that deleting the account needs a connection', async () => {
+  await openSettings(await createSubscribedDevice());
+  await setOffline(true);
+
+  await pressControl('Delete account');
+  await pressControl('Delete everything');
+
+  expect(await screen.findByText(/^Needs connection/)).toBeOnTheScreen();
+});
