@@ -3,7 +3,10 @@ import { DevNetwork } from '@/dev/fakes/devNetwork';
 import { FakeBilling } from '@/dev/fakes/fakeBilling';
 import { FakeClock } from '@/dev/fakes/fakeClock';
 import { FakeCrashReporter } from '@/dev/fakes/fakeCrashReporter';
+import { FakeFileStorage } from '@/dev/fakes/fakeFileStorage';
+import { FakeImageEncoder } from '@/dev/fakes/fakeImageEncoder';
 import { FakeNotifier } from '@/dev/fakes/fakeNotifier';
+import { FakePhotoPicker } from '@/dev/fakes/fakePhotoPicker';
 import { fakeSecureStorage } from '@/dev/fakes/fakeSecureStorage';
 import { SqlJsDatabaseStorage } from '@/dev/fakes/sqlJsDatabaseStorage';
 import type { Entitlement } from '@/domain/entitlement';
@@ -26,14 +29,18 @@ export async function createTestDevice() {
       addChangeListener: () => () => undefined,
     },
   });
+  const fileStorage = new FakeFileStorage();
   const adapters = {
     apiTransport: network.apiTransport,
     billing: new FakeBilling(clock),
     clock,
     crashReporter: new FakeCrashReporter(),
     databaseStorage: new SqlJsDatabaseStorage(await initSqlJs()),
+    fileStorage,
+    imageEncoder: new FakeImageEncoder(fileStorage),
     networkStatus: network,
     notifier: new FakeNotifier(),
+    photoPicker: new FakePhotoPicker(fileStorage),
     secureStorage: fakeSecureStorage,
   } satisfies Adapters;
   return { adapters, server };

@@ -30,9 +30,22 @@ export const entries = sqliteTable(
     doses: text({ mode: 'json' }).$type<Entry['doses']>(),
     targets: text({ mode: 'json' }).$type<Entry['targets']>(),
   },
-  table => [
-    index('entries_by_grow_date').on(table.growId, table.date, table.loggedAt),
-    index('entries_by_pot_type_date').on(table.potId, table.type, table.date),
-    index('entries_by_batch').on(table.batchId),
-  ]
+  table => {
+    const timelineOrder = [table.date, table.loggedAt, table.batchId];
+    return [
+      index('entries_by_grow_date').on(table.growId, ...timelineOrder),
+      index('entries_by_grow_type_date').on(
+        table.growId,
+        table.type,
+        ...timelineOrder
+      ),
+      index('entries_by_pot_date').on(table.potId, ...timelineOrder),
+      index('entries_by_pot_type_date').on(
+        table.potId,
+        table.type,
+        ...timelineOrder
+      ),
+      index('entries_by_batch').on(table.batchId),
+    ];
+  }
 );

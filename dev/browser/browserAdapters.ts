@@ -1,7 +1,9 @@
 import type { Adapters } from '@/services/adapters/adapters';
 import { systemClock } from '@/services/adapters/clock';
 import type { DeviceAdapterOptions } from '@/services/adapters/deviceAdapters';
+import { expoImageEncoder } from '@/services/adapters/imageEncoder';
 import { ExpoNetworkStatus } from '@/services/adapters/networkStatus';
+import { expoPhotoPicker } from '@/services/adapters/photoPicker';
 import { Asset } from 'expo-asset';
 import { createStore, del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
@@ -11,6 +13,7 @@ import { FakeNotifier } from '../fakes/fakeNotifier';
 import { fakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { SqlJsDatabaseStorage } from '../fakes/sqlJsDatabaseStorage';
 import { createBrowserApiTransport } from './browserApiTransport';
+import { BrowserFileStorage } from './browserFileStorage';
 
 async function createDatabaseStorage(): Promise<SqlJsDatabaseStorage> {
   const sqlJs = await initSqlJs({
@@ -34,8 +37,11 @@ export async function createBrowserAdapters({
     clock: systemClock,
     crashReporter: new FakeCrashReporter(),
     databaseStorage: await createDatabaseStorage(),
+    fileStorage: await new BrowserFileStorage().loadFiles(),
+    imageEncoder: expoImageEncoder,
     networkStatus: new ExpoNetworkStatus(),
     notifier: new FakeNotifier(),
+    photoPicker: expoPhotoPicker,
     secureStorage: fakeSecureStorage,
   };
 }

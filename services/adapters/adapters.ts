@@ -3,8 +3,11 @@ import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { CrashReporter } from './crashReporter';
 import type { DatabaseStorage } from './databaseStorage';
+import type { FileStorage } from './fileStorage';
+import type { ImageEncoder } from './imageEncoder';
 import type { NetworkStatus } from './networkStatus';
 import type { Notifier } from './notifier';
+import type { PhotoPicker } from './photoPicker';
 import type { SecureStorage } from './secureStorage';
 
 /** Everything outside the app's own code. The entry point passes it to `App`. */
@@ -14,7 +17,10 @@ export interface Adapters {
   clock: Clock;
   crashReporter: CrashReporter;
   databaseStorage: DatabaseStorage;
+  fileStorage: FileStorage;
+  imageEncoder: ImageEncoder;
   networkStatus: NetworkStatus;
   notifier: Notifier;
+  photoPicker: PhotoPicker;
   secureStorage: SecureStorage;
 }

@@ -5,8 +5,11 @@ import type { Billing } from './billing';
 import { systemClock } from './clock';
 import { createSentryCrashReporter } from './crashReporter';
 import { ExpoDatabaseStorage } from './databaseStorage';
+import { ExpoFileStorage } from './fileStorage';
+import { expoImageEncoder } from './imageEncoder';
 import { ExpoNetworkStatus } from './networkStatus';
 import { ExpoNotifier } from './notifier';
+import { expoPhotoPicker } from './photoPicker';
 import { expoSecureStorage } from './secureStorage';
 
 export interface DeviceAdapterOptions {
@@ -25,8 +28,11 @@ export function createDeviceAdapters({
     clock: systemClock,
     crashReporter: createSentryCrashReporter(environment.sentryDsn),
     databaseStorage: new ExpoDatabaseStorage(),
+    fileStorage: new ExpoFileStorage(),
+    imageEncoder: expoImageEncoder,
     networkStatus: new ExpoNetworkStatus(),
     notifier: new ExpoNotifier(),
+    photoPicker: expoPhotoPicker,
     secureStorage: expoSecureStorage,
   };
 }
