@@ -1,4 +1,5 @@
 import { useChatQueue } from '@/hooks/ai/useChat';
+import { useLowStockNotifications } from '@/hooks/inventory/useLowStockNotifications';
 import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule';
 import { useReminderTap } from '@/hooks/reminders/useReminderTap';
 
@@ -7,5 +8,6 @@ export function BackgroundTasks() {
   useReminderSchedule();
   useReminderTap();
   useChatQueue();
+  useLowStockNotifications();
   return null;
 }

@@ -1,4 +1,5 @@
 import type { Medium } from './medium';
+import { buildSearchIndex, searchItems } from './search';
 import type { GrowingStage } from './stage';
 
 export interface Dose {
@@ -51,7 +52,9 @@ export function formatRecipeName(
 }
 
 /** Returns each product once, in order of first use. */
-export function listRecipeProducts(recipe: Pick<Recipe, 'weeks'>): string[] {
+export function listRecipeProducts(recipe: {
+  weeks: { doses: Pick<Dose, 'product'>[] }[];
+}): string[] {
   return [
     ...new Set(
       recipe.weeks.flatMap(week => week.doses.map(dose => dose.product))
@@ -62,4 +65,9 @@ export function listRecipeProducts(recipe: Pick<Recipe, 'weeks'>): string[] {
 /** Compares product or brand names, ignoring case. */
 export function isSameName(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase();
+}
+
+/** Returns the recipes whose brand and name match `query`, best first. */
+export function searchRecipes(recipes: Recipe[], query: string): Recipe[] {
+  return searchItems(buildSearchIndex(recipes, formatRecipeName), query);
 }

@@ -3,6 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { EntryType } from '@/domain/entry';
 import type { GrowFormInput } from '@/domain/growForm';
 import type { LocalDate } from '@/domain/localDate';
+import type { RecipeDraft } from '@/domain/recipeDraft';
 
 export type AuthStackParamList = {
   AgeGate: undefined;
@@ -37,6 +38,13 @@ export type RootStackParamList = {
   Transplant: { growId: string; potId: string };
   LampEditor: { growId: string; lampId: string };
   RoomEditor: { growId: string };
+  Recipes: undefined;
+  Recipe: { recipeId: string };
+  /** Without `recipeId` it creates a recipe, starting from `draft`. */
+  RecipeEditor: { recipeId?: string; draft?: RecipeDraft };
+  Inventory: undefined;
+  /** Without `itemId` it creates an item. */
+  InventoryItemEditor: { itemId?: string };
   PlanDay: { growId: string; date: LocalDate };
   EntryEditor: { growId: string; type?: EntryType; potId?: string };
 };

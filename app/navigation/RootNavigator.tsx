@@ -12,6 +12,11 @@ import { PaywallScreen } from '../screens/billing/PaywallScreen';
 import { GrowEditorScreen } from '../screens/grows/GrowEditorScreen';
 import { GrowScreen } from '../screens/grows/GrowScreen';
 import { PlanDayScreen } from '../screens/grows/PlanDayScreen';
+import { InventoryItemEditorScreen } from '../screens/inventory/InventoryItemEditorScreen';
+import { InventoryScreen } from '../screens/inventory/InventoryScreen';
+import { RecipeEditorScreen } from '../screens/recipes/RecipeEditorScreen';
+import { RecipeScreen } from '../screens/recipes/RecipeScreen';
+import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 import { PotDetailScreen } from '../screens/room/PotDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
@@ -27,10 +32,18 @@ const SUBSCRIBER_SCREENS = (
     <Stack.Screen name="PlanDay" component={PlanDayScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
     <Stack.Screen name="Chat" component={ChatScreen} />
+    <Stack.Screen name="Recipes" component={RecipesScreen} />
+    <Stack.Screen name="Recipe" component={RecipeScreen} />
+    <Stack.Screen name="Inventory" component={InventoryScreen} />
     <Stack.Group screenOptions={EDITOR_OPTIONS}>
       <Stack.Screen name="AiConsent" component={AiConsentScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="GrowEditor" component={GrowEditorScreen} />
+      <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
+      <Stack.Screen
+        name="InventoryItemEditor"
+        component={InventoryItemEditorScreen}
+      />
     </Stack.Group>
   </>
 );

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { IconChip, ListCard, ListRow, SwitchRow } from '@/components/ui';
 import { toRecipe } from '@/domain/catalog';
 import type { Medium } from '@/domain/medium';
-import {
-  isRecipeForMedium,
-  listRecipeProducts,
-  type Recipe,
-} from '@/domain/recipe';
+import { isRecipeForMedium, searchRecipes, type Recipe } from '@/domain/recipe';
+import { useOwnRecipes } from '@/hooks/recipes/useRecipeQueries';
+import { useRecipeSummary } from '@/hooks/recipes/useRecipeSummary';
 import { joinDetails } from '@/locales/formatter';
 import { programCatalog } from '@/services/catalog.service';
 import { SearchSheet } from './SearchSheet';
@@ -28,15 +26,17 @@ export function RecipePickerSheet({
 }: RecipePickerSheetProps) {
   const { t } = useTranslation();
   const [includesOtherMediums, setIncludesOtherMediums] = useState(false);
-  const searchRecipes = useCallback(
+  const { data: ownRecipes } = useOwnRecipes();
+  const getSummary = useRecipeSummary();
+  const searchOptions = useCallback(
     (query: string) =>
-      programCatalog
-        .search(query)
-        .map(toRecipe)
-        .filter(
-          recipe => includesOtherMediums || isRecipeForMedium(recipe, medium)
-        ),
-    [includesOtherMediums, medium]
+      [
+        ...searchRecipes(ownRecipes ?? [], query),
+        ...programCatalog.search(query).map(toRecipe),
+      ].filter(
+        recipe => includesOtherMediums || isRecipeForMedium(recipe, medium)
+      ),
+    [includesOtherMediums, medium, ownRecipes]
   );
 
   return (
@@ -44,18 +44,14 @@ export function RecipePickerSheet({
       title={t('catalog.recipePicker.title')}
       searchLabel={t('catalog.recipePicker.search')}
       noMatchMessage={t('catalog.recipePicker.noMatch')}
-      search={searchRecipes}
+      search={searchOptions}
       onClose={onClose}
       getRowProps={recipe => ({
         title: recipe.program,
         subtitle: joinDetails(
+          recipe.source !== 'official' && t('recipes.sources.manual'),
           recipe.brand,
-          recipe.medium
-            ? t(`common.mediums.${recipe.medium}`)
-            : t('catalog.anyMedium'),
-          t('catalog.productCount', {
-            count: listRecipeProducts(recipe).length,
-          })
+          getSummary(recipe)
         ),
         isSelected: recipe.id === selectedId,
         onPress: () => onSelect(recipe),

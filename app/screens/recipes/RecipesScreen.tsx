@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  SubscriptionBanner,
+  WriteGuard,
+} from '@/components/billing/WriteGuard';
+import { RecipeList } from '@/components/recipes/RecipeList';
+import {
+  Fab,
+  PillGroup,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  SearchField,
+} from '@/components/ui';
+import { RECIPE_FILTERS, type RecipeFilter } from '@/domain/recipeGroups';
+import { useOwnRecipes } from '@/hooks/recipes/useRecipeQueries';
+import { SPACING } from '@/theme/metrics';
+
+export function RecipesScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ownRecipesQuery = useOwnRecipes();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<RecipeFilter>('all');
+
+  function resetFilters(): void {
+    setQuery('');
+    setFilter('all');
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('recipes.title')} />
+      <SubscriptionBanner />
+      <View style={styles.search}>
+        <SearchField
+          label={t('recipes.search')}
+          value={query}
+          onChange={setQuery}
+        />
+      </View>
+      <PillGroup
+        layout="tabs"
+        options={RECIPE_FILTERS}
+        getLabel={option =>
+          t(
+            option === 'all' || option === 'own'
+              ? `recipes.filters.${option}`
+              : `common.mediums.${option}`
+          )
+        }
+        value={filter}
+        onChange={setFilter}
+      />
+      <QueryView query={ownRecipesQuery}>
+        {ownRecipes => (
+          <RecipeList
+            ownRecipes={ownRecipes}
+            query={query}
+            filter={filter}
+            onReset={resetFilters}
+          />
+        )}
+      </QueryView>
+      <WriteGuard>
+        <Fab
+          label={t('recipes.new')}
+          onPress={() => navigation.navigate('RecipeEditor', {})}
+        />
+      </WriteGuard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,172 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { WriteGuard } from '@/components/billing/WriteGuard';
+import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
+import { ControlledTextField } from '@/components/forms/ControlledTextField';
+import {
+  AppButton,
+  AppText,
+  Card,
+  ChoiceField,
+  FormBody,
+  PickerField,
+  Row,
+} from '@/components/ui';
+import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
+import {
+  isVolumeUnit,
+  STOCK_UNITS,
+  type InventoryItem,
+  type RecipeProduct,
+} from '@/domain/inventory';
+import {
+  buildInventoryFormSchema,
+  buildStockRule,
+  type InventoryFormInput,
+  type InventoryFormValues,
+} from '@/domain/inventoryForm';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+import {
+  useDeleteInventoryItem,
+  useSaveInventoryItem,
+} from '@/hooks/inventory/useInventory';
+import { useStockFormatter } from '@/hooks/inventory/useStockFormatter';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import { joinDetails } from '@/locales/formatter';
+import { ProductPickerSheet } from './ProductPickerSheet';
+
+interface InventoryItemFormProps {
+  /** Null creates an item. */
+  item: InventoryItem | null;
+}
+
+export function InventoryItemForm({ item }: InventoryItemFormProps) {
+  const { t } = useTranslation();
+  const preferences = useUnitPreferences();
+  const requestConfirmation = useConfirmDialog();
+  const { getUnitLabel } = useStockFormatter();
+  const { control, formState, getValues, setValue, handleSubmit } = useForm<
+    InventoryFormInput,
+    unknown,
+    InventoryFormValues
+  >({
+    resolver: (input, context, options) =>
+      zodResolver(buildInventoryFormSchema(input.unit, preferences))(
+        input,
+        context,
+        options
+      ),
+    defaultValues: {
+      name: item?.name ?? '',
+      unit:
+        item?.unit ??
+        (preferences.unitSystem === 'metric' ? 'millilitres' : 'fluidOunces'),
+      quantity: item?.quantity ?? null,
+      lowThreshold: item?.lowThreshold ?? null,
+      product: item?.productLink ?? null,
+    },
+    mode: 'onTouched',
+  });
+  const { field: unit } = useController({ control, name: 'unit' });
+  const { field: product } = useController({ control, name: 'product' });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const closeAfterSave = useDiscardGuard(formState.isDirty);
+  const saveItem = useSaveInventoryItem(item?.id ?? null, closeAfterSave);
+  const deleteItem = useDeleteInventoryItem(closeAfterSave);
+
+  function selectProduct(selectedProduct: RecipeProduct | null): void {
+    product.onChange(selectedProduct);
+    if (selectedProduct && getValues('name').trim() === '')
+      setValue('name', selectedProduct.name, { shouldValidate: true });
+    setIsPickerOpen(false);
+  }
+
+  async function confirmDeletion({ id, name }: InventoryItem): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('inventory.delete.title'),
+      message: t('inventory.delete.message', { name }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteItem.mutate(id);
+  }
+
+  return (
+    <WriteGuard>
+      <FormBody
+        footer={
+          <AppButton
+            label={t('inventory.editor.save')}
+            isDisabled={saveItem.isSuccess}
+            onPress={handleSubmit(saveItem.mutate)}
+          />
+        }
+      >
+        <Card>
+          <ControlledTextField
+            control={control}
+            name="name"
+            characterLimit={MAX_NAME_LENGTH}
+            label={t('common.name')}
+            placeholder={t('inventory.editor.namePlaceholder')}
+          />
+          <ChoiceField
+            label={t('inventory.editor.unit')}
+            options={STOCK_UNITS}
+            getLabel={getUnitLabel}
+            value={unit.value}
+            onChange={unit.onChange}
+          />
+          <Row gap="md" align="flex-start">
+            {(['quantity', 'lowThreshold'] as const).map(name => (
+              <ControlledNumberField
+                key={name}
+                fill
+                control={control}
+                name={name}
+                rule={buildStockRule(unit.value)}
+                label={t(`inventory.editor.${name}`)}
+                unitLabel={getUnitLabel(unit.value)}
+              />
+            ))}
+          </Row>
+          <AppText variant="caption" color="muted">
+            {t('inventory.editor.thresholdHint')}
+          </AppText>
+        </Card>
+        {isVolumeUnit(unit.value) && (
+          <Card>
+            <PickerField
+              label={t('inventory.editor.product')}
+              value={
+                product.value
+                  ? joinDetails(product.value.name, product.value.brand)
+                  : t('inventory.editor.noProduct')
+              }
+              hint={t('inventory.editor.productHint')}
+              onPress={() => setIsPickerOpen(true)}
+            />
+          </Card>
+        )}
+        {item && (
+          <AppButton
+            variant="destructive"
+            icon="trash-outline"
+            label={t('inventory.delete.action')}
+            onPress={() => confirmDeletion(item)}
+          />
+        )}
+      </FormBody>
+      {isPickerOpen && (
+        <ProductPickerSheet
+          selectedProduct={product.value}
+          onSelect={selectProduct}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </WriteGuard>
+  );
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { WriteGuard } from '@/components/billing/WriteGuard';
+import { AppButton, FormBody } from '@/components/ui';
+import type { Recipe } from '@/domain/recipe';
+import { toRecipeFormInput, type RecipeDraft } from '@/domain/recipeDraft';
+import {
+  buildNewRecipeInput,
+  buildRecipeFormSchema,
+} from '@/domain/recipeForm';
+import { useSaveRecipe } from '@/hooks/recipes/useRecipeMutations';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import { ImportNotice } from './ImportNotice';
+import { ProductFields } from './ProductFields';
+import { RecipeDetailFields } from './RecipeDetailFields';
+import { ValidationSummary } from './ValidationSummary';
+import { WeekList } from './WeekList';
+
+interface RecipeFormProps {
+  /** The recipe to replace. Null creates one. */
+  recipe: Recipe | null;
+  /** The initial values. Without it the form starts blank. */
+  draft: RecipeDraft | undefined;
+}
+
+export function RecipeForm({ recipe, draft }: RecipeFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: zodResolver(buildRecipeFormSchema(useUnitPreferences())),
+    defaultValues: draft ? toRecipeFormInput(draft) : buildNewRecipeInput(),
+  });
+  const isImport = draft?.source === 'ai_import';
+  const closeAfterSave = useDiscardGuard(form.formState.isDirty || isImport);
+  const saveRecipe = useSaveRecipe(({ id }) => {
+    closeAfterSave();
+    if (!recipe) navigation.navigate('Recipe', { recipeId: id });
+  });
+  const submitForm = form.handleSubmit(values =>
+    saveRecipe.mutate({
+      id: recipe?.id ?? randomUUID(),
+      source: recipe?.source ?? draft?.source ?? 'manual',
+      values,
+    })
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormBody
+        footer={
+          <WriteGuard>
+            <ValidationSummary />
+            <AppButton
+              label={t('recipes.editor.save')}
+              isDisabled={saveRecipe.isSuccess}
+              onPress={submitForm}
+            />
+          </WriteGuard>
+        }
+      >
+        {isImport && <ImportNotice draft={draft} />}
+        <RecipeDetailFields />
+        <ProductFields />
+        <WeekList isBlankRecipe={!draft} />
+      </FormBody>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppButton, AppIconButton } from '@/components/ui';
+import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
+import type { Recipe } from '@/domain/recipe';
+import { toRecipeDraft } from '@/domain/recipeDraft';
+import { useDeleteRecipe } from '@/hooks/recipes/useRecipeMutations';
+
+interface RecipeActionsProps {
+  recipe: Recipe;
+}
+
+/** The header's buttons. A brand's program can only be copied. */
+export function RecipeActions({ recipe }: RecipeActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmDialog();
+  const deleteRecipe = useDeleteRecipe(navigation.goBack);
+
+  function openCopy(): void {
+    const program = t('recipes.copyName', { name: recipe.program });
+    navigation.navigate('RecipeEditor', {
+      draft: { ...toRecipeDraft(recipe), program },
+    });
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('recipes.delete.title'),
+      message: t('recipes.delete.message', { name: recipe.program }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteRecipe.mutate(recipe);
+  }
+
+  if (recipe.source === 'official')
+    return (
+      <AppButton
+        variant="text"
+        icon="copy-outline"
+        label={t('recipes.copy')}
+        onPress={openCopy}
+      />
+    );
+  return (
+    <>
+      <AppIconButton
+        icon="create-outline"
+        label={t('recipes.edit')}
+        onPress={() =>
+          navigation.navigate('RecipeEditor', { recipeId: recipe.id })
+        }
+      />
+      <AppIconButton
+        icon="copy-outline"
+        label={t('recipes.copy')}
+        onPress={openCopy}
+      />
+      <AppIconButton
+        icon="trash-outline"
+        label={t('recipes.delete.action')}
+        onPress={confirmDeletion}
+      />
+    </>
+  );
+}

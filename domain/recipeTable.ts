@@ -1,0 +1,66 @@
+import type { Range } from './range';
+import { listRecipeProducts, type RecipeWeek } from './recipe';
+import { GROWING_STAGES, type GrowingStage } from './stage';
+
+export type RecipeTableRow = {
+  /** One cell for each week of the table. Null is empty. */
+  cells: (Range | null)[];
+} & ({ quantity: 'doseRate'; product: string } | { quantity: 'ph' | 'ec' });
+
+/** Consecutive weeks of one stage, with the rows that have a figure in them. */
+export interface RecipeTable {
+  stage: GrowingStage;
+  weeks: RecipeWeek[];
+  rows: RecipeTableRow[];
+}
+
+function toRange(
+  min: number | null = null,
+  max: number | null = null
+): Range | null {
+  const low = min ?? max;
+  return low === null ? null : { min: low, max: max ?? low };
+}
+
+function buildRows(weeks: RecipeWeek[]): RecipeTableRow[] {
+  const rows: RecipeTableRow[] = [
+    ...listRecipeProducts({ weeks }).map((product): RecipeTableRow => ({
+      quantity: 'doseRate',
+      product,
+      cells: weeks.map(week => {
+        const dose = week.doses.find(
+          candidate => candidate.product === product
+        );
+        return toRange(dose?.mlPerL, dose?.mlPerLMax);
+      }),
+    })),
+    {
+      quantity: 'ph',
+      cells: weeks.map(week => toRange(week.phMin, week.phMax)),
+    },
+    {
+      quantity: 'ec',
+      cells: weeks.map(week => toRange(week.ecMin, week.ecMax)),
+    },
+  ];
+  return rows.filter(row => row.cells.some(Boolean));
+}
+
+/** Returns a table for each stage. A stage with more than `maxColumnCount` weeks is split evenly. */
+export function buildRecipeTables(
+  recipeWeeks: RecipeWeek[],
+  maxColumnCount: number
+): RecipeTable[] {
+  return GROWING_STAGES.flatMap(stage => {
+    const stageWeeks = recipeWeeks.filter(week => week.stage === stage);
+    const tableCount = Math.ceil(stageWeeks.length / maxColumnCount);
+    const columnCount = Math.ceil(stageWeeks.length / tableCount);
+    return Array.from({ length: tableCount }, (_, index) => {
+      const weeks = stageWeeks.slice(
+        index * columnCount,
+        (index + 1) * columnCount
+      );
+      return { stage, weeks, rows: buildRows(weeks) };
+    });
+  });
+}

@@ -1,0 +1,116 @@
+import type { Database } from '@/database/connection';
+import { findGrow, updateGrow } from '@/database/grow.repository';
+import { groupGrowIds } from '@/database/growState.repository';
+import {
+  listInventoryItems,
+  updateInventoryItem,
+} from '@/database/inventory.repository';
+import {
+  deleteRecipe,
+  findRecipe,
+  upsertRecipe,
+} from '@/database/recipe.repository';
+import type { Grow } from '@/domain/grow';
+import { isLinkedToProduct, listBrandedProducts } from '@/domain/inventory';
+import type { LocalDate } from '@/domain/localDate';
+import { listRecipeProducts, type Recipe } from '@/domain/recipe';
+import {
+  getRenamedProduct,
+  toRecipeWeeks,
+  type RecipeFormValues,
+} from '@/domain/recipeForm';
+import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
+import { changeGrow } from './grow.service';
+import type { UndoAction } from './undo';
+
+export interface RecipeSave extends Pick<Recipe, 'id' | 'source'> {
+  values: RecipeFormValues;
+  /** Whether the running grows that use the recipe get the new version. */
+  shouldUpdateGrows: boolean;
+}
+
+export function listRunningGrows(database: Database, today: LocalDate): Grow[] {
+  return groupGrowIds(database, today).active.flatMap(
+    growId => findGrow(database, growId) ?? []
+  );
+}
+
+/** Moves inventory links to the renamed products, except links that a running grow still doses. */
+function renameProductLinks(
+  transaction: Database,
+  previousRecipe: Recipe,
+  values: RecipeFormValues,
+  today: LocalDate
+): void {
+  const previousProducts = listBrandedProducts([previousRecipe]);
+  const dosedProducts = listBrandedProducts(
+    listRunningGrows(transaction, today).flatMap(grow => grow.recipe ?? [])
+  );
+  for (const item of listInventoryItems(transaction)) {
+    if (
+      item.productLink &&
+      previousProducts.some(product => isLinkedToProduct(item, product)) &&
+      !dosedProducts.some(product => isLinkedToProduct(item, product)) &&
+      item.productLink.brand === previousRecipe.brand
+    ) {
+      const name = getRenamedProduct(values, item.productLink.name);
+      updateInventoryItem(transaction, item.id, {
+        productLink: { ...item.productLink, brand: values.brand, name },
+      });
+    }
+  }
+}
+
+/** Creates the recipe with `id`, or replaces it. */
+export function saveRecipe(
+  scope: AccountScope,
+  { id, source, values, shouldUpdateGrows }: RecipeSave
+): Recipe {
+  const { brand, program, medium, ecBasis } = values;
+  const recipe: Recipe = {
+    id,
+    source,
+    brand,
+    program,
+    medium,
+    ecBasis,
+    weeks: toRecipeWeeks(values),
+  };
+  const products = listRecipeProducts(recipe);
+  const today = getToday(scope);
+
+  runGuardedWrite(scope, transaction => {
+    const previousRecipe = findRecipe(transaction, id);
+    upsertRecipe(transaction, recipe);
+    if (!previousRecipe) return;
+    for (const grow of listRunningGrows(transaction, today)) {
+      if (!shouldUpdateGrows || grow.recipe?.id !== id) continue;
+      const disabledProducts = grow.disabledProducts
+        .map(product => getRenamedProduct(values, product))
+        .filter(product => products.includes(product));
+      updateGrow(transaction, grow.id, { recipe, disabledProducts });
+    }
+    renameProductLinks(transaction, previousRecipe, values, today);
+  });
+  return recipe;
+}
+
+/** Grows that use the recipe keep their own copy of it. */
+export function removeRecipe(scope: AccountScope, recipe: Recipe): void {
+  runGuardedWrite(scope, transaction => deleteRecipe(transaction, recipe.id));
+}
+
+/** Strength and product switches carry over only to another version of the same recipe. */
+export function assignRecipe(
+  scope: AccountScope,
+  grow: Grow,
+  recipe: Recipe
+): UndoAction {
+  return changeGrow(scope, grow, {
+    recipe,
+    ...(grow.recipe?.id !== recipe.id && {
+      feedStrengthPct: 100,
+      disabledProducts: [],
+    }),
+  });
+}
