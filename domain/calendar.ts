@@ -10,8 +10,8 @@ export const CALENDAR_MARKS = ['water', 'check', 'train', 'stage'] as const;
 export type CalendarMark = (typeof CALENDAR_MARKS)[number];
 
 /**
- * Returns the kinds of work on each of `dates`. Waterings come from
- * `wateredDates` for the past and from the plan for `today` and later.
+ * Returns the kinds of work on each of `dates` within the grow. Waterings come
+ * from `wateredDates` for the past and from the plan for `today` and later.
  */
 export function buildCalendarMarks(
   state: GrowState,
@@ -27,9 +27,12 @@ export function buildCalendarMarks(
       listWateringDates(grow, plan, pot, today, dates.at(-1) ?? today)
     );
   const wateringDates = new Set([...wateredDates, ...plannedDates]);
+  const growDates = dates.filter(
+    date => date >= plan.germination && date <= plan.finished
+  );
 
   return new Map(
-    dates.map(date => {
+    growDates.map(date => {
       const tasks = listPlanTasks(grow, plan, taskRecords, date, today);
       const hasMark: Record<CalendarMark, boolean> = {
         water: wateringDates.has(date),

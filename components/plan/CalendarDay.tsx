@@ -1,5 +1,7 @@
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { DateData } from 'react-native-calendars';
 import {
   AppText,
   Icon,
@@ -21,32 +23,38 @@ export const MARK_APPEARANCE: Record<CalendarMark, IconChipProps> = {
   stage: { icon: 'flag', tone: 'amber' },
 };
 
-interface CalendarDayProps {
-  date: LocalDate;
-  marks: CalendarMark[];
-  isToday: boolean;
-  isInGrow: boolean;
-  onPress: (date: LocalDate) => void;
+interface CalendarState {
+  today: LocalDate;
+  /** Holds only the days of the grow. */
+  marksByDate: Map<LocalDate, CalendarMark[]>;
+  onSelectDate: (date: LocalDate) => void;
 }
 
-export function CalendarDay({
-  date,
-  marks,
-  isToday,
-  isInGrow,
-  onPress,
-}: CalendarDayProps) {
+/** The calendar library passes a day only its date; this carries the rest. */
+export const CalendarContext = createContext<CalendarState | null>(null);
+
+interface CalendarDayProps {
+  date?: DateData;
+}
+
+export function CalendarDay({ date: dateData }: CalendarDayProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatDate } = useFormatter();
+  const calendar = use(CalendarContext);
+  if (!calendar || !dateData) return null;
+
+  const date = dateData.dateString;
+  const marks = calendar.marksByDate.get(date) ?? [];
+  const isToday = date === calendar.today;
   return (
     <Touchable
       aria-label={joinDetails(
         formatDate(date, 'long'),
         ...marks.map(mark => t(`plan.marks.${mark}`))
       )}
-      isDisabled={!isInGrow}
-      onPress={() => onPress(date)}
+      isDisabled={!calendar.marksByDate.has(date)}
+      onPress={() => calendar.onSelectDate(date)}
       style={[
         styles.day,
         isToday && {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import { Calendar } from 'react-native-calendars';
 import { AppText, Card, Icon, Row } from '@/components/ui';
 import { CALENDAR_MARKS } from '@/domain/calendar';
 import type { GrowState } from '@/domain/dayPlan';
@@ -15,7 +15,7 @@ import { resolveStagePlan } from '@/domain/progress';
 import { useCalendarMarks } from '@/hooks/plan/useCalendarMarks';
 import { useToday } from '@/hooks/useToday';
 import { SPACING } from '@/theme/metrics';
-import { CalendarDay, MARK_APPEARANCE } from './CalendarDay';
+import { CalendarContext, CalendarDay, MARK_APPEARANCE } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 
 const CALENDAR_THEME = {
@@ -44,33 +44,21 @@ export function PlanCalendar({ state, onSelectDate }: PlanCalendarProps) {
   );
   const marksByDate = useCalendarMarks(state, monthStart);
 
-  function renderDay({ date }: { date?: DateData }) {
-    if (!date) return null;
-    const { dateString } = date;
-    return (
-      <CalendarDay
-        date={dateString}
-        marks={marksByDate.get(dateString) ?? []}
-        isToday={dateString === today}
-        isInGrow={dateString >= startDate && dateString <= endDate}
-        onPress={onSelectDate}
-      />
-    );
-  }
-
   return (
     <Card gap="none" style={styles.card}>
       <CalendarHeader monthStart={monthStart} onChangeMonth={setMonthStart} />
-      <Calendar
-        key={monthStart}
-        initialDate={monthStart}
-        firstDay={1}
-        hideExtraDays
-        customHeader={renderNothing}
-        dayComponent={renderDay}
-        theme={CALENDAR_THEME}
-        style={styles.calendar}
-      />
+      <CalendarContext value={{ today, marksByDate, onSelectDate }}>
+        <Calendar
+          key={monthStart}
+          initialDate={monthStart}
+          firstDay={1}
+          hideExtraDays
+          customHeader={renderNothing}
+          dayComponent={CalendarDay}
+          theme={CALENDAR_THEME}
+          style={styles.calendar}
+        />
+      </CalendarContext>
       <Row wrap justify="center" style={styles.legend}>
         {CALENDAR_MARKS.map(mark => (
           <Row key={mark} gap="xs">
