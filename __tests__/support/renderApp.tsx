@@ -5,8 +5,11 @@ import { useDevStore } from '@/dev/dev.store';
 import type { LocalDate } from '@/domain/localDate';
 import type { TestDevice } from './testDevice';
 
-/** Starts the whole app on `device`. */
+/** Starts the whole app on `device`. From here on, timers advance only in `findBy…` and `waitFor`. */
 export async function renderApp({ adapters }: TestDevice) {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   render(<App adapters={adapters} />);
   await screen.findAllByRole('heading');
 }

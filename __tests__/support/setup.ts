@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { useDevStore } from '@/dev/dev.store';
 import { useSessionStore } from '@/stores/session.store';
@@ -34,10 +33,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 configure({ asyncUtilTimeout: 15_000 });
 fc.configureGlobal({ seed: 1, numRuns: 100 });
-// TanStack Query notifies from a timer, outside React's act scope.
-notifyManager.setNotifyFunction(notify => act(notify));
 
 beforeEach(async () => {
+  jest.useRealTimers();
   useSessionStore.setState(useSessionStore.getInitialState());
   useDevStore.setState(useDevStore.getInitialState());
   await AsyncStorage.clear();
