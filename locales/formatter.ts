@@ -26,14 +26,16 @@ const numberFormats = new Map<string, Intl.NumberFormat>();
 function getNumberFormat(
   language: Language,
   minDecimals: number,
-  maxDecimals: number
+  maxDecimals: number,
+  useGrouping: boolean
 ): Intl.NumberFormat {
-  const key = `${language}:${minDecimals}:${maxDecimals}`;
+  const key = `${language}:${minDecimals}:${maxDecimals}:${useGrouping}`;
   const numberFormat =
     numberFormats.get(key) ??
     new Intl.NumberFormat(language, {
       minimumFractionDigits: minDecimals,
       maximumFractionDigits: maxDecimals,
+      useGrouping,
     });
   numberFormats.set(key, numberFormat);
   return numberFormat;
@@ -55,9 +57,17 @@ export function createFormatter(
   function formatNumber(
     value: number,
     maxDecimals = 0,
-    minDecimals = 0
+    minDecimals = 0,
+    useGrouping = true
   ): string {
-    return getNumberFormat(language, minDecimals, maxDecimals).format(value);
+    // Intl keeps the sign of a negative value that rounds to zero.
+    const isZero = Math.abs(value) < 0.5 / 10 ** maxDecimals;
+    return getNumberFormat(
+      language,
+      minDecimals,
+      maxDecimals,
+      useGrouping
+    ).format(isZero ? 0 : value);
   }
 
   function getUnitSymbol(quantity: Quantity): string {
@@ -76,6 +86,17 @@ export function createFormatter(
       toDisplayValue(value, unit),
       unit.decimals,
       unit.minDecimals
+    );
+  }
+
+  /** The text of a field: "1200", because deleting a digit of "1,200" would give 1.2. */
+  function formatEditableValue(value: number, quantity: Quantity): string {
+    const unit = getUnit(quantity, preferences);
+    return formatNumber(
+      toDisplayValue(value, unit),
+      unit.decimals,
+      unit.minDecimals,
+      false
     );
   }
 
@@ -134,6 +155,7 @@ export function createFormatter(
     formatNumber,
     getUnitSymbol,
     formatValue,
+    formatEditableValue,
     formatQuantity,
     formatReading,
     formatDate,

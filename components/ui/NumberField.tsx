@@ -43,11 +43,11 @@ export function NumberField({
 }: NumberFieldProps) {
   const { t } = useTranslation();
   const preferences = useUnitPreferences();
-  const { formatValue, formatQuantity } = useFormatter();
+  const { formatEditableValue, formatValue, formatQuantity } = useFormatter();
   const unit = getUnit(rule.quantity, preferences);
   const text =
     typeof value === 'number'
-      ? formatValue(value, rule.quantity)
+      ? formatEditableValue(value, rule.quantity)
       : (value ?? '');
   const unsignedKeyboard = rule.isInteger ? 'number-pad' : 'decimal-pad';
 
