@@ -1,16 +1,28 @@
 interface IndexedItem<Item> {
   item: Item;
   /** The normalized words with no separator, such as `marshydrots1000`. */
-  compactText: string;
-  /** The normalized words, each after a space, such as ` mars hydro ts 1000`. */
-  spacedText: string;
+  text: string;
+  /** The offset in `text` at which each word starts, then the length of `text`. */
+  wordBoundaries: number[];
 }
 
 export type SearchIndex<Item> = IndexedItem<Item>[];
 
+/** Best first. */
+const MATCH_KINDS = [
+  'exact',
+  'leadingWords',
+  'innerWords',
+  'prefix',
+  'wordPrefix',
+  'substring',
+  'scattered',
+] as const;
+type MatchKind = (typeof MATCH_KINDS)[number];
+
 function splitWords(text: string): string[] {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase()
     .split(/[\s!-/:-@[-`{-~\u2010-\u2027]+/)
@@ -22,18 +34,36 @@ export function buildSearchIndex<Item>(
   getText: (item: Item) => string
 ): SearchIndex<Item> {
   return items.map(item => {
-    const words = splitWords(getText(item));
-    return {
-      item,
-      compactText: words.join(''),
-      spacedText: ` ${words.join(' ')}`,
-    };
+    let text = '';
+    const wordBoundaries = [0];
+    for (const word of splitWords(getText(item))) {
+      text += word;
+      wordBoundaries.push(text.length);
+    }
+    return { item, text, wordBoundaries };
   });
+}
+
+function getMatchKind(
+  { text, wordBoundaries }: IndexedItem<unknown>,
+  query: string
+): MatchKind {
+  if (text === query) return 'exact';
+  const offsets = wordBoundaries.filter(offset =>
+    text.startsWith(query, offset)
+  );
+  const wholeWordOffset = offsets.find(offset =>
+    wordBoundaries.includes(offset + query.length)
+  );
+  if (wholeWordOffset !== undefined)
+    return wholeWordOffset === 0 ? 'leadingWords' : 'innerWords';
+  if (offsets.length > 0) return offsets[0] === 0 ? 'prefix' : 'wordPrefix';
+  return text.includes(query) ? 'substring' : 'scattered';
 }
 
 /**
  * Returns the items that contain every word of `query`, ignoring case, accents,
- * punctuation and spacing. Order: exact, prefix, word prefix, then other matches.
+ * punctuation and spacing, in the order of `MATCH_KINDS` and then of `index`.
  */
 export function searchItems<Item>(
   index: SearchIndex<Item>,
@@ -42,22 +72,13 @@ export function searchItems<Item>(
   const words = splitWords(query);
   if (words.length === 0) return index.map(({ item }) => item);
 
-  let matches = index;
-  for (const word of words) {
-    matches = matches.filter(({ compactText }) => compactText.includes(word));
-  }
-
   const compactQuery = words.join('');
-  const spacedQuery = ` ${words.join(' ')}`;
-  const exact: Item[] = [];
-  const prefix: Item[] = [];
-  const wordPrefix: Item[] = [];
-  const other: Item[] = [];
-  for (const { item, compactText, spacedText } of matches) {
-    if (compactText === compactQuery) exact.push(item);
-    else if (compactText.startsWith(compactQuery)) prefix.push(item);
-    else if (spacedText.includes(spacedQuery)) wordPrefix.push(item);
-    else other.push(item);
-  }
-  return exact.concat(prefix, wordPrefix, other);
+  return index
+    .filter(({ text }) => words.every(word => text.includes(word)))
+    .map(match => ({
+      item: match.item,
+      rank: MATCH_KINDS.indexOf(getMatchKind(match, compactQuery)),
+    }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ item }) => item);
 }
