@@ -72,6 +72,10 @@ const METRIC_UNITS = {
   area: { symbol: 'm²', decimals: 2 },
   roomVolume: { symbol: 'm³', decimals: 2 },
   gasVolume: { symbol: 'L', decimals: 2 },
+  gasWeight: { symbol: 'g', decimals: 2 },
+  reservoirVolume: { symbol: 'L', decimals: 2, hasThousands: true },
+  roundedWeight: { symbol: 'g', decimals: 0 },
+  efficacy: { symbol: 'µmol/J', decimals: 2 },
   co2: { symbol: 'ppm', decimals: 0, hasThousands: true },
   energy: { symbol: 'kWh', decimals: 1, hasThousands: true },
   // Amounts of money are in the user's own currency, which the app never converts.
@@ -82,12 +86,21 @@ const METRIC_UNITS = {
 
 export type Quantity = keyof typeof METRIC_UNITS;
 
+const US_GALLONS: Unit = {
+  symbol: 'US gal',
+  decimals: 2,
+  factor: 1 / LITRES_PER_US_GALLON,
+};
+
 const IMPERIAL_UNITS: Partial<Record<Quantity, Unit>> = {
-  volume: { symbol: 'US gal', decimals: 2, factor: 1 / LITRES_PER_US_GALLON },
+  volume: US_GALLONS,
+  reservoirVolume: US_GALLONS,
   doseRate: { symbol: 'ml/US gal', decimals: 2, factor: LITRES_PER_US_GALLON },
   length: { symbol: 'in', decimals: 1, factor: 1 / CM_PER_INCH },
   roundedLength: { symbol: 'in', decimals: 0, factor: 1 / CM_PER_INCH },
-  weight: { symbol: 'oz', decimals: 2, factor: 1 / GRAMS_PER_OUNCE },
+  weight: STOCK_DISPLAY_UNITS.ounces,
+  gasWeight: STOCK_DISPLAY_UNITS.ounces,
+  roundedWeight: { ...STOCK_DISPLAY_UNITS.ounces, decimals: 1 },
   temperature: { symbol: '°F', decimals: 1, factor: 1.8, offset: 32 },
   roundedTemperature: { symbol: '°F', decimals: 0, factor: 1.8, offset: 32 },
   temperatureDelta: { symbol: '°F', decimals: 1, factor: 1.8 },

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { CalculatorId } from '@/domain/calculators/registry';
+import type { CatalogLamp, CatalogStrain } from '@/domain/catalog';
 import type { EntryType } from '@/domain/entry';
 import type { GrowFormInput } from '@/domain/growForm';
 import type { LocalDate } from '@/domain/localDate';
@@ -29,6 +31,11 @@ export type RootStackParamList = {
   AiConsent: undefined;
   Chat: { growId: string };
   About: undefined;
+  Calculator: { calculatorId: CalculatorId };
+  StrainCatalog: undefined;
+  CatalogStrain: { strain: CatalogStrain };
+  LampCatalog: undefined;
+  CatalogLamp: { lamp: CatalogLamp };
   Grow: { growId: string; section?: GrowSection };
   /** Without `growId` it creates a grow, starting from `preset`. */
   GrowEditor: { growId?: string; preset?: Partial<GrowFormInput> };

@@ -19,6 +19,11 @@ import { RecipeScreen } from '../screens/recipes/RecipeScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 import { PotDetailScreen } from '../screens/room/PotDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { CalculatorScreen } from '../screens/tools/CalculatorScreen';
+import { CatalogLampScreen } from '../screens/tools/CatalogLampScreen';
+import { CatalogStrainScreen } from '../screens/tools/CatalogStrainScreen';
+import { LampCatalogScreen } from '../screens/tools/LampCatalogScreen';
+import { StrainCatalogScreen } from '../screens/tools/StrainCatalogScreen';
 import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
@@ -35,6 +40,11 @@ const SUBSCRIBER_SCREENS = (
     <Stack.Screen name="Recipes" component={RecipesScreen} />
     <Stack.Screen name="Recipe" component={RecipeScreen} />
     <Stack.Screen name="Inventory" component={InventoryScreen} />
+    <Stack.Screen name="Calculator" component={CalculatorScreen} />
+    <Stack.Screen name="StrainCatalog" component={StrainCatalogScreen} />
+    <Stack.Screen name="CatalogStrain" component={CatalogStrainScreen} />
+    <Stack.Screen name="LampCatalog" component={LampCatalogScreen} />
+    <Stack.Screen name="CatalogLamp" component={CatalogLampScreen} />
     <Stack.Group screenOptions={EDITOR_OPTIONS}>
       <Stack.Screen name="AiConsent" component={AiConsentScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -3,6 +3,7 @@ import type { TabParamList } from '@/types/navigation';
 import { GrowListScreen } from '../screens/grows/GrowListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import { ToolsScreen } from '../screens/tools/ToolsScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -15,6 +16,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Grows" component={GrowListScreen} />
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Tools" component={ToolsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { IconChip, ListCard, ListRow } from '@/components/ui';
 import { toGrowStrain } from '@/domain/catalog';
 import type { GrowStrain, Photoperiod } from '@/domain/grow';
-import { joinDetails } from '@/locales/formatter';
+import { useCatalogLabels } from '@/hooks/catalog/useCatalogLabels';
 import { strainCatalog } from '@/services/catalog.service';
 import { SearchSheet } from './SearchSheet';
 
@@ -19,6 +19,7 @@ export function StrainPickerSheet({
   onClose,
 }: StrainPickerSheetProps) {
   const { t } = useTranslation();
+  const { formatStrainSummary } = useCatalogLabels();
   return (
     <SearchSheet
       title={t('catalog.strainPicker.title')}
@@ -28,11 +29,7 @@ export function StrainPickerSheet({
       onClose={onClose}
       getRowProps={strain => ({
         title: strain.name,
-        subtitle: joinDetails(
-          t(`common.photoperiods.${strain.type}`),
-          t('catalog.floweringWeeks', { count: strain.floweringWeeks }),
-          t(`catalog.heightClasses.${strain.heightClass}`)
-        ),
+        subtitle: formatStrainSummary(strain),
         isSelected: strain.id === selectedId,
         onPress: () => onSelect(toGrowStrain(strain), strain.type),
       })}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard, ListRow, Pill, Sheet } from '@/components/ui';
+
+interface FilterPillProps<Value> {
+  title: string;
+  options: readonly Value[];
+  getLabel: (option: Value) => string;
+  /** Null does not filter. */
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+}
+
+/** Shows a filter's value, or its title while it has none, and opens its options. */
+export function FilterPill<Value>({
+  title,
+  options,
+  getLabel,
+  value,
+  onChange,
+}: FilterPillProps<Value>) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Pill
+        icon="filter"
+        label={value === null ? title : getLabel(value)}
+        isSelected={value !== null}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
+          <ListCard>
+            {[null, ...options].map((option, index) => (
+              <ListRow
+                key={index}
+                title={
+                  option === null ? t('tools.filters.any') : getLabel(option)
+                }
+                isSelected={option === value}
+                onPress={() => {
+                  setIsSheetOpen(false);
+                  onChange(option);
+                }}
+              />
+            ))}
+          </ListCard>
+        </Sheet>
+      )}
+    </>
+  );
+}

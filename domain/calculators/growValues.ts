@@ -1,0 +1,130 @@
+import { sumBy } from '../collections';
+import { buildDayPlan, type DayPlan, type GrowState } from '../dayPlan';
+import {
+  buildLightPlan,
+  calculateAreaM2,
+  calculateDailyLightMol,
+  calculatePpfd,
+} from '../light';
+import type { LocalDate } from '../localDate';
+import { getMidpoint } from '../range';
+import { listCurrentPots, type Lamp } from '../room';
+import { isGrowingStage, type GrowingStage, type Stage } from '../stage';
+import { countStageDays } from '../stagePlan';
+import type { CalculatorValues } from './fields';
+import type { ClimatePoint } from './vpdChart';
+
+export type GrowValues = Partial<CalculatorValues>;
+
+function getNearestGrowingStage(stage: Stage): GrowingStage {
+  if (isGrowingStage(stage)) return stage;
+  return stage === 'germination' ? 'seedling' : 'flowering';
+}
+
+function measureLitSpanCm(
+  lamps: Lamp[],
+  position: 'xCm' | 'yCm',
+  size: 'footprintWCm' | 'footprintDCm'
+): number {
+  const edges = lamps.flatMap(lamp => [
+    lamp[position] - lamp[size] / 2,
+    lamp[position] + lamp[size] / 2,
+  ]);
+  return Math.max(...edges) - Math.min(...edges);
+}
+
+/** Several lamps count as one, over the rectangle that bounds their footprints. */
+function readLampValues(lamps: Lamp[]): GrowValues {
+  if (lamps.length === 0) return {};
+  const ppf = sumBy(lamps, lamp => lamp.ppf);
+  const dimmerPct = sumBy(lamps, lamp => lamp.ppf * lamp.dimmerPct) / ppf;
+  const litWidthCm = measureLitSpanCm(lamps, 'xCm', 'footprintWCm');
+  const litDepthCm = measureLitSpanCm(lamps, 'yCm', 'footprintDCm');
+  return {
+    ppf,
+    dimmerPct,
+    litWidthCm,
+    litDepthCm,
+    ppfd: calculatePpfd(
+      ppf,
+      dimmerPct,
+      calculateAreaM2(litWidthCm, litDepthCm)
+    ),
+    lampWatts: sumBy(lamps, lamp => (lamp.watts * lamp.dimmerPct) / 100),
+    technology:
+      lamps.find(lamp => lamp.technology !== 'led')?.technology ?? 'led',
+  };
+}
+
+function readIndoorValues(
+  { grow, pots, lamps }: GrowState,
+  stage: GrowingStage
+): GrowValues {
+  const light = buildLightPlan(stage, grow.photoperiod, pots, lamps);
+  const floweringLight = buildLightPlan(
+    'flowering',
+    grow.photoperiod,
+    pots,
+    lamps
+  );
+  const targetPpfd = getMidpoint(light.ppfd);
+  return {
+    ...readLampValues(lamps),
+    roomWidthCm: grow.room.widthCm,
+    roomDepthCm: grow.room.depthCm,
+    roomHeightCm: grow.room.heightCm,
+    lightHours: light.hours.min,
+    targetPpfd,
+    targetDli: calculateDailyLightMol(targetPpfd, light.hours.min),
+    floweringHours: floweringLight.hours.min,
+    floweringDimmerPct: floweringLight.dimmer?.dimmerPct ?? 100,
+    floweringDayCount: countStageDays(grow.stagePlan, 'flowering'),
+    clearanceCm: floweringLight.heightCm.min,
+    // A pot is about as tall as it is wide.
+    ...(pots.length > 0 && {
+      potHeightCm: Math.max(...pots.map(pot => pot.sizeCm)),
+    }),
+  };
+}
+
+/** The mean volume gives the same total as pots of mixed sizes. */
+function readPotValues({ pots }: GrowState): GrowValues {
+  if (pots.length === 0) return {};
+  return {
+    potCount: pots.length,
+    potVolumeL: sumBy(pots, pot => pot.volumeL) / pots.length,
+  };
+}
+
+function readFeedValues({ watering }: DayPlan): GrowValues {
+  if (!watering) return {};
+  const { doses, targets } = watering.feed;
+  return {
+    waterL: watering.totalWaterL,
+    doses,
+    ...(targets.ec &&
+      !targets.isEcAdded && { targetEc: getMidpoint(targets.ec) }),
+  };
+}
+
+/** Returns the fields that the grow has a value for. Without `reading`, the climate is the stage's set point. */
+export function readGrowValues(
+  state: GrowState,
+  reading: ClimatePoint | null,
+  today: LocalDate
+): GrowValues {
+  const { grow } = state;
+  const dayPlan = buildDayPlan(state, today, today);
+  const stage = getNearestGrowingStage(dayPlan.progress.stage);
+  const currentState = { ...state, pots: listCurrentPots(state.pots) };
+  return {
+    stage,
+    photoperiod: grow.photoperiod,
+    medium: grow.medium,
+    heightClass: grow.strain?.heightClass ?? 'medium',
+    ...(reading ?? dayPlan.climate?.setPoint),
+    ...(grow.setting === 'indoor' && readIndoorValues(currentState, stage)),
+    ...readPotValues(currentState),
+    ...readFeedValues(dayPlan),
+  };
+}
