@@ -1,3 +1,5 @@
+import { countDaysBetween, toLocalDate, type LocalDate } from './localDate';
+
 export const PAID_TIERS = ['plus', 'premium'] as const;
 export type PaidTier = (typeof PAID_TIERS)[number];
 
@@ -29,9 +31,19 @@ export function hasPremiumAccess(entitlement: Entitlement): boolean {
   return hasWriteAccess(entitlement) && entitlement.tier === 'premium';
 }
 
-type Plan = Pick<Entitlement, 'tier' | 'period'>;
+/** Returns 0 on the trial's last day, and null outside a trial or when its end is unknown. */
+export function countTrialDaysLeft(
+  { status, expiresAt }: Entitlement,
+  today: LocalDate
+): number | null {
+  if (status !== 'trial' || expiresAt === null) return null;
+  const dayCount = countDaysBetween(today, toLocalDate(new Date(expiresAt)));
+  return dayCount < 0 ? null : dayCount;
+}
 
-export function isSamePlan(first: Plan, second: Plan): boolean {
+type PlanFields = Pick<Entitlement, 'tier' | 'period'>;
+
+export function isSamePlan(first: PlanFields, second: PlanFields): boolean {
   return first.tier === second.tier && first.period === second.period;
 }
 

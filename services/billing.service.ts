@@ -7,7 +7,7 @@ import {
   resolveEntitlement,
   type Entitlement,
 } from '@/domain/entitlement';
-import type { Offer } from '@/domain/offer';
+import type { Plan } from '@/domain/offer';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useSessionStore } from '@/stores/session.store';
 import type { ApiSchemas } from '@/types/api';
@@ -17,10 +17,11 @@ import type {
   PurchaseResult,
   StoreEntitlement,
 } from './adapters/billing';
-import { hasErrorCode } from './errors';
+import { AppError, hasErrorCode } from './errors';
 
 /** `deferred` is a plan change that starts at the next renewal. */
 export type PurchaseOutcome = PurchaseResult['outcome'] | 'deferred';
+export type RestoreOutcome = 'restored' | 'nothingToRestore';
 
 const VERIFICATION_TIMEOUT_MS = 10_000;
 
@@ -64,27 +65,40 @@ async function activateSubscription(
   );
 }
 
-export async function purchaseOffer(
+/** A store replaces only its own subscription, so a purchase in a second store would bill twice. */
+async function isSubscribedElsewhere(scope: AppScope): Promise<boolean> {
+  if (!hasWriteAccess(getCachedEntitlement())) return false;
+  const { proof, ...store } = await scope.adapters.billing.getEntitlement();
+  return (
+    !hasWriteAccess(store) &&
+    hasWriteAccess(await fetchServerEntitlement(scope, proof))
+  );
+}
+
+export async function purchasePlan(
   scope: AccountScope,
-  offer: Pick<Offer, 'tier' | 'period'>
+  plan: Plan
 ): Promise<PurchaseOutcome> {
-  const { adapters, accountId } = scope;
-  const result = await adapters.billing.purchase(
-    offer.tier,
-    offer.period,
-    accountId
+  if (await isSubscribedElsewhere(scope))
+    throw new AppError('subscribed_elsewhere');
+  const { billing } = scope.adapters;
+  const result = await billing.purchase(
+    plan.tier,
+    plan.period,
+    scope.accountId
   );
   if (result.outcome !== 'purchased') return result.outcome;
   await activateSubscription(scope, result.entitlement);
-  return isSamePlan(result.entitlement, offer) ? 'purchased' : 'deferred';
+  return isSamePlan(result.entitlement, plan) ? 'purchased' : 'deferred';
 }
 
-/** Returns false, and changes nothing, when the store has no current subscription. */
-export async function restorePurchases(scope: AccountScope): Promise<boolean> {
+export async function restorePurchases(
+  scope: AccountScope
+): Promise<RestoreOutcome> {
   const entitlement = await scope.adapters.billing.restore();
-  if (!hasWriteAccess(entitlement)) return false;
+  if (!hasWriteAccess(entitlement)) return 'nothingToRestore';
   await activateSubscription(scope, entitlement);
-  return true;
+  return 'restored';
 }
 
 async function fetchEntitlements(

@@ -1,26 +1,45 @@
 import { useTranslation } from 'react-i18next';
 import { IconChip, ListRow, type IconChipProps } from '@/components/ui';
 
-const FEATURE_ICONS = {
-  doctor: { icon: 'medkit-outline', tone: 'green' },
-  chat: { icon: 'chatbubbles-outline', tone: 'blue' },
-  import: { icon: 'scan-outline', tone: 'violet' },
-} satisfies Record<string, IconChipProps>;
-
+export const PLUS_FEATURES = ['plan', 'journal', 'room', 'tools'] as const;
 export const PREMIUM_FEATURES = ['doctor', 'chat', 'import'] as const;
 export type PremiumFeature = (typeof PREMIUM_FEATURES)[number];
+type Feature = (typeof PLUS_FEATURES)[number] | PremiumFeature;
+
+const FEATURE_ICONS: Record<Feature, IconChipProps> = {
+  plan: { icon: 'water-outline', tone: 'blue' },
+  journal: { icon: 'images-outline', tone: 'green' },
+  room: { icon: 'sunny-outline', tone: 'amber' },
+  tools: { icon: 'calculator-outline', tone: 'violet' },
+  doctor: { icon: 'medkit-outline', tone: 'green' },
+  chat: { icon: 'chatbubbles-outline', tone: 'violet' },
+  import: { icon: 'scan-outline', tone: 'amber' },
+};
+const LOCKED_ICON: IconChipProps = {
+  icon: 'lock-closed-outline',
+  tone: 'neutral',
+};
 
 interface FeatureRowProps {
-  feature: keyof typeof FEATURE_ICONS;
+  feature: Feature;
+  /** Marks a Premium feature that the selected plan lacks. */
+  isLocked?: boolean;
 }
 
-export function FeatureRow({ feature }: FeatureRowProps) {
+export function FeatureRow({ feature, isLocked = false }: FeatureRowProps) {
   const { t } = useTranslation();
   return (
     <ListRow
-      leading={<IconChip {...FEATURE_ICONS[feature]} />}
-      title={t(`billing.benefits.${feature}.title`)}
-      subtitle={t(`billing.benefits.${feature}.message`)}
+      leading={
+        <IconChip {...(isLocked ? LOCKED_ICON : FEATURE_ICONS[feature])} />
+      }
+      title={t(`billing.features.${feature}.title`)}
+      titleColor={isLocked ? 'muted' : 'text'}
+      subtitle={
+        isLocked
+          ? t('billing.premiumOnly')
+          : t(`billing.features.${feature}.message`)
+      }
     />
   );
 }

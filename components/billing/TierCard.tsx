@@ -5,18 +5,20 @@ import {
   Column,
   Icon,
   Row,
+  StatusChip,
   Touchable,
   ValueText,
 } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
-import type { Offer } from '@/domain/offer';
+import {
+  calculateMonthlyPrice,
+  getOfferAction,
+  type Offer,
+} from '@/domain/offer';
+import { useEntitlement } from '@/hooks/billing/useEntitlement';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
-
-const TIER_FEATURES = {
-  plus: ['plan', 'journal', 'tools'],
-  premium: ['allOfPlus', 'doctor', 'chat'],
-} as const;
 
 interface TierCardProps {
   offer: Offer;
@@ -26,7 +28,9 @@ interface TierCardProps {
 
 export function TierCard({ offer, isSelected, onPress }: TierCardProps) {
   const { t } = useTranslation();
+  const { formatPrice } = useFormatter();
   const styles = useStyles(buildStyles);
+  const isCurrent = getOfferAction(offer, useEntitlement()) === 'none';
   return (
     <Touchable
       role="radio"
@@ -34,30 +38,40 @@ export function TierCard({ offer, isSelected, onPress }: TierCardProps) {
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Row gap="sm">
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          color={isSelected ? 'primary' : 'muted'}
-        />
-        <Column fill>
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isSelected ? 'primary' : 'muted'}
+      />
+      <Column fill>
+        <Row wrap style={styles.name}>
           <AppText variant="section">
             {t(`billing.tiers.${offer.tier}`)}
           </AppText>
-        </Column>
+          {isCurrent && (
+            <StatusChip tone="green" label={t('billing.current')} />
+          )}
+        </Row>
+        <AppText variant="caption" color="muted">
+          {t(`billing.taglines.${offer.tier}`)}
+        </AppText>
+      </Column>
+      <Column align="flex-end" style={styles.price}>
         <ValueText
           value={offer.displayPrice}
           unit={t(`billing.perPeriod.${offer.period}`)}
         />
-      </Row>
-      {TIER_FEATURES[offer.tier].map(feature => (
-        <Row key={feature} gap="md" style={styles.feature}>
-          <Icon name="checkmark" size={16} color="green" />
-          <AppText variant="caption">
-            {t(`billing.features.${feature}`)}
+        {offer.period === 'yearly' && (
+          <AppText variant="caption" color="muted" align="right">
+            {t('billing.monthlyEquivalent', {
+              price: formatPrice(
+                calculateMonthlyPrice(offer),
+                offer.currencyCode
+              ),
+            })}
           </AppText>
-        </Row>
-      ))}
+        )}
+      </Column>
     </Touchable>
   );
 }
@@ -65,13 +79,17 @@ export function TierCard({ offer, isSelected, onPress }: TierCardProps) {
 const buildStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     card: {
-      gap: SPACING.sm,
-      padding: 14,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      minHeight: 72,
+      padding: SPACING.md,
       borderRadius: RADIUS.card,
       borderWidth: 2,
       borderColor: colors.border,
       backgroundColor: colors.card,
     },
     selected: { borderColor: colors.primary },
-    feature: { paddingLeft: SPACING.xs },
+    name: { columnGap: SPACING.sm },
+    price: { maxWidth: '50%' },
   });

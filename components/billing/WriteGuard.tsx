@@ -3,7 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ControlsDisabledContext, Notice } from '@/components/ui';
-import { useCanWrite } from '@/hooks/billing/useEntitlement';
+import { useCanWrite, useEntitlement } from '@/hooks/billing/useEntitlement';
+import { useManageSubscription } from '@/hooks/billing/useManageSubscription';
 import { SPACING } from '@/theme/metrics';
 
 /** Disables the controls inside it while the subscription is expired. */
@@ -15,21 +16,35 @@ export function WriteGuard({ children }: PropsWithChildren) {
   );
 }
 
-/** Goes under the header of every screen that has a `WriteGuard`, and links to the paywall. */
+/** Goes under the header of every screen that has a `WriteGuard`. It reports expiry and grace. */
 export function SubscriptionBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (useCanWrite()) return null;
+  const manageSubscription = useManageSubscription();
+  const canWrite = useCanWrite();
+  const isInGrace = useEntitlement().status === 'grace';
+  if (canWrite && !isInGrace) return null;
   return (
     <View style={styles.banner}>
-      <Notice
-        icon="lock-closed-outline"
-        message={t('billing.readOnly.message')}
-        action={{
-          label: t('billing.readOnly.action'),
-          onPress: () => navigation.navigate('Paywall'),
-        }}
-      />
+      {isInGrace ? (
+        <Notice
+          icon="card-outline"
+          message={t('billing.grace.message')}
+          action={{
+            label: t('billing.grace.action'),
+            onPress: manageSubscription,
+          }}
+        />
+      ) : (
+        <Notice
+          icon="lock-closed-outline"
+          message={t('billing.readOnly.message')}
+          action={{
+            label: t('billing.readOnly.action'),
+            onPress: () => navigation.navigate('Paywall'),
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -1,12 +1,10 @@
 import {
-  BILLING_PERIODS,
   NO_ENTITLEMENT,
-  PAID_TIERS,
   type BillingPeriod,
   type Entitlement,
   type PaidTier,
 } from '@/domain/entitlement';
-import type { Offer } from '@/domain/offer';
+import { PLANS, type Offer } from '@/domain/offer';
 import type {
   Billing,
   PurchaseResult,
@@ -53,15 +51,14 @@ export class FakeBilling implements Billing {
 
   async getOffers(): Promise<Offer[]> {
     requireConnection();
-    return PAID_TIERS.flatMap(tier =>
-      BILLING_PERIODS.map(period => ({
-        tier,
-        period,
-        price: PRICES[tier][period],
-        displayPrice: `€${PRICES[tier][period]}`,
-        trialDays: isEligibleForTrial() ? TRIAL_DAYS : 0,
-      }))
-    );
+    return PLANS.map(({ tier, period }) => ({
+      tier,
+      period,
+      price: PRICES[tier][period],
+      displayPrice: `€${PRICES[tier][period]}`,
+      currencyCode: 'EUR',
+      trialDays: isEligibleForTrial() ? TRIAL_DAYS : 0,
+    }));
   }
 
   async purchase(

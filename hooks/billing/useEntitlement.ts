@@ -2,11 +2,13 @@ import { useMemo } from 'react';
 import { useAccountScope } from '@/contexts/ScopeContext';
 import { listGrowSummaries } from '@/database/grow.repository';
 import {
+  countTrialDaysLeft,
   hasPremiumAccess,
   hasWriteAccess,
   type Entitlement,
 } from '@/domain/entitlement';
 import { useEntitlementStore } from '@/stores/entitlement.store';
+import { useToday } from '../useToday';
 
 export function useEntitlement(): Entitlement {
   return useEntitlementStore(state => state.entitlement);
@@ -18,6 +20,10 @@ export function useCanWrite(): boolean {
 
 export function useHasPremium(): boolean {
   return hasPremiumAccess(useEntitlement());
+}
+
+export function useTrialDaysLeft(): number | null {
+  return countTrialDaysLeft(useEntitlement(), useToday());
 }
 
 /** False once the account has grows: without a subscription they are read-only, never hidden. */

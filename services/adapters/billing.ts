@@ -5,7 +5,6 @@ import type {
 } from '@/domain/entitlement';
 import type { Offer } from '@/domain/offer';
 import type { ApiSchemas } from '@/types/api';
-import { AppError } from '../errors';
 import type { Unsubscribe } from './listenerSet';
 
 export type PurchaseProof = ApiSchemas['PurchaseRequest'];
@@ -35,16 +34,3 @@ export interface Billing {
   /** Calls `listener` after a renewal, a refund or the approval of a pending purchase. */
   addChangeListener(listener: () => void): Unsubscribe;
 }
-
-function rejectAsUnavailable(): Promise<never> {
-  return Promise.reject(new AppError('store_unavailable'));
-}
-
-export const unavailableBilling: Billing = {
-  managementUrl: '',
-  getOffers: rejectAsUnavailable,
-  purchase: rejectAsUnavailable,
-  restore: rejectAsUnavailable,
-  getEntitlement: rejectAsUnavailable,
-  addChangeListener: () => () => undefined,
-};

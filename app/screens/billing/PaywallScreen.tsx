@@ -1,27 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OnboardingHero } from '@/components/auth/OnboardingHero';
-import { TierCard } from '@/components/billing/TierCard';
+import { CheckoutNotice } from '@/components/billing/CheckoutNotice';
+import { OfferPicker } from '@/components/billing/OfferPicker';
+import { PaywallLayout } from '@/components/billing/PaywallLayout';
+import { PaywallTerms } from '@/components/billing/PaywallTerms';
+import { PurchaseButton } from '@/components/billing/PurchaseButton';
+import { TierFeatures } from '@/components/billing/TierFeatures';
+import { TrialTimeline } from '@/components/billing/TrialTimeline';
 import {
   AppButton,
   FooterBar,
+  LoadingView,
   Notice,
-  PillGroup,
-  QueryView,
-  Row,
-  Screen,
-  ScreenHeader,
-  ScrollBody,
   TextButton,
 } from '@/components/ui';
-import {
-  BILLING_PERIODS,
-  type BillingPeriod,
-  type PaidTier,
-} from '@/domain/entitlement';
-import { useSignOut } from '@/hooks/auth/useSignOut';
-import { usePaywall } from '@/hooks/billing/usePaywall';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useSnackbar } from '@/contexts/SnackbarContext';
+import { hasWriteAccess } from '@/domain/entitlement';
+import { findClosestOffer, getOfferAction, type Plan } from '@/domain/offer';
+import { useCheckout } from '@/hooks/billing/useCheckout';
+import { useEntitlement } from '@/hooks/billing/useEntitlement';
+import { useOffers } from '@/hooks/billing/useOffers';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function PaywallScreen({
@@ -29,84 +27,74 @@ export function PaywallScreen({
   route,
 }: RootScreenProps<'Paywall' | 'FirstPaywall'>) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const signOut = useSignOut();
-  const { offers, purchase, restore } = usePaywall();
-  const [tier, setTier] = useState<PaidTier>('premium');
-  const [period, setPeriod] = useState<BillingPeriod>('yearly');
-  const selectedOffer = offers.data?.find(
-    offer => offer.tier === tier && offer.period === period
-  );
-  const failure = purchase.error ?? restore.error;
+  const showSnackbar = useSnackbar();
+  const entitlement = useEntitlement();
+  const isSubscribed = hasWriteAccess(entitlement);
   const isModal = route.name === 'Paywall';
-
-  function closeIfSubscribed(isSubscribed: boolean): void {
-    if (isSubscribed && isModal) navigation.goBack();
-  }
+  const { data: offers = [], isError, isFetching, refetch } = useOffers();
+  const checkout = useCheckout(text => { if (!isModal) return; showSnackbar({ text }); navigation.goBack(); });
+  const [plan, setPlan] = useState<Plan>({
+    tier: 'premium',
+    period: isSubscribed ? entitlement.period : 'yearly',
+  });
+  const [returningHeadline] = useState<'change' | 'renew'>(
+    isSubscribed ? 'change' : 'renew'
+  );
+  const headline = isModal ? returningHeadline : 'first';
+  const offer = findClosestOffer(offers, plan);
+  const action = offer && getOfferAction(offer, entitlement);
 
   return (
-    <Screen>
-      {isModal && <ScreenHeader isModal />}
-      <ScrollBody>
-        <OnboardingHero
-          stage="flowering"
-          title={t('billing.title')}
-          message={t('billing.message')}
+    <PaywallLayout
+      title={t(`billing.headlines.${headline}.title`)}
+      message={t(`billing.headlines.${headline}.message`)}
+      onClose={isModal ? navigation.goBack : undefined}
+      headerAction={
+        <TextButton
+          color="onHeroMuted"
+          label={t(
+            checkout.isRestoring ? 'billing.restoring' : 'billing.restore'
+          )}
+          onPress={checkout.startRestore}
         />
-        <QueryView query={offers}>
-          {allOffers => (
-            <>
-              <PillGroup
-                options={BILLING_PERIODS}
-                getLabel={option => t(`billing.periods.${option}`)}
-                value={period}
-                onChange={setPeriod}
-              />
-              {allOffers
-                .filter(offer => offer.period === period)
-                .map(offer => (
-                  <TierCard
-                    key={offer.tier}
-                    offer={offer}
-                    isSelected={offer === selectedOffer}
-                    onPress={() => setTier(offer.tier)}
-                  />
-                ))}
-            </>
-          )}
-        </QueryView>
-        <Row gap="xl" justify="center">
-          <TextButton
-            label={t('billing.restore')}
-            onPress={() =>
-              restore.mutate(undefined, { onSuccess: closeIfSubscribed })
-            }
-          />
-          <TextButton label={t('auth.signOut.action')} onPress={signOut} />
-        </Row>
-      </ScrollBody>
-      {selectedOffer && (
+      }
+      footer={
         <FooterBar>
-          {failure && <Notice tone="red" message={getErrorMessage(failure)} />}
-          {restore.data === false && (
-            <Notice message={t('billing.nothingToRestore')} />
+          <CheckoutNotice checkout={checkout} />
+          {offer ? (
+            <PurchaseButton
+              offer={offer}
+              isPurchasing={checkout.isPurchasing}
+              onPress={() => checkout.startPurchase(offer)}
+            />
+          ) : (
+            <AppButton
+              icon="refresh"
+              label={t(isFetching ? 'billing.prices.loading' : 'common.retry')}
+              isLoading={isFetching}
+              onPress={refetch}
+            />
           )}
-          <AppButton
-            label={
-              selectedOffer.trialDays > 0
-                ? t('billing.startTrial', { days: selectedOffer.trialDays })
-                : t('billing.subscribe')
-            }
-            isLoading={purchase.isPending}
-            onPress={() =>
-              purchase.mutate(selectedOffer, {
-                onSuccess: outcome =>
-                  closeIfSubscribed(outcome === 'purchased'),
-              })
-            }
-          />
         </FooterBar>
+      }
+    >
+      {offer && (
+        <OfferPicker offers={offers} value={offer} onChange={setPlan} />
       )}
-    </Screen>
+      {!offer && !isError && <LoadingView />}
+      {isError && (
+        <Notice
+          icon="cloud-offline-outline"
+          title={t('billing.prices.failedTitle')}
+          message={t('billing.prices.failedMessage')}
+        />
+      )}
+      {action === 'changePlan' && (
+        <Notice tone="neutral" message={t('billing.changeTerms')} />
+      )}
+      <TierFeatures tier={(offer ?? plan).tier} />
+      {offer && action === 'startTrial' && <TrialTimeline offer={offer} />}
+      <PaywallTerms />
+    </PaywallLayout>
   );
 }
