@@ -70,6 +70,13 @@ export function createFormatter(
     ).format(isZero ? 0 : value);
   }
 
+  function formatPrice(price: number, currency: string): string {
+    return new Intl.NumberFormat(language, {
+      style: 'currency',
+      currency,
+    }).format(price);
+  }
+
   function getUnitSymbol(quantity: Quantity): string {
     return getUnit(quantity, preferences).symbol;
   }
@@ -153,6 +160,7 @@ export function createFormatter(
 
   return {
     formatNumber,
+    formatPrice,
     getUnitSymbol,
     formatValue,
     formatEditableValue,

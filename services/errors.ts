@@ -14,6 +14,7 @@ export type AppErrorCode =
   | 'too_many_lamps'
   | 'lamp_outdoors'
   | 'purchase_failed'
+  | 'subscribed_elsewhere'
   | 'store_unavailable';
 
 /** An expected failure. The UI translates `code`; the message never holds user text. */

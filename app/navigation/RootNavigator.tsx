@@ -3,7 +3,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { Portal } from 'react-native-paper';
 import { useAppTheme } from '@/contexts/AppThemeContext';
 import { useNeedsFirstPaywall } from '@/hooks/billing/useEntitlement';
-import { useEntitlementRefresh } from '@/hooks/billing/useEntitlementRefresh';
 import type { RootStackParamList } from '@/types/navigation';
 import { BackgroundTasks } from '../BackgroundTasks';
 import { AiConsentScreen } from '../screens/ai/AiConsentScreen';
@@ -61,7 +60,6 @@ const SUBSCRIBER_SCREENS = (
 export function RootNavigator() {
   const theme = useAppTheme();
   const needsFirstPaywall = useNeedsFirstPaywall();
-  useEntitlementRefresh();
   return (
     <NavigationContainer theme={theme.navigation}>
       {/* Sheets render in this host, inside the account's contexts. */}

@@ -24,7 +24,9 @@ export interface Checkout {
 }
 
 /** Runs one purchase or restore at a time, and calls `onActivated` once it grants access. */
-export function useCheckout(onActivated: (confirmation: string) => void): Checkout {
+export function useCheckout(
+  onActivated: (confirmation: string) => void
+): Checkout {
   const { t } = useTranslation();
   const scope = useAccountScope();
   const entitlement = useEntitlement();
@@ -54,11 +56,15 @@ export function useCheckout(onActivated: (confirmation: string) => void): Checko
     isSamePlan(entitlement, plan);
   const isActivated =
     isApproved || outcome === 'purchased' || outcome === 'restored';
-  const confirmActivation = useEffectEvent(() => onActivated(plan
+  const confirmActivation = useEffectEvent(() =>
+    onActivated(
+      plan
         ? t('billing.purchased', {
             plan: t(`billing.plans.${plan.tier}.${plan.period}`),
           })
-        : t('billing.restored')));
+        : t('billing.restored')
+    )
+  );
   useEffect(() => {
     if (isActivated) confirmActivation();
   }, [isActivated]);

@@ -32,7 +32,11 @@ export function PaywallScreen({
   const isSubscribed = hasWriteAccess(entitlement);
   const isModal = route.name === 'Paywall';
   const { data: offers = [], isError, isFetching, refetch } = useOffers();
-  const checkout = useCheckout(text => { if (!isModal) return; showSnackbar({ text }); navigation.goBack(); });
+  const checkout = useCheckout(text => {
+    if (!isModal) return;
+    showSnackbar({ text });
+    navigation.goBack();
+  });
   const [plan, setPlan] = useState<Plan>({
     tier: 'premium',
     period: isSubscribed ? entitlement.period : 'yearly',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TrialBadge } from '@/components/billing/TrialBadge';
 import {
   SubscriptionBanner,
   WriteGuard,
@@ -38,10 +39,9 @@ export function GrowListScreen() {
 
   return (
     <Screen>
-      <TabHeader
-        overline={formatDate(today, 'long')}
-        title={t('grows.title')}
-      />
+      <TabHeader overline={formatDate(today, 'long')} title={t('grows.title')}>
+        <TrialBadge />
+      </TabHeader>
       <SubscriptionBanner />
       {hasFinishedGrow && (
         <PillGroup

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AiSettings } from '@/components/ai/AiSettings';
+import { SubscriptionSettings } from '@/components/billing/SubscriptionSettings';
 import { NotificationBanner } from '@/components/reminders/NotificationBanner';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { AccountCard } from '@/components/settings/AccountCard';
@@ -15,6 +16,7 @@ export function SettingsScreen() {
       <NotificationBanner />
       <ScrollBody>
         <AccountCard />
+        <SubscriptionSettings />
         <ReminderSettings />
         <PreferenceSettings />
         <AiSettings />
