@@ -3,6 +3,7 @@ import { DevNetwork } from '@/dev/fakes/devNetwork';
 import { FakeBilling } from '@/dev/fakes/fakeBilling';
 import { FakeClock } from '@/dev/fakes/fakeClock';
 import { FakeCrashReporter } from '@/dev/fakes/fakeCrashReporter';
+import { FakeDocumentPicker } from '@/dev/fakes/fakeDocumentPicker';
 import { FakeFileStorage } from '@/dev/fakes/fakeFileStorage';
 import { FakeImageEncoder } from '@/dev/fakes/fakeImageEncoder';
 import { FakeNotifier } from '@/dev/fakes/fakeNotifier';
@@ -36,6 +37,7 @@ export async function createTestDevice() {
     clock,
     crashReporter: new FakeCrashReporter(),
     databaseStorage: new SqlJsDatabaseStorage(await initSqlJs()),
+    documentPicker: new FakeDocumentPicker(fileStorage),
     fileStorage,
     imageEncoder: new FakeImageEncoder(fileStorage),
     networkStatus: network,

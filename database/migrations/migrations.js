@@ -5,6 +5,7 @@ import m0000 from './0000_initial.sql';
 import m0001 from './0001_add_chat_and_diagnoses.sql';
 import m0002 from './0002_recipes_and_inventory.sql';
 import m0003 from './0003_photos.sql';
+import m0004 from './0004_add_diagnosis_photo.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_photos.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

@@ -1,6 +1,7 @@
 import type { Adapters } from '@/services/adapters/adapters';
 import { systemClock } from '@/services/adapters/clock';
 import type { DeviceAdapterOptions } from '@/services/adapters/deviceAdapters';
+import { expoDocumentPicker } from '@/services/adapters/documentPicker';
 import { expoImageEncoder } from '@/services/adapters/imageEncoder';
 import { ExpoNetworkStatus } from '@/services/adapters/networkStatus';
 import { expoPhotoPicker } from '@/services/adapters/photoPicker';
@@ -37,6 +38,7 @@ export async function createBrowserAdapters({
     clock: systemClock,
     crashReporter: new FakeCrashReporter(),
     databaseStorage: await createDatabaseStorage(),
+    documentPicker: expoDocumentPicker,
     fileStorage: await new BrowserFileStorage().loadFiles(),
     imageEncoder: expoImageEncoder,
     networkStatus: new ExpoNetworkStatus(),

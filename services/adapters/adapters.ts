@@ -3,6 +3,7 @@ import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { CrashReporter } from './crashReporter';
 import type { DatabaseStorage } from './databaseStorage';
+import type { DocumentPicker } from './documentPicker';
 import type { FileStorage } from './fileStorage';
 import type { ImageEncoder } from './imageEncoder';
 import type { NetworkStatus } from './networkStatus';
@@ -17,6 +18,7 @@ export interface Adapters {
   clock: Clock;
   crashReporter: CrashReporter;
   databaseStorage: DatabaseStorage;
+  documentPicker: DocumentPicker;
   fileStorage: FileStorage;
   imageEncoder: ImageEncoder;
   networkStatus: NetworkStatus;

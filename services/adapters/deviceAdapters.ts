@@ -5,6 +5,7 @@ import type { Billing } from './billing';
 import { systemClock } from './clock';
 import { createSentryCrashReporter } from './crashReporter';
 import { ExpoDatabaseStorage } from './databaseStorage';
+import { expoDocumentPicker } from './documentPicker';
 import { ExpoFileStorage } from './fileStorage';
 import { expoImageEncoder } from './imageEncoder';
 import { ExpoNetworkStatus } from './networkStatus';
@@ -28,6 +29,7 @@ export function createDeviceAdapters({
     clock: systemClock,
     crashReporter: createSentryCrashReporter(environment.sentryDsn),
     databaseStorage: new ExpoDatabaseStorage(),
+    documentPicker: expoDocumentPicker,
     fileStorage: new ExpoFileStorage(),
     imageEncoder: expoImageEncoder,
     networkStatus: new ExpoNetworkStatus(),
