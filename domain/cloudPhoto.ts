@@ -9,7 +9,25 @@ export const UPLOAD_REFUSAL_CODES = [
 export interface CloudPhoto {
   photoId: string;
   status: 'uploadQueued' | 'uploaded' | 'refused' | 'deletionQueued';
-  /** Requests started in this status. */
+  /** The requests started for this photo. */
   attemptCount: number;
   errorCode: (typeof UPLOAD_REFUSAL_CODES)[number] | null;
+}
+
+export interface CloudPhotoCount extends Pick<
+  CloudPhoto,
+  'status' | 'errorCode'
+> {
+  photoCount: number;
+}
+
+const FIRST_RETRY_DELAY_MS = 5000;
+const MAX_RETRY_DELAY_MS = 15 * 60_000;
+
+/** Doubles with each consecutive failure, up to a maximum. */
+export function calculateRetryDelayMs(failureCount: number): number {
+  return Math.min(
+    FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1),
+    MAX_RETRY_DELAY_MS
+  );
 }

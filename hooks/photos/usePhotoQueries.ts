@@ -1,0 +1,47 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useAccountScope } from '@/contexts/ScopeContext';
+import {
+  findNewestPhoto,
+  listPhotos,
+  type PhotoFilter,
+} from '@/database/photo.repository';
+import type { Photo } from '@/domain/photo';
+import { getPhotoUri } from '@/services/photoFile.service';
+import { recoverPhotoFiles } from '@/services/photoTransfer.service';
+import { useIsOnline } from '../useIsOnline';
+import { useLocalQuery } from '../useLocalQuery';
+
+export function usePhotos(filter: PhotoFilter): UseQueryResult<Photo[]> {
+  return useLocalQuery(['photos', filter], database =>
+    listPhotos(database, filter)
+  );
+}
+
+export function useNewestPhoto(growId: string): Photo | null {
+  const { data } = useLocalQuery(['newestPhoto', growId], database =>
+    findNewestPhoto(database, growId)
+  );
+  // A recycled list cell holds another grow's result until its own has loaded.
+  return data?.growId === growId ? data : null;
+}
+
+/** The URI from which an image view loads the stored file at `path`. */
+export function usePhotoDisplayUri(path: string): string {
+  const scope = useAccountScope();
+  return scope.adapters.fileStorage.getDisplayUri(getPhotoUri(scope, path));
+}
+
+/** While `isMissing`, fetches the photo back, and tries again on reconnection. */
+export function usePhotoRecovery(
+  photo: Photo,
+  isMissing: boolean
+): UseQueryResult<null> {
+  const scope = useAccountScope();
+  return useQuery({
+    queryKey: ['photoRecovery', photo.id, useIsOnline()],
+    queryFn: ({ signal }) =>
+      recoverPhotoFiles(scope, photo, signal).then(() => null),
+    enabled: isMissing,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,155 @@
+import { randomUUID } from 'expo-crypto';
+import { queueUploads } from '@/database/cloudPhoto.repository';
+import type { Database } from '@/database/connection';
+import { findGrow } from '@/database/grow.repository';
+import { findEntryBatch } from '@/database/journal.repository';
+import { deleteBatchPhotos, insertPhotos } from '@/database/photo.repository';
+import type { Entry } from '@/domain/entry';
+import {
+  buildPlanSnapshot,
+  toEntryTime,
+  type BatchFields,
+  type EntryBatch,
+} from '@/domain/entryBatch';
+import { BLANK_READINGS, type EntryFormValues } from '@/domain/entryForm';
+import { MAX_PHOTOS_PER_ENTRY } from '@/domain/limits';
+import type { Photo } from '@/domain/photo';
+import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
+import { isCloudMode, queuePhotoDeletions } from './cloudPhoto.service';
+import { addEntryBatch, removeEntryBatch } from './entryBatch.service';
+import { AppError } from './errors';
+import {
+  cancelFileDeletions,
+  writeWithPhotoFiles,
+  type StoredPhotoFiles,
+} from './photoFile.service';
+import type { UndoAction } from './undo';
+
+/** An omitted field is blank. A watering or feed takes its pots from `volumes`. */
+export interface EntryValues extends Partial<EntryFormValues> {
+  growId: string;
+  type: Entry['type'];
+  /** The batch to replace. Without it, a new one is added. */
+  batchId?: string | undefined;
+}
+
+function buildEntries(
+  fields: BatchFields,
+  { potIds = [], volumes = [] }: EntryValues
+): Entry[] {
+  const groups: { potIds: Entry['potId'][]; volumeL: number | null }[] =
+    volumes.length > 0
+      ? volumes
+      : [{ potIds: potIds.length > 0 ? potIds : [null], volumeL: null }];
+  return groups.flatMap(group =>
+    group.potIds.map(potId => ({
+      ...fields,
+      id: randomUUID(),
+      potId,
+      volumeL: group.volumeL,
+    }))
+  );
+}
+
+/** A photo with no date of its own takes the entry's. */
+function buildPhoto(files: StoredPhotoFiles, fields: BatchFields): Photo {
+  const { loggedAt, date } =
+    files.takenAt === null ? fields : toEntryTime(new Date(files.takenAt));
+  return {
+    ...files,
+    growId: fields.growId,
+    batchId: fields.batchId,
+    takenAt: loggedAt,
+    date,
+  };
+}
+
+function insertBatch(
+  transaction: Database,
+  { entries, photos }: Pick<EntryBatch, 'entries' | 'photos'>
+): void {
+  addEntryBatch(transaction, entries);
+  insertPhotos(transaction, photos);
+}
+
+function deleteBatch(transaction: Database, batchId: string): void {
+  removeEntryBatch(transaction, batchId);
+  deleteBatchPhotos(transaction, batchId);
+}
+
+/** Adds or replaces a journal entry with its photos, all or nothing. Returns its `batchId`. */
+export function saveEntry(
+  scope: AccountScope,
+  values: EntryValues
+): Promise<string> {
+  const {
+    batchId = randomUUID(),
+    newPhotos = [],
+    removedPhotoIds = [],
+    potIds,
+    volumes,
+    time,
+    note,
+    ...otherValues
+  } = values;
+  const enteredFields = {
+    ...BLANK_READINGS,
+    ...otherValues,
+    ...(time ?? toEntryTime(scope.adapters.clock.getNow())),
+    batchId,
+    note: note || null,
+  };
+
+  return writeWithPhotoFiles(scope, newPhotos, (transaction, newFiles) => {
+    const grow = findGrow(transaction, values.growId);
+    if (!grow) throw new AppError('not_found');
+    const previous = findEntryBatch(transaction, batchId);
+    const fields = {
+      ...enteredFields,
+      ...buildPlanSnapshot(grow, enteredFields, getToday(scope), previous),
+    };
+
+    const storedPhotos = previous?.photos ?? [];
+    const isRemoved = (photo: Photo) => removedPhotoIds.includes(photo.id);
+    const keptFiles = storedPhotos
+      .filter(photo => !isRemoved(photo))
+      .map(photo =>
+        photo.takenAt === previous?.loggedAt
+          ? { ...photo, takenAt: null }
+          : photo
+      );
+    const photos = [...keptFiles, ...newFiles].map(files =>
+      buildPhoto(files, fields)
+    );
+    if (photos.length > MAX_PHOTOS_PER_ENTRY)
+      throw new AppError('too_many_photos');
+
+    if (previous) deleteBatch(transaction, batchId);
+    insertBatch(transaction, { entries: buildEntries(fields, values), photos });
+    queuePhotoDeletions(scope, transaction, storedPhotos.filter(isRemoved));
+    if (isCloudMode())
+      queueUploads(
+        transaction,
+        newFiles.map(({ id }) => id)
+      );
+    return batchId;
+  });
+}
+
+/** Returns null when `batchId` is already deleted. */
+export function deleteEntry(
+  scope: AccountScope,
+  batchId: string
+): UndoAction | null {
+  return runGuardedWrite(scope, transaction => {
+    const batch = findEntryBatch(transaction, batchId);
+    if (!batch) return null;
+    deleteBatch(transaction, batchId);
+    queuePhotoDeletions(scope, transaction, batch.photos);
+    return () =>
+      runGuardedWrite(scope, undoTransaction => {
+        insertBatch(undoTransaction, batch);
+        cancelFileDeletions(undoTransaction, batch.photos);
+      });
+  });
+}
