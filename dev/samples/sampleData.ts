@@ -1,6 +1,8 @@
 import { DEFAULT_LAMP } from '@/domain/lampForm';
 import type { AccountScope } from '@/services/accountScope';
 import { createSampleGrow } from './sampleGrow';
+import { loadSampleInventory } from './sampleInventory';
+import { loadSampleRecipes } from './sampleRecipes';
 
 export async function loadSampleData(scope: AccountScope): Promise<void> {
   createSampleGrow(scope, {
@@ -35,4 +37,6 @@ export async function loadSampleData(scope: AccountScope): Promise<void> {
     potVolumeL: 20,
     room: { widthCm: 200, depthCm: 100, heightCm: 250 },
   });
+  loadSampleRecipes(scope);
+  loadSampleInventory(scope);
 }
