@@ -57,10 +57,11 @@ def build_api() -> FastAPI:
     )
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path_prefix=MAX_BODY_BYTES_BY_PATH_PREFIX)
+    # Routes are matched in order, so the busiest router is first.
+    app.include_router(photos_router)
     app.include_router(health_router)
     app.include_router(auth_router)
     app.include_router(accounts_router)
-    app.include_router(photos_router)
     app.include_router(weather_router)
     app.include_router(billing_router)
     app.include_router(ai_router)

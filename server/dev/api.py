@@ -25,13 +25,16 @@ The dev menu signs in as the test grower, grower@example.com.
 """
 
 
-def create_dev_app(settings: DevSettings, inbox: Inbox) -> FastAPI:
-    clients = Clients(
+def build_dev_clients() -> Clients:
+    return Clients(
         weather_provider=FakeWeatherProvider(),
         purchase_verifiers=dict.fromkeys(Store, FakePurchaseVerifier()),
         model_client=build_model_client(ModelSettings()) or FakeModelClient(),
     )
-    app = create_app(settings, clients)
+
+
+def create_dev_app(settings: DevSettings, inbox: Inbox) -> FastAPI:
+    app = create_app(settings, build_dev_clients())
     app.add_middleware(
         CORSMiddleware,
         allow_origins=["*"],
@@ -50,7 +53,7 @@ def create_dev_app(settings: DevSettings, inbox: Inbox) -> FastAPI:
 async def serve_dev_api(database_url: str) -> None:
     inbox = Inbox()
     async with inbox.serve_smtp():
-        settings = DevSettings(database_url=database_url, smtp_port=inbox.port)
+        settings = DevSettings(database_url=database_url, **inbox.build_mail_settings())
         app = create_dev_app(settings, inbox)
         config = uvicorn.Config(app, host="0.0.0.0", port=settings.api_port, log_level="warning")
         print(BANNER.format(port=settings.api_port), flush=True)

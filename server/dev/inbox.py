@@ -1,12 +1,12 @@
 """A local SMTP server that keeps each recipient's latest mail."""
 
 import re
-import socket
 from asyncio import get_running_loop
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from email import message_from_bytes, policy
 from email.message import EmailMessage
+from typing import Any
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
@@ -17,6 +17,16 @@ class Inbox:
     def __init__(self) -> None:
         self.latest_mail_by_recipient: dict[str, EmailMessage] = {}
         self.port = 0
+
+    def build_mail_settings(self) -> dict[str, Any]:
+        """Return the `Settings` fields that send the API's mail to this inbox."""
+        return {
+            "smtp_host": "127.0.0.1",
+            "smtp_port": self.port,
+            "smtp_security": "none",
+            "smtp_username": None,
+            "mail_sender": "Canoplan <sign-in@example.com>",
+        }
 
     def get_latest_code(self, email: str) -> str:
         mail = self.latest_mail_by_recipient.get(email.strip().lower())
@@ -36,10 +46,9 @@ class Inbox:
     @asynccontextmanager
     async def serve_smtp(self) -> AsyncIterator[None]:
         """Listen on a free loopback port, which `port` then holds."""
-        listener = socket.create_server(("127.0.0.1", 0))
-        self.port = listener.getsockname()[1]
         server = await get_running_loop().create_server(
-            lambda: SMTP(self, hostname="localhost", enable_SMTPUTF8=True), sock=listener
+            lambda: SMTP(self, hostname="localhost", enable_SMTPUTF8=True), "127.0.0.1", 0
         )
+        self.port = server.sockets[0].getsockname()[1]
         async with server:
             yield

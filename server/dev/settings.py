@@ -1,7 +1,6 @@
 """Development defaults. The environment and `server/.env` override them."""
 
 from pathlib import Path
-from typing import Literal
 
 from pydantic import SecretStr
 
@@ -19,11 +18,7 @@ class DevSettings(Settings):
     api_port: int = 8000
     database_pool_size: int = 5
     photo_directory: Path = PHOTO_DIRECTORY
-
     secret_key: SecretStr = SecretStr("development-secret-key-of-no-value")
-    smtp_host: str = "127.0.0.1"
-    smtp_security: Literal["starttls", "tls", "none"] = "none"
-    mail_sender: str = "Canoplan <sign-in@example.com>"
 
     # End-to-end tests sign in hundreds of times from one address.
     sign_in_codes_per_email_per_hour: int = 100_000

@@ -60,12 +60,9 @@ def settings(database_url, database, inbox, tmp_path):
         _env_file=None,
         database_url=database_url,
         secret_key="test-secret-key-with-32-characters",
-        smtp_host="127.0.0.1",
-        smtp_port=inbox.port,
-        smtp_security="none",
-        mail_sender="Canoplan <sign-in@example.com>",
         photo_directory=tmp_path / "photos",
         ai_timeout_seconds=300,
+        **inbox.build_mail_settings(),
     )
 
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,6 +11,9 @@ from canoplan.auth.models import DeviceSession
 from canoplan.photos.models import PhotoCleanupJob
 
 TOMBSTONE_LIFETIME = timedelta(days=365)
+LOCK_ACCOUNT_QUERY = (
+    select(Account.id).where(Account.id == bindparam("id")).with_for_update(key_share=True)
+)
 
 
 async def get_or_create_account(session: AsyncSession, email: str) -> Account:
@@ -25,8 +28,7 @@ async def get_or_create_account(session: AsyncSession, email: str) -> Account:
 
 async def lock_account(session: AsyncSession, account_id: UUID) -> None:
     """Serialize the transaction with the account's other writes and with its deletion."""
-    query = select(Account.id).where(Account.id == account_id).with_for_update(key_share=True)
-    if await session.scalar(query) is None:
+    if await session.scalar(LOCK_ACCOUNT_QUERY, {"id": account_id}) is None:
         raise AccountDeletedError
 
 

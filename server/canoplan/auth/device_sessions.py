@@ -68,6 +68,8 @@ async def authenticate_access_token(
     """Return the token's account id. The connection is back in the pool when this returns."""
     device_session_id = tokens.decode_access_token(secret_key, access_token)
     async with engine.connect() as connection:
+        # Every request runs this query, and autocommit saves the BEGIN and ROLLBACK round trips.
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
         row = (await connection.execute(ACCOUNT_ID_QUERY, {"id": device_session_id})).first()
     if row is None:
         raise InvalidAccessTokenError("the access token's session has ended")

@@ -1,7 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Request
-from fastapi.responses import StreamingResponse
+from fastapi.responses import Response, StreamingResponse
 
 from canoplan.auth.dependencies import CurrentAccountId
 from canoplan.auth.errors import AUTHENTICATION_ERRORS
@@ -51,7 +51,7 @@ async def upload_photo(
 )
 async def download_photo(
     key: PhotoKey, account_id: CurrentAccountId, settings: SettingsDependency
-) -> StreamingResponse:
+) -> Response:
     """Return one of the account's own photos."""
     path = storage.get_photo_path(settings.photo_directory, account_id, key)
     stream = await storage.open_file_stream(path)
@@ -60,6 +60,10 @@ async def download_photo(
         "Cache-Control": "private, no-store",
         "X-Content-Type-Options": "nosniff",
     }
+    if stream.size_bytes <= storage.CHUNK_BYTES:
+        # Most photos are one chunk, which needs none of the tasks that a stream starts.
+        content = b"".join([chunk async for chunk in stream.chunks])
+        return Response(content, media_type="image/jpeg", headers=headers)
     return StreamingResponse(stream.chunks, media_type="image/jpeg", headers=headers)
 
 

@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterable
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +14,15 @@ from canoplan.photos.errors import PhotoQuotaExceededError
 from canoplan.photos.models import Photo
 
 MAX_PHOTO_COUNT = 20_000
+
+# The usage leaves out `key`, since an upload replaces that photo.
+USAGE_QUERY = select(func.count(), func.coalesce(func.sum(Photo.size_bytes), 0)).where(
+    Photo.account_id == bindparam("account_id"), Photo.key != bindparam("key")
+)
+UPSERT_STATEMENT = insert(Photo).on_conflict_do_update(
+    index_elements=[Photo.account_id, Photo.key],
+    set_={"size_bytes": insert(Photo).excluded.size_bytes},
+)
 
 
 async def save_photo(
@@ -27,33 +36,18 @@ async def save_photo(
     path = storage.get_photo_path(settings.photo_directory, account_id, key)
     async with storage.stage_jpeg(settings.photo_directory, chunks) as staged_file:
         size_bytes = staged_file.size_bytes
+        parameters = {"account_id": account_id, "key": key, "size_bytes": size_bytes}
         await lock_account(session, account_id)
-        other_count, other_bytes = await measure_other_photos(session, account_id, key)
+        connection = await session.connection()
+        other_count, other_bytes = (await connection.execute(USAGE_QUERY, parameters)).one()
         if other_count >= MAX_PHOTO_COUNT or other_bytes + size_bytes > settings.photo_quota_bytes:
             raise PhotoQuotaExceededError(
                 f"an account holds <= {settings.photo_quota_bytes} bytes "
                 f"in <= {MAX_PHOTO_COUNT} photos"
             )
-        await session.execute(
-            insert(Photo)
-            .values(account_id=account_id, key=key, size_bytes=size_bytes)
-            .on_conflict_do_update(
-                index_elements=[Photo.account_id, Photo.key], set_={"size_bytes": size_bytes}
-            )
-        )
+        await connection.execute(UPSERT_STATEMENT, parameters)
         await storage.publish_file(staged_file, path)
         await session.commit()
-
-
-async def measure_other_photos(
-    session: AsyncSession, account_id: UUID, key: str
-) -> tuple[int, int]:
-    """Return the count and the total bytes of the account's photos other than `key`."""
-    query = select(func.count(), func.coalesce(func.sum(Photo.size_bytes), 0)).where(
-        Photo.account_id == account_id, Photo.key != key
-    )
-    photo_count, total_bytes = (await session.execute(query)).one()
-    return photo_count, total_bytes
 
 
 async def remove_photo(

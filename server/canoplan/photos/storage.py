@@ -1,5 +1,6 @@
 """Photo files: `<photo_directory>/<account id>/<key>.jpg`, staged in `incoming/`."""
 
+import asyncio
 import logging
 import os
 from collections.abc import AsyncIterable, AsyncIterator, Iterator
@@ -11,7 +12,6 @@ from uuid import UUID, uuid4
 import aiofiles
 import aiofiles.os
 from aiofiles.threadpool.binary import AsyncBufferedReader
-from fastapi.concurrency import run_in_threadpool
 
 from canoplan.errors import UnsupportedFileTypeError
 from canoplan.photos.errors import PhotoNotFoundError, StorageUnavailableError
@@ -79,7 +79,7 @@ async def write_jpeg(path: Path, chunks: AsyncIterable[bytes]) -> int:
                 raise UnsupportedFileTypeError("the request body must be a JPEG image")
             size_bytes += await file.write(chunk)
         await file.flush()
-        await run_in_threadpool(os.fsync, file.fileno())
+        await asyncio.to_thread(os.fsync, file.fileno())
     return size_bytes
 
 
@@ -95,8 +95,11 @@ async def merge_chunks(chunks: AsyncIterable[bytes]) -> AsyncIterator[bytearray]
 
 
 async def publish_file(staged_file: StagedFile, path: Path) -> None:
-    await aiofiles.os.makedirs(path.parent, exist_ok=True)
-    await aiofiles.os.replace(staged_file.path, path)
+    def move_file() -> None:
+        path.parent.mkdir(exist_ok=True)
+        staged_file.path.replace(path)
+
+    await asyncio.to_thread(move_file)
 
 
 async def open_file_stream(path: Path) -> FileStream:

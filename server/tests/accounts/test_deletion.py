@@ -1,13 +1,13 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import update
 
 from canoplan.auth.models import DeviceSession
-from canoplan.database import Base
 from canoplan.photos.cleanup import run_photo_cleanup_jobs
 from canoplan.worker import delete_expired_rows
 from tests.support.accounts import EMAIL, refresh_session, sign_in
+from tests.support.database import dump_database
 from tests.support.photos import build_jpeg_bytes, list_files
 from tests.support.responses import get_error
 
@@ -56,7 +56,7 @@ async def test_no_row_names_a_deleted_account(client, premium_session, database,
     await client.delete("/account")
     run_photo_cleanup_jobs(database.engine, settings.photo_directory)
 
-    dump = str([database.execute(select(table)).all() for table in Base.metadata.sorted_tables])
+    dump = dump_database(database)
     assert EMAIL not in dump
     assert premium_session["account"]["id"] not in dump
 

@@ -1,5 +1,4 @@
 import asyncio
-import socket
 from contextlib import asynccontextmanager
 
 import uvicorn
@@ -9,7 +8,9 @@ class EventDrivenServer(uvicorn.Server):
     """Signals its start and awaits its stop through events, where Uvicorn would poll."""
 
     def __init__(self, app):
-        super().__init__(uvicorn.Config(app, lifespan="off", log_config=None, access_log=False))
+        super().__init__(
+            uvicorn.Config(app, host="127.0.0.1", port=0, lifespan="off", log_config=None)
+        )
         self.start_event = asyncio.Event()
         self.stop_event = asyncio.Event()
 
@@ -22,11 +23,10 @@ class EventDrivenServer(uvicorn.Server):
 async def serve_on_loopback(app):
     """Serve an ASGI app on a free port and yield `host:port`. Requests finish before the exit."""
     server = EventDrivenServer(app)
-    listener = socket.create_server(("127.0.0.1", 0))
-    task = asyncio.create_task(server.serve([listener]))
+    task = asyncio.create_task(server.serve())
     await server.start_event.wait()
     try:
-        yield f"127.0.0.1:{listener.getsockname()[1]}"
+        yield f"127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
     finally:
         server.stop_event.set()
         await task

@@ -1,6 +1,7 @@
 """Streams one chat reply per connection. The access token arrives in the first frame."""
 
 import asyncio
+from collections.abc import Coroutine
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
@@ -45,7 +46,7 @@ async def stream_chat_reply(
         subscription = await require_premium(account_id, session, verifiers)
         gateway = await get_model_gateway(websocket, subscription, session, settings)
         async with gateway.acquire_model(has_consent=request.consent) as model:
-            return await generate_reply(model, request, send_delta)
+            return await cancel_on_disconnect(websocket, generate_reply(model, request, send_delta))
 
     await websocket.accept()
     with suppress(WebSocketDisconnect):
@@ -72,6 +73,20 @@ async def receive_client_frame(websocket: WebSocket) -> ChatClientFrame:
         return ChatClientFrame.model_validate_json(content)
     except ValidationError as error:
         raise InvalidRequestError(format_validation_issues(error.errors())) from error
+
+
+async def cancel_on_disconnect(websocket: WebSocket, reply: Coroutine[None, None, str]) -> str:
+    """Await `reply`. Any further message from the client, normally its close, cancels it."""
+    reply_task = asyncio.create_task(reply)
+    receive_task = asyncio.create_task(websocket.receive())
+    try:
+        await asyncio.wait([reply_task, receive_task], return_when=asyncio.FIRST_COMPLETED)
+        if not reply_task.done():
+            raise WebSocketDisconnect
+        return reply_task.result()
+    finally:
+        reply_task.cancel()
+        receive_task.cancel()
 
 
 async def send_frame(websocket: WebSocket, frame: BaseModel) -> None:

@@ -1,6 +1,13 @@
-import pytest
+import asyncio
+import json
+import logging
 
-from tests.support.ai import GROW_CONTEXT, post_chat
+import pytest
+from websockets.asyncio.client import connect
+
+from tests.support.ai import CHAT_REQUEST, GROW_CONTEXT, post_chat
+from tests.support.database import dump_database
+from tests.support.http_server import serve_on_loopback
 from tests.support.model_server import build_chunk
 
 pytestmark = pytest.mark.usefixtures("premium_session")
@@ -48,3 +55,26 @@ async def test_instructions_name_the_language(client, model_server):
     await post_chat(client, language="nl")
 
     assert "Write all text for the grower in Dutch." in model_server.get_instructions()
+
+
+async def test_message_and_reply_are_neither_stored_nor_logged(
+    client, model_server, database, caplog
+):
+    caplog.set_level(logging.INFO)
+    model_server.set_stream(build_chunk({"content": "confidential reply"}, "stop"))
+
+    (await post_chat(client, message="confidential message")).raise_for_status()
+
+    assert "confidential" not in dump_database(database) + caplog.text
+
+
+async def test_closing_the_websocket_aborts_the_model_call(app, premium_session, model_server):
+    model_server.set_stream(build_chunk({"content": "Water"}), ending="stall")
+    frame = CHAT_REQUEST | {"accessToken": premium_session["accessToken"]}
+
+    async with serve_on_loopback(app) as address:
+        async with connect(f"ws://{address}/ai/chat/stream", proxy=None) as websocket:
+            await websocket.send(json.dumps(frame))
+            await websocket.recv()
+
+        assert await asyncio.wait_for(model_server.disconnect_event.wait(), timeout=60)
