@@ -28,6 +28,7 @@ const LITRES_PER_US_GALLON = 3.785411784;
 const CM_PER_INCH = 2.54;
 const METRES_PER_FOOT = 0.3048;
 const LITRES_PER_CUBIC_FOOT = 28.316846592;
+const KM_PER_MILE = 1.609344;
 const GRAMS_PER_OUNCE = 28.349523125;
 const ML_PER_US_GALLON = LITRES_PER_US_GALLON * 1000;
 
@@ -64,6 +65,7 @@ const METRIC_UNITS = {
   ph: { symbol: '', decimals: 2, minDecimals: 1 },
   ec: { symbol: 'mS/cm', decimals: 2, minDecimals: 1 },
   vpd: { symbol: 'kPa', decimals: 2, minDecimals: 1 },
+  windSpeed: { symbol: 'km/h', decimals: 0 },
   power: { symbol: 'W', decimals: 0, hasThousands: true },
   ppf: { symbol: 'µmol/s', decimals: 0, hasThousands: true },
   ppfd: { symbol: 'µmol/m²/s', decimals: 0, hasThousands: true },
@@ -103,6 +105,7 @@ const IMPERIAL_UNITS: Partial<Record<Quantity, Unit>> = {
   roundedWeight: { ...STOCK_DISPLAY_UNITS.ounces, decimals: 1 },
   temperature: { symbol: '°F', decimals: 1, factor: 1.8, offset: 32 },
   roundedTemperature: { symbol: '°F', decimals: 0, factor: 1.8, offset: 32 },
+  windSpeed: { symbol: 'mph', decimals: 0, factor: 1 / KM_PER_MILE },
   temperatureDelta: { symbol: '°F', decimals: 1, factor: 1.8 },
   area: { symbol: 'ft²', decimals: 1, factor: 1 / METRES_PER_FOOT ** 2 },
   roomVolume: { symbol: 'ft³', decimals: 1, factor: 1 / METRES_PER_FOOT ** 3 },

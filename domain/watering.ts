@@ -162,6 +162,19 @@ export function buildWateringPlan(
   };
 }
 
+/** Returns null for a removed pot, and when no watering is left before the harvest. */
+export function findNextWatering(
+  grow: Grow,
+  plan: StagePlan,
+  pot: PotState,
+  today: LocalDate
+): { date: LocalDate; waterL: number } | null {
+  const [date] = listWateringDates(grow, plan, pot, today, today);
+  if (!date || pot.removedOn) return null;
+  const watering = buildWateringPlan(grow, plan, [pot], date, today);
+  return watering && { date, waterL: watering.totalWaterL };
+}
+
 /** Returns the smallest and largest amount for one pot. */
 export function getWaterRangeL({ pots }: WateringPlan): Range {
   const amounts = pots.map(({ waterL }) => waterL);
