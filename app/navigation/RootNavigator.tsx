@@ -16,7 +16,11 @@ import { InventoryScreen } from '../screens/inventory/InventoryScreen';
 import { RecipeEditorScreen } from '../screens/recipes/RecipeEditorScreen';
 import { RecipeScreen } from '../screens/recipes/RecipeScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
+import { LampEditorScreen } from '../screens/room/LampEditorScreen';
 import { PotDetailScreen } from '../screens/room/PotDetailScreen';
+import { PotEditorScreen } from '../screens/room/PotEditorScreen';
+import { RoomEditorScreen } from '../screens/room/RoomEditorScreen';
+import { TransplantScreen } from '../screens/room/TransplantScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { CalculatorScreen } from '../screens/tools/CalculatorScreen';
 import { CatalogLampScreen } from '../screens/tools/CatalogLampScreen';
@@ -48,6 +52,10 @@ const SUBSCRIBER_SCREENS = (
       <Stack.Screen name="AiConsent" component={AiConsentScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="GrowEditor" component={GrowEditorScreen} />
+      <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />
+      <Stack.Screen name="LampEditor" component={LampEditorScreen} />
+      <Stack.Screen name="Transplant" component={TransplantScreen} />
+      <Stack.Screen name="PotEditor" component={PotEditorScreen} />
       <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
       <Stack.Screen
         name="InventoryItemEditor"

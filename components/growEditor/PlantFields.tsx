@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StrainPickerSheet } from '@/components/catalog/StrainPickerSheet';
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
 import { Card, ChoiceField, PickerField } from '@/components/ui';
+import { CityField } from '@/components/weather/CityField';
+import { rescheduleForSite, type GrowSite } from '@/domain/dayLength';
 import { GROW_SETTINGS, PHOTOPERIODS } from '@/domain/grow';
 import { rescheduleForGenetics, type Genetics } from '@/domain/growForm';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
@@ -17,14 +19,37 @@ export function PlantFields() {
   const today = useToday();
   const control = useGrowFormControl();
   const [setting, setSetting] = useGrowFormField('setting');
+  const [location, setLocation] = useGrowFormField('location');
   const [strain, setStrain] = useGrowFormField('strain');
   const [photoperiod, setPhotoperiod] = useGrowFormField('photoperiod');
   const [schedule, setSchedule] = useGrowFormField('schedule');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+  const site: GrowSite = { setting, photoperiod, location };
+
+  function changeSite(next: GrowSite): void {
+    if (next.setting === setting && next.location === location) return;
+    setSchedule(rescheduleForSite(schedule, site, next, today));
+    setSetting(next.setting);
+    setLocation(next.location);
+  }
+
   function changeGenetics(next: Genetics): void {
+    const nextSchedule = rescheduleForGenetics(
+      schedule,
+      { strain, photoperiod },
+      next,
+      today
+    );
     setSchedule(
-      rescheduleForGenetics(schedule, { strain, photoperiod }, next, today)
+      next.photoperiod === photoperiod
+        ? nextSchedule
+        : rescheduleForSite(
+            nextSchedule,
+            site,
+            { ...site, photoperiod: next.photoperiod },
+            today
+          )
     );
     setStrain(next.strain);
     setPhotoperiod(next.photoperiod);
@@ -45,8 +70,14 @@ export function PlantFields() {
         options={GROW_SETTINGS}
         getLabel={option => t(`common.settings.${option}`)}
         value={setting}
-        onChange={setSetting}
+        onChange={option => changeSite({ ...site, setting: option })}
       />
+      {setting === 'outdoor' && (
+        <CityField
+          location={location}
+          onChange={city => changeSite({ ...site, location: city })}
+        />
+      )}
       <PickerField
         label={t('growEditor.strain')}
         icon="search-outline"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StageDateList } from '@/components/plan/StageDateList';
 import { Card, ChoiceField, DateField, SectionHeader } from '@/components/ui';
+import { applyFloweringProposal } from '@/domain/dayLength';
 import { getGeneticsDurations } from '@/domain/growForm';
 import type { LocalDate } from '@/domain/localDate';
 import { getStageAtDate } from '@/domain/progress';
@@ -12,6 +13,8 @@ import {
 } from '@/domain/stagePlan';
 import { useGrowFormField } from '@/hooks/grows/useGrowFormField';
 import { useToday } from '@/hooks/useToday';
+import { useGrowFormSite } from '@/hooks/weather/useGrowFormSite';
+import { FloweringProposal } from './FloweringProposal';
 
 interface ScheduleFieldsProps {
   isNewGrow: boolean;
@@ -22,22 +25,30 @@ export function ScheduleFields({ isNewGrow }: ScheduleFieldsProps) {
   const today = useToday();
   const [schedule, setSchedule] = useGrowFormField('schedule');
   const [strain] = useGrowFormField('strain');
-  const [photoperiod] = useGrowFormField('photoperiod');
+  const site = useGrowFormSite();
   const currentStage = getStageAtDate(schedule.stagePlan, today);
 
   function moveStage(stage: Stage, date: LocalDate): void {
-    setSchedule(moveStageStart(schedule, stage, date, today));
+    const nextSchedule = moveStageStart(schedule, stage, date, today);
+    setSchedule(
+      stage === 'germination'
+        ? applyFloweringProposal(nextSchedule, site, today)
+        : nextSchedule
+    );
   }
 
   function joinAtStage(stage: ActiveStage, sinceDate: LocalDate): void {
-    setSchedule(
-      buildMidGrowSchedule(
-        stage,
-        sinceDate,
-        getGeneticsDurations({ strain, photoperiod }),
-        today
-      )
+    const durations = getGeneticsDurations({
+      strain,
+      photoperiod: site.photoperiod,
+    });
+    const nextSchedule = buildMidGrowSchedule(
+      stage,
+      sinceDate,
+      durations,
+      today
     );
+    setSchedule(applyFloweringProposal(nextSchedule, site, today));
   }
 
   return (
@@ -75,6 +86,7 @@ export function ScheduleFields({ isNewGrow }: ScheduleFieldsProps) {
           onChange={date => moveStage('germination', date)}
         />
       </Card>
+      <FloweringProposal />
       <StageDateList
         schedule={
           isNewGrow

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Column, IconChip, ListRow, ValueText } from '@/components/ui';
+import { IconChip, ListRow } from '@/components/ui';
 import type { PotLight } from '@/domain/potLight';
 import type { PotState } from '@/domain/watering';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { joinDetails } from '@/locales/formatter';
-import { LightStatusText } from './LightStatusText';
+import { LightReading } from './LightReading';
 
 interface PotRowProps {
   pot: PotState;
@@ -17,8 +17,7 @@ export function PotRow({ pot, light }: PotRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { formatPotName, formatQuantity, formatRelativeDate, formatValue } =
-    useFormatter();
+  const { formatPotName, formatQuantity, formatRelativeDate } = useFormatter();
 
   function formatStatus(): string {
     if (pot.removedOn)
@@ -45,18 +44,7 @@ export function PotRow({ pot, light }: PotRowProps) {
           tone={pot.removedOn ? 'neutral' : 'green'}
         />
       }
-      trailing={
-        light ? (
-          <Column align="flex-end">
-            <ValueText
-              variant="section"
-              value={formatValue(light.ppfd, 'ppfd')}
-              unit={t('room.light.ppfd')}
-            />
-            <LightStatusText status={light.status} />
-          </Column>
-        ) : undefined
-      }
+      trailing={light ? <LightReading {...light} /> : undefined}
       onPress={() =>
         navigation.navigate('PotDetail', { growId: pot.growId, potId: pot.id })
       }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Column, ListCard, Notice, SectionHeader } from '@/components/ui';
+import { OutdoorSection } from '@/components/weather/OutdoorSection';
 import type { GrowState } from '@/domain/dayPlan';
 import type { LocalDate } from '@/domain/localDate';
 import { isGrowingStage } from '@/domain/stage';
@@ -63,6 +64,7 @@ export function DayCard({
           )}
         />
       )}
+      <OutdoorSection grow={grow} dayPlan={dayPlan} />
       {climate && (
         <>
           <SectionHeader title={t('today.targets.title')} />

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { findGrowState } from '@/database/growState.repository';
 import type { GrowState } from '@/domain/dayPlan';
+import type { Lamp } from '@/domain/room';
 import type { PotState } from '@/domain/watering';
 import { useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
@@ -21,5 +22,23 @@ export function usePotDetail(
     const state = findGrowState(database, growId, today);
     const pot = state?.pots.find(({ id }) => id === potId);
     return state && pot ? { pot, state: { ...state, pots: [pot] } } : null;
+  });
+}
+
+export interface LampDetail {
+  lamp: Lamp;
+  state: GrowState;
+}
+
+/** The data is null when the grow has no lamp with `lampId`. */
+export function useLampDetail(
+  growId: string,
+  lampId: string
+): UseQueryResult<LampDetail | null> {
+  const today = useToday();
+  return useLocalQuery(['lampDetail', growId, lampId, today], database => {
+    const state = findGrowState(database, growId, today);
+    const lamp = state?.lamps.find(({ id }) => id === lampId);
+    return state && lamp ? { lamp, state } : null;
   });
 }

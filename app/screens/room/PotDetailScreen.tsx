@@ -1,23 +1,64 @@
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { useTranslation } from 'react-i18next';
+import {
+  SubscriptionBanner,
+  WriteGuard,
+} from '@/components/billing/WriteGuard';
 import { PotActions } from '@/components/pot/PotActions';
+import { PotFacts } from '@/components/pot/PotFacts';
 import { PotHero } from '@/components/pot/PotHero';
-import { QueryView, Screen, ScreenHeader, ScrollBody } from '@/components/ui';
+import { PotMenu } from '@/components/pot/PotMenu';
+import {
+  Column,
+  Notice,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components/ui';
+import { useSetPotRemoved } from '@/hooks/room/useRoomMutations';
 import { usePotDetail, type PotDetail } from '@/hooks/room/useRoomQueries';
 import { useDayPlan } from '@/hooks/today/useDayPlan';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { RootScreenProps } from '@/types/navigation';
 
 function PotDetailContent({ pot, state }: PotDetail) {
-  const { formatPotName } = useFormatter();
+  const { t } = useTranslation();
+  const { formatDate, formatPotName } = useFormatter();
   const dayPlan = useDayPlan(state);
+  const setRemoved = useSetPotRemoved(pot);
+  const { grow, lamps } = state;
+
+  const summary = (
+    <Column gap="md">
+      <PotHero grow={grow} pot={pot} dayPlan={dayPlan} />
+      {pot.removedOn !== null && (
+        <WriteGuard>
+          <Notice
+            tone="primary"
+            message={t('room.pot.removedNotice', {
+              date: formatDate(pot.removedOn, 'full'),
+            })}
+            action={{
+              label: t('room.pot.restore'),
+              onPress: () => setRemoved.mutate(false),
+            }}
+          />
+        </WriteGuard>
+      )}
+      <PotFacts grow={grow} pot={pot} lamps={lamps} dayPlan={dayPlan} />
+    </Column>
+  );
+
   return (
     <>
-      <ScreenHeader title={formatPotName(pot)} subtitle={state.grow.name} />
+      <ScreenHeader title={formatPotName(pot)} subtitle={grow.name}>
+        {pot.removedOn === null && (
+          <PotMenu pot={pot} onRemove={() => setRemoved.mutate(true)} />
+        )}
+      </ScreenHeader>
       <SubscriptionBanner />
-      <ScrollBody>
-        <PotHero grow={state.grow} pot={pot} dayPlan={dayPlan} />
-      </ScrollBody>
-      <PotActions pot={pot} />
+      <ScrollBody>{summary}</ScrollBody>
+      {pot.removedOn === null && <PotActions pot={pot} />}
     </>
   );
 }

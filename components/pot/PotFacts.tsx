@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { LightReading } from '@/components/room/LightReading';
+import { IconChip, ListCard, ListRow, ValueText } from '@/components/ui';
+import type { DayPlan } from '@/domain/dayPlan';
+import type { Grow } from '@/domain/grow';
+import { estimatePotLight } from '@/domain/potLight';
+import type { Lamp } from '@/domain/room';
+import { findNextWatering, type PotState } from '@/domain/watering';
+import { useFormatter } from '@/hooks/useFormatter';
+
+interface PotFactsProps {
+  grow: Grow;
+  pot: PotState;
+  lamps: Lamp[];
+  dayPlan: DayPlan;
+}
+
+export function PotFacts({ grow, pot, lamps, dayPlan }: PotFactsProps) {
+  const { t } = useTranslation();
+  const {
+    formatDate,
+    formatQuantity,
+    formatRelativeDate,
+    formatValue,
+    getUnitSymbol,
+  } = useFormatter();
+  const { date: today, stagePlan, light: lightPlan } = dayPlan;
+  const watering = findNextWatering(grow, stagePlan, pot, today);
+  const light = estimatePotLight(pot, lamps, lightPlan);
+  const transplantLines = pot.transplants.map(({ date, previousVolumeL }) =>
+    t('room.transplant.history', {
+      date: formatDate(date, 'short'),
+      volume: formatQuantity(previousVolumeL, 'volume'),
+    })
+  );
+
+  function renderVolume(volumeL: number) {
+    return (
+      <ValueText
+        variant="section"
+        value={formatValue(volumeL, 'volume')}
+        unit={getUnitSymbol('volume')}
+      />
+    );
+  }
+
+  return (
+    <ListCard>
+      {watering && (
+        <ListRow
+          title={t('room.pot.nextWatering')}
+          subtitle={t('room.pot.due', {
+            date: formatRelativeDate(watering.date, today),
+          })}
+          leading={<IconChip icon="water-outline" tone="blue" />}
+          trailing={renderVolume(watering.waterL)}
+        />
+      )}
+      <ListRow
+        title={t('room.pot.volume')}
+        subtitle={
+          transplantLines.join('\n') ||
+          t(`room.pot.sizeSummaries.${pot.shape}`, {
+            size: formatQuantity(pot.sizeCm, 'roundedLength'),
+          })
+        }
+        leading={<IconChip icon="leaf-outline" tone="green" />}
+        trailing={renderVolume(pot.volumeL)}
+      />
+      {light && lightPlan && (
+        <ListRow
+          title={t('room.light.title')}
+          subtitle={t('room.light.target', {
+            target: formatValue(lightPlan.ppfd, 'ppfd'),
+          })}
+          leading={<IconChip icon="sunny-outline" tone="amber" />}
+          trailing={<LightReading {...light} />}
+        />
+      )}
+    </ListCard>
+  );
+}

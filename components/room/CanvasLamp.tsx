@@ -1,0 +1,101 @@
+import { Defs, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
+import { useAppTheme } from '@/contexts/AppThemeContext';
+import type { Lamp } from '@/domain/room';
+import { getFootprintSize, type Size } from '@/domain/roomLayout';
+import { useFormatter } from '@/hooks/useFormatter';
+import { FONTS } from '@/theme/typography';
+import { CanvasItem, type CanvasState } from './CanvasItem';
+import { ZoomableSvg } from './ZoomableSvg';
+
+interface LampFootprintProps {
+  canvas: CanvasState;
+  lamp: Lamp;
+}
+
+/** Keeps the outline visible where it runs along a wall. */
+const OUTLINE_INSET_CM = 1.5;
+
+export function LampFootprint({ canvas, lamp }: LampFootprintProps) {
+  const { colors } = useAppTheme();
+  const width = lamp.footprintWCm * canvas.pointsPerCm;
+  const height = lamp.footprintDCm * canvas.pointsPerCm;
+  const inset = OUTLINE_INSET_CM * canvas.pointsPerCm;
+  const gradientId = `footprint-${lamp.id}`;
+  return (
+    <CanvasItem canvas={canvas} item={lamp} size={getFootprintSize(lamp)}>
+      {/* A soft gradient gains nothing from a larger bitmap. */}
+      <ZoomableSvg width={width} height={height} zoom={1}>
+        <Defs>
+          <RadialGradient id={gradientId} cx="50%" cy="50%" r="70%">
+            <Stop
+              offset={0}
+              stopColor={colors.accent}
+              stopOpacity={0.2 + lamp.dimmerPct * 0.004}
+            />
+            <Stop offset={1} stopColor={colors.accent} stopOpacity={0.08} />
+          </RadialGradient>
+        </Defs>
+        <Rect
+          x={inset}
+          y={inset}
+          width={width - 2 * inset}
+          height={height - 2 * inset}
+          rx={inset}
+          fill={`url(#${gradientId})`}
+          stroke={colors.accent}
+          strokeWidth={1.25}
+          strokeDasharray="5 4"
+        />
+      </ZoomableSvg>
+    </CanvasItem>
+  );
+}
+
+interface LampHousingProps extends LampFootprintProps {
+  size: Size;
+}
+
+export function LampHousing({ canvas, lamp, size }: LampHousingProps) {
+  const { colors } = useAppTheme();
+  const { formatQuantity } = useFormatter();
+  return (
+    <CanvasItem canvas={canvas} item={lamp} size={size}>
+      <ZoomableSvg
+        width={size.widthCm * canvas.pointsPerCm}
+        height={size.depthCm * canvas.pointsPerCm}
+        viewBox="0 0 84 60"
+        zoom={canvas.zoom}
+      >
+        <Rect
+          x={1}
+          y={1}
+          width={82}
+          height={58}
+          rx={8}
+          fill={colors.hero}
+          stroke={colors.heroTrack}
+        />
+        <Text
+          x={42}
+          y={28}
+          textAnchor="middle"
+          fontFamily={FONTS.bold}
+          fontSize={16}
+          fill={colors.onHero}
+        >
+          {formatQuantity(lamp.watts, 'power')}
+        </Text>
+        <Text
+          x={42}
+          y={46}
+          textAnchor="middle"
+          fontFamily={FONTS.semibold}
+          fontSize={14}
+          fill={colors.accent}
+        >
+          {formatQuantity(lamp.dimmerPct, 'percent')}
+        </Text>
+      </ZoomableSvg>
+    </CanvasItem>
+  );
+}

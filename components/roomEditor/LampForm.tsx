@@ -1,0 +1,106 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { WriteGuard } from '@/components/billing/WriteGuard';
+import { LampField } from '@/components/catalog/LampField';
+import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
+import { AppButton, Card, FormBody } from '@/components/ui';
+import { buildDayPlan } from '@/domain/dayPlan';
+import type { LampSpecification } from '@/domain/room';
+import {
+  buildLampFormSchema,
+  getDimmerRule,
+  getLampHeightRule,
+} from '@/domain/roomForms';
+import { useEditLamp, useRemoveLamp } from '@/hooks/room/useRoomMutations';
+import type { LampDetail } from '@/hooks/room/useRoomQueries';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useToday';
+import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import { PositionFields } from './PositionFields';
+import { SaveButton } from './SaveButton';
+
+export function LampForm({ state, lamp }: LampDetail) {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
+  const today = useToday();
+  const { room } = state.grow;
+  const [specification, setSpecification] = useState<LampSpecification>(lamp);
+  const form = useForm({
+    resolver: zodResolver(
+      buildLampFormSchema(room, specification, useUnitPreferences())
+    ),
+    defaultValues: {
+      heightCm: lamp.heightCm,
+      dimmerPct: lamp.dimmerPct,
+      position: { xCm: lamp.xCm, yCm: lamp.yCm },
+    },
+    mode: 'onTouched',
+  });
+  const closeAfterSave = useDiscardGuard(
+    form.formState.isDirty || specification !== lamp
+  );
+  const editLamp = useEditLamp(lamp, specification, closeAfterSave);
+  const removeLamp = useRemoveLamp(lamp, closeAfterSave);
+  const isSaved = editLamp.isSuccess || removeLamp.isSuccess;
+  const lamps = state.lamps.map(other =>
+    other.id === lamp.id ? { ...lamp, ...specification } : other
+  );
+  const { light } = buildDayPlan({ ...state, lamps }, today, today);
+
+  return (
+    <FormProvider {...form}>
+      <FormBody
+        footer={
+          <SaveButton
+            label={t('room.lamp.save')}
+            isSaved={isSaved}
+            onPress={form.handleSubmit(editLamp.mutate)}
+          />
+        }
+      >
+        <Card>
+          <LampField lamp={specification} onChange={setSpecification} />
+          <ControlledNumberField
+            control={form.control}
+            name="heightCm"
+            rule={getLampHeightRule(room)}
+            label={t('room.lamp.height')}
+            hint={
+              light
+                ? t('room.lamp.suggestion', {
+                    value: formatQuantity(light.heightCm, 'roundedLength'),
+                  })
+                : undefined
+            }
+          />
+          <ControlledNumberField
+            control={form.control}
+            name="dimmerPct"
+            rule={getDimmerRule(specification)}
+            label={t('room.lamp.dimmer')}
+            hint={
+              light?.dimmer
+                ? t('room.lamp.suggestion', {
+                    value: formatQuantity(light.dimmer.dimmerPct, 'percent'),
+                  })
+                : undefined
+            }
+          />
+        </Card>
+        <PositionFields room={room} />
+        <WriteGuard>
+          <AppButton
+            variant="destructive"
+            icon="trash-outline"
+            label={t('room.lamp.remove')}
+            isDisabled={isSaved}
+            onPress={removeLamp.mutate}
+          />
+        </WriteGuard>
+      </FormBody>
+    </FormProvider>
+  );
+}

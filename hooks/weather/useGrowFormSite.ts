@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+import type { GrowSite } from '@/domain/dayLength';
+import { useGrowFormField } from '../grows/useGrowFormField';
+
+export function useGrowFormSite(): GrowSite {
+  const [setting] = useGrowFormField('setting');
+  const [photoperiod] = useGrowFormField('photoperiod');
+  const [location] = useGrowFormField('location');
+  return useMemo(
+    () => ({ setting, photoperiod, location }),
+    [setting, photoperiod, location]
+  );
+}
