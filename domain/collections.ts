@@ -11,3 +11,13 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
     ? items.filter(other => other !== item)
     : [...items, item];
 }
+
+export function splitIntoChunks<Item>(
+  items: readonly Item[],
+  chunkSize: number
+): Item[][] {
+  return Array.from(
+    { length: Math.ceil(items.length / chunkSize) },
+    (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize)
+  );
+}

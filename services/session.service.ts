@@ -11,7 +11,9 @@ import type { Adapters } from './adapters/adapters';
 import { ApiClient } from './api/apiClient';
 import { deleteTokens, readTokens, writeTokens } from './api/tokenStorage';
 import { hasErrorCode } from './errors';
+import { getPhotoDirectoryUri } from './photoFile.service';
 import { cancelReminders } from './reminder.service';
+import { deleteTemporaryFiles } from './temporaryFiles';
 
 export function createAppScope(adapters: Adapters): AppScope {
   const api = new ApiClient(adapters, error => {
@@ -37,7 +39,7 @@ export async function restoreSession(adapters: Adapters): Promise<void> {
     (await readTokens(adapters.secureStorage)) !== null;
   if (!isSignedIn) await endSession(adapters);
   // A failed erasure must not block the start; the next one repeats it.
-  await eraseDeletedAccounts(adapters).catch(error =>
+  await eraseObsoleteData(adapters).catch(error =>
     adapters.crashReporter.reportError(error)
   );
 }
@@ -79,6 +81,7 @@ async function endSession(adapters: Adapters): Promise<void> {
 export async function signOut({ adapters, api }: AppScope): Promise<void> {
   const tokens = await readTokens(adapters.secureStorage);
   await endSession(adapters);
+  await deleteTemporaryFiles(adapters.fileStorage);
   if (!tokens) return;
   const data: ApiSchemas['RefreshTokenRequest'] = {
     refreshToken: tokens.refreshToken,
@@ -89,10 +92,20 @@ export async function signOut({ adapters, api }: AppScope): Promise<void> {
     .catch(() => undefined);
 }
 
-/** Every step is repeatable, and an id is dropped last, so the next start finishes an interrupted erasure. */
-async function eraseDeletedAccounts(adapters: Adapters): Promise<void> {
+/**
+ * Erases temporary files and the data of deleted accounts. Every step is repeatable,
+ * and an id is dropped last, so the next start finishes an interrupted erasure.
+ */
+async function eraseObsoleteData({
+  databaseStorage,
+  fileStorage,
+}: Adapters): Promise<void> {
+  await deleteTemporaryFiles(fileStorage);
   for (const accountId of useSessionStore.getState().deletedAccountIds) {
-    await adapters.databaseStorage.deleteDatabase(accountId);
+    await databaseStorage.deleteDatabase(accountId);
+    await fileStorage.deleteDirectory(
+      getPhotoDirectoryUri(fileStorage, accountId)
+    );
     await Promise.all(
       ACCOUNT_STORES.map(store => store.eraseAccount(accountId))
     );
@@ -111,7 +124,7 @@ async function endDeletedSession(
   }));
   if (useSessionStore.getState().account?.id === accountId)
     await endSession(adapters);
-  await eraseDeletedAccounts(adapters);
+  await eraseObsoleteData(adapters);
 }
 
 /** Erases local data only after the server confirms the deletion. */

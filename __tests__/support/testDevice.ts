@@ -9,6 +9,7 @@ import { FakeImageEncoder } from '@/dev/fakes/fakeImageEncoder';
 import { FakeNotifier } from '@/dev/fakes/fakeNotifier';
 import { FakePhotoPicker } from '@/dev/fakes/fakePhotoPicker';
 import { fakeSecureStorage } from '@/dev/fakes/fakeSecureStorage';
+import { FakeSharing } from '@/dev/fakes/fakeSharing';
 import { SqlJsDatabaseStorage } from '@/dev/fakes/sqlJsDatabaseStorage';
 import type { Entitlement } from '@/domain/entitlement';
 import { openAccountScope } from '@/services/accountScope';
@@ -44,6 +45,7 @@ export async function createTestDevice() {
     notifier: new FakeNotifier(),
     photoPicker: new FakePhotoPicker(fileStorage),
     secureStorage: fakeSecureStorage,
+    sharing: new FakeSharing(),
   } satisfies Adapters;
   return { adapters, server };
 }

@@ -15,6 +15,7 @@ import { fakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { SqlJsDatabaseStorage } from '../fakes/sqlJsDatabaseStorage';
 import { createBrowserApiTransport } from './browserApiTransport';
 import { BrowserFileStorage } from './browserFileStorage';
+import { createBrowserSharing } from './browserSharing';
 
 async function createDatabaseStorage(): Promise<SqlJsDatabaseStorage> {
   const sqlJs = await initSqlJs({
@@ -32,6 +33,7 @@ export async function createBrowserAdapters({
   apiUrl,
   billing,
 }: DeviceAdapterOptions): Promise<Adapters> {
+  const fileStorage = await new BrowserFileStorage().loadFiles();
   return {
     apiTransport: createBrowserApiTransport(apiUrl),
     billing,
@@ -39,11 +41,12 @@ export async function createBrowserAdapters({
     crashReporter: new FakeCrashReporter(),
     databaseStorage: await createDatabaseStorage(),
     documentPicker: expoDocumentPicker,
-    fileStorage: await new BrowserFileStorage().loadFiles(),
+    fileStorage,
     imageEncoder: expoImageEncoder,
     networkStatus: new ExpoNetworkStatus(),
     notifier: new FakeNotifier(),
     photoPicker: expoPhotoPicker,
     secureStorage: fakeSecureStorage,
+    sharing: createBrowserSharing(fileStorage),
   };
 }

@@ -10,6 +10,7 @@ import type { NetworkStatus } from './networkStatus';
 import type { Notifier } from './notifier';
 import type { PhotoPicker } from './photoPicker';
 import type { SecureStorage } from './secureStorage';
+import type { Sharing } from './sharing';
 
 /** Everything outside the app's own code. The entry point passes it to `App`. */
 export interface Adapters {
@@ -25,4 +26,5 @@ export interface Adapters {
   notifier: Notifier;
   photoPicker: PhotoPicker;
   secureStorage: SecureStorage;
+  sharing: Sharing;
 }

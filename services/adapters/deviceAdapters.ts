@@ -12,6 +12,7 @@ import { ExpoNetworkStatus } from './networkStatus';
 import { ExpoNotifier } from './notifier';
 import { expoPhotoPicker } from './photoPicker';
 import { expoSecureStorage } from './secureStorage';
+import { expoSharing } from './sharing';
 
 export interface DeviceAdapterOptions {
   apiUrl: string;
@@ -36,5 +37,6 @@ export function createDeviceAdapters({
     notifier: new ExpoNotifier(),
     photoPicker: expoPhotoPicker,
     secureStorage: expoSecureStorage,
+    sharing: expoSharing,
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AiSettings } from '@/components/ai/AiSettings';
+import { BackupSettings } from '@/components/backup/BackupSettings';
 import { SubscriptionSettings } from '@/components/billing/SubscriptionSettings';
 import { NotificationBanner } from '@/components/reminders/NotificationBanner';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
         <ReminderSettings />
         <PreferenceSettings />
         <AiSettings />
+        <BackupSettings />
         <AccountSettings />
       </ScrollBody>
     </Screen>
