@@ -15,7 +15,7 @@ function selectDetails(database: Database) {
   const savedEntries = database
     .select({ id: entries.id })
     .from(entries)
-    .where(eq(entries.batchId, diagnoses.entryBatchId));
+    .where(eq(entries.batchId, diagnoses.id));
   return database
     .select({
       ...getTableColumns(diagnoses),
@@ -60,18 +60,6 @@ export function insertDiagnosis(
   diagnosis: Diagnosis
 ): void {
   database.insert(diagnoses).values(diagnosis).run();
-}
-
-export function setDiagnosisEntry(
-  database: Database,
-  diagnosisId: string,
-  entryBatchId: string
-): void {
-  database
-    .update(diagnoses)
-    .set({ entryBatchId })
-    .where(eq(diagnoses.id, diagnosisId))
-    .run();
 }
 
 export function deleteDiagnosis(database: Database, diagnosisId: string): void {

@@ -21,8 +21,6 @@ export interface Diagnosis extends PhotoPaths, ImageSize {
   week: number;
   region: Region;
   result: ApiSchemas['DiagnosisResponse'];
-  /** The batch of the journal entry that it was saved as. That entry may since have been deleted. */
-  entryBatchId: string | null;
 }
 
 /** Lists each warning once, with the names of the treatments that it applies to. */

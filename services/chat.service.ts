@@ -90,24 +90,25 @@ async function fetchReply(
   return response.text;
 }
 
-/** Stores the reply or the failure. Returns false, and stores neither, when offline or aborted. */
+/** `settled` means that the reply or the failure is stored. Otherwise the message stays queued. */
 async function settleMessage(
   scope: AccountScope,
   message: ChatMessage,
   isStreamed: boolean,
   queueSignal: AbortSignal
-): Promise<boolean> {
+): Promise<'settled' | 'offline' | 'aborted'> {
   try {
     const reply = await runAiRequest(scope, queueSignal, signal =>
       fetchReply(scope, message, isStreamed, signal)
     );
     updateChatMessage(scope.database, message.id, { reply });
   } catch (error) {
+    if (isCancel(error)) return 'aborted';
     const failure = toAiFailure(error);
-    if (isCancel(error) || failure === 'offline') return false;
+    if (failure === 'offline') return 'offline';
     updateChatMessage(scope.database, message.id, { failure });
   }
-  return true;
+  return 'settled';
 }
 
 /**
@@ -123,36 +124,39 @@ export function startChatQueue(
   const { signal } = controller;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function sendNextMessage(isStreamed = false): Promise<void> {
-    if (useChatQueueStore.getState().activeMessageId !== null) return;
-    clearTimeout(retryTimer);
+  async function sendOldestMessage(isStreamed: boolean): Promise<void> {
     const message =
       networkStatus.isOnline() && findQueuedMessage(scope.database);
     if (!message) return resetChatQueueStore();
 
     resetChatQueueStore({ activeMessageId: message.id });
-    let isSettled = false;
-    try {
-      isSettled = await settleMessage(scope, message, isStreamed, signal);
-      if (isSettled) await onMessageSettled();
-    } catch (error) {
-      // Each retry would use the daily quota for a reply that cannot be stored.
-      resetChatQueueStore();
-      return crashReporter.reportError(error);
-    }
+    const outcome = await settleMessage(scope, message, isStreamed, signal);
+    if (outcome === 'settled') await onMessageSettled();
     if (signal.aborted) return;
-    resetChatQueueStore({ isDisconnected: !isSettled });
-    if (isSettled) return sendNextMessage();
+
+    resetChatQueueStore({ isDisconnected: outcome === 'offline' });
     // The network status is only a hint, so it may never report a change.
-    retryTimer = setTimeout(sendNextMessage, CHAT_RETRY_DELAY_MS);
+    if (outcome === 'offline')
+      retryTimer = setTimeout(processQueue, CHAT_RETRY_DELAY_MS);
+    else processQueue();
+  }
+
+  function processQueue(isStreamed = false): void {
+    if (useChatQueueStore.getState().activeMessageId !== null) return;
+    clearTimeout(retryTimer);
+    sendOldestMessage(isStreamed).catch(error => {
+      // No timer: each retry would spend quota on a reply that cannot be stored.
+      resetChatQueueStore();
+      crashReporter.reportError(error);
+    });
   }
 
   const subscriptions = [
-    submissionListeners.add(() => sendNextMessage(true)),
-    networkStatus.addChangeListener(sendNextMessage),
-    clock.addChangeListener(sendNextMessage),
+    submissionListeners.add(() => processQueue(true)),
+    networkStatus.addChangeListener(processQueue),
+    clock.addChangeListener(processQueue),
   ];
-  void sendNextMessage();
+  processQueue();
 
   return () => {
     controller.abort();

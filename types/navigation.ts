@@ -30,6 +30,9 @@ export type RootStackParamList = {
   Paywall: undefined;
   AiConsent: undefined;
   Chat: { growId: string };
+  NewDiagnosis: { growId?: string; potId?: string | null };
+  Diagnosis: { diagnosisId: string };
+  RecipeImport: undefined;
   About: undefined;
   Calculator: { calculatorId: CalculatorId };
   StrainCatalog: undefined;

@@ -7,6 +7,9 @@ import type { RootStackParamList } from '@/types/navigation';
 import { BackgroundTasks } from '../BackgroundTasks';
 import { AiConsentScreen } from '../screens/ai/AiConsentScreen';
 import { ChatScreen } from '../screens/ai/ChatScreen';
+import { DiagnosisScreen } from '../screens/ai/DiagnosisScreen';
+import { NewDiagnosisScreen } from '../screens/ai/NewDiagnosisScreen';
+import { RecipeImportScreen } from '../screens/ai/RecipeImportScreen';
 import { PaywallScreen } from '../screens/billing/PaywallScreen';
 import { GrowEditorScreen } from '../screens/grows/GrowEditorScreen';
 import { GrowScreen } from '../screens/grows/GrowScreen';
@@ -40,6 +43,7 @@ const SUBSCRIBER_SCREENS = (
     <Stack.Screen name="PlanDay" component={PlanDayScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
     <Stack.Screen name="Chat" component={ChatScreen} />
+    <Stack.Screen name="Diagnosis" component={DiagnosisScreen} />
     <Stack.Screen name="Recipes" component={RecipesScreen} />
     <Stack.Screen name="Recipe" component={RecipeScreen} />
     <Stack.Screen name="Inventory" component={InventoryScreen} />
@@ -50,6 +54,8 @@ const SUBSCRIBER_SCREENS = (
     <Stack.Screen name="CatalogLamp" component={CatalogLampScreen} />
     <Stack.Group screenOptions={EDITOR_OPTIONS}>
       <Stack.Screen name="AiConsent" component={AiConsentScreen} />
+      <Stack.Screen name="NewDiagnosis" component={NewDiagnosisScreen} />
+      <Stack.Screen name="RecipeImport" component={RecipeImportScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="GrowEditor" component={GrowEditorScreen} />
       <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />

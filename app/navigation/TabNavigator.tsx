@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useAiConsentPrompt } from '@/hooks/ai/useAiConsent';
 import type { TabParamList } from '@/types/navigation';
+import { DoctorScreen } from '../screens/ai/DoctorScreen';
 import { GrowListScreen } from '../screens/grows/GrowListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
@@ -9,6 +11,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  const promptForConsent = useAiConsentPrompt();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -16,6 +19,11 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Grows" component={GrowListScreen} />
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen
+        name="Doctor"
+        component={DoctorScreen}
+        listeners={{ tabPress: promptForConsent }}
+      />
       <Tab.Screen name="Tools" component={ToolsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -6,6 +6,7 @@ import m0001 from './0001_add_chat_and_diagnoses.sql';
 import m0002 from './0002_recipes_and_inventory.sql';
 import m0003 from './0003_photos.sql';
 import m0004 from './0004_add_diagnosis_photo.sql';
+import m0005 from './0005_drop_diagnosis_entry_link.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_add_diagnosis_photo.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   

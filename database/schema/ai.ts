@@ -39,7 +39,6 @@ export const diagnoses = sqliteTable(
     week: integer().notNull(),
     region: text().$type<Diagnosis['region']>().notNull(),
     result: text({ mode: 'json' }).$type<Diagnosis['result']>().notNull(),
-    entryBatchId: text(),
   },
   table => [
     index('diagnoses_by_grow').on(table.growId),

@@ -6,6 +6,7 @@ import {
   SubscriptionBanner,
   WriteGuard,
 } from '@/components/billing/WriteGuard';
+import { RecipeImportButton } from '@/components/recipeImport/RecipeImportButton';
 import { RecipeList } from '@/components/recipes/RecipeList';
 import {
   Fab,
@@ -33,7 +34,9 @@ export function RecipesScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={t('recipes.title')} />
+      <ScreenHeader title={t('recipes.title')}>
+        <RecipeImportButton />
+      </ScreenHeader>
       <SubscriptionBanner />
       <View style={styles.search}>
         <SearchField

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AiGuard } from '@/components/ai/AiGuard';
+import { DiagnosisCard } from '@/components/doctor/DiagnosisCard';
+import { DoctorIntro } from '@/components/doctor/DoctorIntro';
+import { PhotoTips } from '@/components/doctor/PhotoTips';
+import {
+  Column,
+  Fab,
+  ListGap,
+  QueryView,
+  Screen,
+  SectionHeader,
+  TabHeader,
+} from '@/components/ui';
+import { useCanUseAi } from '@/hooks/ai/useAiConsent';
+import { useDiagnoses } from '@/hooks/ai/useDiagnoses';
+import { useContentPadding } from '@/hooks/useContentPadding';
+import { SPACING } from '@/theme/metrics';
+
+export function DoctorScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canUseAi = useCanUseAi();
+  const padding = useContentPadding({ hasFab: canUseAi });
+
+  return (
+    <Screen>
+      <TabHeader title={t('ai.doctor.title')} />
+      <QueryView query={useDiagnoses()}>
+        {diagnoses => (
+          <FlashList
+            data={diagnoses}
+            keyExtractor={diagnosis => diagnosis.id}
+            renderItem={({ item }) => (
+              <DiagnosisCard
+                diagnosis={item}
+                onPress={() =>
+                  navigation.navigate('Diagnosis', { diagnosisId: item.id })
+                }
+              />
+            )}
+            ListHeaderComponent={
+              <Column gap="md" style={styles.header}>
+                <AiGuard feature="doctor">
+                  <DoctorIntro />
+                </AiGuard>
+                <SectionHeader
+                  title={t(
+                    diagnoses.length > 0
+                      ? 'ai.doctor.history'
+                      : 'ai.doctor.tipsTitle'
+                  )}
+                />
+              </Column>
+            }
+            ListEmptyComponent={PhotoTips}
+            ItemSeparatorComponent={ListGap}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={padding}
+          />
+        )}
+      </QueryView>
+      {canUseAi && (
+        <Fab
+          icon="camera"
+          label={t('ai.doctor.start')}
+          onPress={() => navigation.navigate('NewDiagnosis', {})}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+});

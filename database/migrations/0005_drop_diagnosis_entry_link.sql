@@ -1,0 +1,1 @@
+ALTER TABLE `diagnoses` DROP COLUMN `entry_batch_id`;
