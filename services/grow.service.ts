@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { listGrowDiagnoses } from '@/database/diagnosis.repository';
 import { deleteGrow, insertGrow, updateGrow } from '@/database/grow.repository';
 import { insertLamp, insertPots } from '@/database/room.repository';
 import type { Grow } from '@/domain/grow';
@@ -8,6 +9,7 @@ import type { Stage } from '@/domain/stage';
 import { confirmPastStages, moveStageStart } from '@/domain/stagePlan';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
 import { buildLamp } from './lamp.service';
+import { queueFileDeletions } from './photoFile.service';
 import { buildInitialPots } from './pot.service';
 import type { UndoAction } from './undo';
 
@@ -80,5 +82,12 @@ export function moveGrowStage(
 }
 
 export function removeGrow(scope: AccountScope, growId: string): void {
-  runGuardedWrite(scope, transaction => deleteGrow(transaction, growId));
+  runGuardedWrite(scope, transaction => {
+    queueFileDeletions(
+      scope,
+      transaction,
+      listGrowDiagnoses(transaction, growId)
+    );
+    deleteGrow(transaction, growId);
+  });
 }
