@@ -24,6 +24,7 @@ export function FilterPill<Value>({
   return (
     <>
       <Pill
+        role="button"
         icon="filter"
         label={value === null ? title : getLabel(value)}
         isSelected={value !== null}

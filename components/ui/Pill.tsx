@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 
 interface PillProps extends LabelledAction {
   isSelected: boolean;
-  role?: 'radio' | 'checkbox' | 'tab';
+  role?: 'radio' | 'checkbox' | 'tab' | 'button';
   icon?: IconName | undefined;
 }
 
@@ -24,7 +24,7 @@ export function Pill({
   const styles = useStyles(buildStyles);
   const color = isSelected ? 'onPrimary' : 'muted';
   const state =
-    role === 'tab'
+    role === 'tab' || role === 'button'
       ? { 'aria-selected': isSelected }
       : { 'aria-checked': isSelected };
   return (
