@@ -7,6 +7,7 @@ import { photos } from './schema/photos';
 export interface PhotoFilter {
   growId: string;
   potId?: string | undefined;
+  photoIds?: string[];
 }
 
 export function insertPhotos(database: Database, newPhotos: Photo[]): void {
@@ -15,12 +16,6 @@ export function insertPhotos(database: Database, newPhotos: Photo[]): void {
 
 export function deleteBatchPhotos(database: Database, batchId: string): void {
   database.delete(photos).where(eq(photos.batchId, batchId)).run();
-}
-
-export function findPhoto(database: Database, photoId: string): Photo | null {
-  return (
-    database.select().from(photos).where(eq(photos.id, photoId)).get() ?? null
-  );
 }
 
 export function listBatchPhotos(
@@ -35,7 +30,10 @@ export function listBatchPhotos(
     .all();
 }
 
-function selectNewestFirst(database: Database, { growId, potId }: PhotoFilter) {
+function selectNewestFirst(
+  database: Database,
+  { growId, potId, photoIds }: PhotoFilter
+) {
   const isOfPot = potId
     ? inArray(
         photos.batchId,
@@ -48,7 +46,13 @@ function selectNewestFirst(database: Database, { growId, potId }: PhotoFilter) {
   return database
     .select()
     .from(photos)
-    .where(and(eq(photos.growId, growId), isOfPot))
+    .where(
+      and(
+        eq(photos.growId, growId),
+        isOfPot,
+        photoIds && inArray(photos.id, photoIds)
+      )
+    )
     .orderBy(desc(photos.date), desc(photos.takenAt), desc(sql`rowid`));
 }
 

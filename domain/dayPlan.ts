@@ -10,7 +10,7 @@ import {
   type StageChange,
 } from './progress';
 import { isPotPresent, type Lamp } from './room';
-import { isGrowingStage } from './stage';
+import { isGrowingStage, type Stage } from './stage';
 import type { StagePlan } from './stagePlan';
 import { listPlanTasks, type PlanTask, type TaskRecord } from './tasks';
 import {
@@ -40,6 +40,15 @@ export interface DayPlan {
   light: LightPlan | null;
 }
 
+/** Returns null where the grower does not control the climate. */
+export function getClimateTargets(
+  grow: Grow,
+  stage: Stage
+): ClimateTargets | null {
+  const isOutside = grow.setting === 'outdoor' && isGrowingStage(stage);
+  return stage === 'finished' || isOutside ? null : CLIMATE_TARGETS[stage];
+}
+
 /** Computes the card of `date` as seen on `today`. Later days assume that the plan is followed. */
 export function buildDayPlan(
   state: GrowState,
@@ -51,7 +60,6 @@ export function buildDayPlan(
   const progress = getProgress(stagePlan, date);
   const { stage } = progress;
   const pots = state.pots.filter(pot => isPotPresent(pot, date));
-  const isOutside = grow.setting === 'outdoor' && isGrowingStage(stage);
 
   return {
     date,
@@ -60,9 +68,9 @@ export function buildDayPlan(
     stageChange: findStageChange(grow, date, today),
     tasks: listPlanTasks(grow, stagePlan, taskRecords, date, today),
     watering: buildWateringPlan(grow, stagePlan, pots, date, today),
-    climate: stage === 'finished' || isOutside ? null : CLIMATE_TARGETS[stage],
+    climate: getClimateTargets(grow, stage),
     light:
-      isGrowingStage(stage) && !isOutside
+      isGrowingStage(stage) && grow.setting === 'indoor'
         ? buildLightPlan(stage, grow.photoperiod, pots, lamps)
         : null,
   };

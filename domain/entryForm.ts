@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { GrowState } from './dayPlan';
+import { buildDayPlan, type GrowState } from './dayPlan';
 import { ENTRY_TYPES, type EntryType } from './entry';
 import {
   isWateringType,
@@ -128,6 +128,16 @@ export function buildVolumeGroups(
       };
     }
   );
+}
+
+/** What today's plan calls for: a feed, plain water, or a note when nothing is watered. */
+export function getDefaultEntryType({
+  state,
+  today,
+}: EntryFormContext): EntryType {
+  const { watering } = buildDayPlan(state, today, today);
+  if (!watering) return 'note';
+  return watering.feed.doses.length > 0 ? 'feed' : 'watering';
 }
 
 /** `preset` applies to a new entry only. */

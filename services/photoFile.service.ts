@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Database } from '@/database/connection';
 import {
   deleteFileDeletion,
+  listFileDeletions,
   upsertFileDeletion,
 } from '@/database/fileDeletion.repository';
 import type { PhotoDraft, PhotoPaths } from '@/domain/photo';
@@ -44,6 +45,36 @@ export function queueFileDeletions(
     upsertFileDeletion(transaction, { path, queuedAt });
 }
 
+/** Marks files that are about to be written. Unless that is cancelled, the next app start deletes them. */
+export function reservePhotoFiles(
+  transaction: Database,
+  photos: PhotoPaths[]
+): void {
+  for (const path of listPaths(photos))
+    upsertFileDeletion(transaction, {
+      path,
+      queuedAt: Number.MAX_SAFE_INTEGER,
+    });
+}
+
+/** Deletes the files queued up to `maxQueuedAt`, and returns whether any are still queued. */
+export async function deleteQueuedFiles(
+  scope: AccountScope,
+  maxQueuedAt: number
+): Promise<boolean> {
+  const { adapters, database } = scope;
+  const deletions = listFileDeletions(database).filter(
+    ({ queuedAt }) => queuedAt <= maxQueuedAt
+  );
+  for (const { path } of deletions)
+    await adapters.fileStorage.deleteFile(getPhotoUri(scope, path));
+  if (deletions.length > 0)
+    database.transaction(transaction =>
+      deletions.forEach(({ path }) => deleteFileDeletion(transaction, path))
+    );
+  return listFileDeletions(database).length > 0;
+}
+
 export function cancelFileDeletions(
   transaction: Database,
   photos: PhotoPaths[]
@@ -68,10 +99,7 @@ export async function writeWithPhotoFiles<Result>(
   });
   const files = copies.map(({ file }) => file);
 
-  // Queued first, so that the copies are also removed if the app is killed midway.
-  runGuardedWrite(scope, transaction =>
-    queueFileDeletions(scope, transaction, files)
-  );
+  runGuardedWrite(scope, transaction => reservePhotoFiles(transaction, files));
   try {
     for (const { uri, thumbnailUri, file } of copies) {
       await fileStorage.copyFile(uri, getPhotoUri(scope, file.path));

@@ -56,7 +56,17 @@ export type RootStackParamList = {
   /** Without `itemId` it creates an item. */
   InventoryItemEditor: { itemId?: string };
   PlanDay: { growId: string; date: LocalDate };
-  EntryEditor: { growId: string; type?: EntryType; potId?: string };
+  /** With `batchId` it edits that entry; `type` and `potId` preset a new one. */
+  EntryEditor: {
+    growId: string;
+    batchId?: string;
+    type?: EntryType | undefined;
+    potId?: string | undefined;
+  };
+  Gallery: { growId: string; potId?: string };
+  /** Pages through the photos of the grow, or of `potId`. */
+  PhotoViewer: { growId: string; potId: string | undefined; photoId: string };
+  PhotoCompare: { growId: string; photoIds: string[] };
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParamList> =

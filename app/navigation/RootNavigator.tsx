@@ -16,6 +16,10 @@ import { GrowScreen } from '../screens/grows/GrowScreen';
 import { PlanDayScreen } from '../screens/grows/PlanDayScreen';
 import { InventoryItemEditorScreen } from '../screens/inventory/InventoryItemEditorScreen';
 import { InventoryScreen } from '../screens/inventory/InventoryScreen';
+import { EntryEditorScreen } from '../screens/journal/EntryEditorScreen';
+import { GalleryScreen } from '../screens/photos/GalleryScreen';
+import { PhotoCompareScreen } from '../screens/photos/PhotoCompareScreen';
+import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { RecipeEditorScreen } from '../screens/recipes/RecipeEditorScreen';
 import { RecipeScreen } from '../screens/recipes/RecipeScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
@@ -41,6 +45,9 @@ const SUBSCRIBER_SCREENS = (
     <Stack.Screen name="Grow" component={GrowScreen} />
     <Stack.Screen name="PotDetail" component={PotDetailScreen} />
     <Stack.Screen name="PlanDay" component={PlanDayScreen} />
+    <Stack.Screen name="Gallery" component={GalleryScreen} />
+    <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+    <Stack.Screen name="PhotoCompare" component={PhotoCompareScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
     <Stack.Screen name="Chat" component={ChatScreen} />
     <Stack.Screen name="Diagnosis" component={DiagnosisScreen} />
@@ -58,6 +65,7 @@ const SUBSCRIBER_SCREENS = (
       <Stack.Screen name="RecipeImport" component={RecipeImportScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="GrowEditor" component={GrowEditorScreen} />
+      <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
       <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />
       <Stack.Screen name="LampEditor" component={LampEditorScreen} />
       <Stack.Screen name="Transplant" component={TransplantScreen} />

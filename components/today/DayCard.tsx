@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Column, ListCard, Notice, SectionHeader } from '@/components/ui';
+import { LogButton } from '@/components/journal/LogButton';
+import { Column, ListCard, Notice } from '@/components/ui';
 import { OutdoorSection } from '@/components/weather/OutdoorSection';
 import type { GrowState } from '@/domain/dayPlan';
 import type { LocalDate } from '@/domain/localDate';
@@ -8,7 +9,7 @@ import { useDayPlan } from '@/hooks/today/useDayPlan';
 import { DayHero } from './DayHero';
 import { PlanTaskRow } from './PlanTaskRow';
 import { StageChangeCard } from './StageChangeCard';
-import { TargetTiles } from './TargetTiles';
+import { TargetSection } from './TargetSection';
 import { WateringCard } from './WateringCard';
 
 interface DayCardProps {
@@ -27,7 +28,7 @@ export function DayCard({
   const { t } = useTranslation();
   const { grow } = state;
   const dayPlan = useDayPlan(state, requestedDate);
-  const { date, stageChange, tasks, watering, climate, light } = dayPlan;
+  const { date, stageChange, tasks, watering } = dayPlan;
   const { stage, daysUntilStart } = dayPlan.progress;
   const stageNote = isGrowingStage(stage) ? 'noPots' : stage;
 
@@ -65,12 +66,8 @@ export function DayCard({
         />
       )}
       <OutdoorSection grow={grow} dayPlan={dayPlan} />
-      {climate && (
-        <>
-          <SectionHeader title={t('today.targets.title')} />
-          <TargetTiles stage={stage} climate={climate} light={light} />
-        </>
-      )}
+      <TargetSection growId={grow.id} dayPlan={dayPlan} />
+      <LogButton growId={grow.id} date={date} />
     </Column>
   );
 }

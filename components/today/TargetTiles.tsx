@@ -1,21 +1,37 @@
 import { useTranslation } from 'react-i18next';
+import { LatestReading } from '@/components/journal/LatestReading';
 import { AppText, Notice, StatTile, TileGrid } from '@/components/ui';
 import type { ClimateTargets } from '@/domain/climate';
 import type { LightPlan } from '@/domain/light';
 import type { Range } from '@/domain/range';
 import type { Stage } from '@/domain/stage';
+import type { Reading } from '@/domain/trend';
 import type { Quantity } from '@/domain/units';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useToday';
 
 interface TargetTilesProps {
   stage: Stage;
   climate: ClimateTargets;
   light: LightPlan | null;
+  reading: Reading | null;
 }
 
-export function TargetTiles({ stage, climate, light }: TargetTilesProps) {
+export function TargetTiles({
+  stage,
+  climate,
+  light,
+  reading,
+}: TargetTilesProps) {
   const { t } = useTranslation();
-  const { formatValue, formatQuantity, getUnitSymbol } = useFormatter();
+  const {
+    formatValue,
+    formatQuantity,
+    formatDate,
+    formatRelativeDate,
+    getUnitSymbol,
+  } = useFormatter();
+  const today = useToday();
 
   function buildValueProps(value: number | Range, quantity: Quantity) {
     return {
@@ -32,7 +48,13 @@ export function TargetTiles({ stage, climate, light }: TargetTilesProps) {
           tone="red"
           label={t('today.targets.temperature')}
           {...buildValueProps(climate.tempC, 'roundedTemperature')}
-        />
+        >
+          <LatestReading
+            reading={reading}
+            metric="tempC"
+            target={climate.tempC}
+          />
+        </StatTile>
         <StatTile
           icon="water-outline"
           tone="blue"
@@ -42,14 +64,22 @@ export function TargetTiles({ stage, climate, light }: TargetTilesProps) {
               : 'today.targets.humidity'
           )}
           {...buildValueProps(climate.rh, 'percent')}
-        />
+        >
+          <LatestReading reading={reading} metric="rh" target={climate.rh} />
+        </StatTile>
         {climate.vpd && (
           <StatTile
             icon="cloud-outline"
             tone="green"
             label={t('today.targets.vpd')}
             {...buildValueProps(climate.vpd, 'vpd')}
-          />
+          >
+            <LatestReading
+              reading={reading}
+              metric="vpd"
+              target={climate.vpd}
+            />
+          </StatTile>
         )}
         {light ? (
           <StatTile
@@ -84,6 +114,14 @@ export function TargetTiles({ stage, climate, light }: TargetTilesProps) {
           />
         )}
       </TileGrid>
+      {reading && (
+        <AppText variant="caption" color="muted">
+          {t('journal.latest.measuredAt', {
+            date: formatRelativeDate(reading.date, today),
+            time: formatDate(new Date(reading.loggedAt), 'time'),
+          })}
+        </AppText>
+      )}
       {light?.dimmer?.isTooWeak && (
         <Notice
           message={t('today.targets.lampTooWeak', {

@@ -1,10 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccountScope } from '@/contexts/ScopeContext';
+import { findGrow } from '@/database/grow.repository';
 import {
   findNewestPhoto,
   listPhotos,
   type PhotoFilter,
 } from '@/database/photo.repository';
+import type { Grow } from '@/domain/grow';
 import type { Photo } from '@/domain/photo';
 import { getPhotoUri } from '@/services/photoFile.service';
 import { recoverPhotoFiles } from '@/services/photoTransfer.service';
@@ -15,6 +17,26 @@ export function usePhotos(filter: PhotoFilter): UseQueryResult<Photo[]> {
   return useLocalQuery(['photos', filter], database =>
     listPhotos(database, filter)
   );
+}
+
+export function useGrowPhotos(
+  filter: PhotoFilter
+): UseQueryResult<{ grow: Grow; photos: Photo[] } | null> {
+  return useLocalQuery(['growPhotos', filter], database => {
+    const grow = findGrow(database, filter.growId);
+    return grow ? { grow, photos: listPhotos(database, filter) } : null;
+  });
+}
+
+export function usePhotoPair(
+  growId: string,
+  photoIds: string[]
+): UseQueryResult<{ grow: Grow; older: Photo; newer: Photo } | null> {
+  return useLocalQuery(['photoPair', photoIds], database => {
+    const grow = findGrow(database, growId);
+    const [newer, older] = listPhotos(database, { growId, photoIds });
+    return grow && older && newer ? { grow, older, newer } : null;
+  });
 }
 
 export function useNewestPhoto(growId: string): Photo | null {

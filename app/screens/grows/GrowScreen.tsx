@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { SubscriptionBanner } from '@/components/billing/WriteGuard';
 import { GrowHeader } from '@/components/grows/GrowHeader';
+import { JournalSection } from '@/components/journal/JournalSection';
+import { PhotosSection } from '@/components/photos/PhotosSection';
 import { PlanSection } from '@/components/plan/PlanSection';
 import { RoomSection } from '@/components/room/RoomSection';
 import { TodaySection } from '@/components/today/TodaySection';
@@ -30,6 +32,8 @@ export function GrowScreen({ navigation, route }: RootScreenProps<'Grow'>) {
             {section === 'today' && <TodaySection state={state} />}
             {section === 'plan' && <PlanSection state={state} />}
             {section === 'room' && <RoomSection state={state} />}
+            {section === 'journal' && <JournalSection state={state} />}
+            {section === 'photos' && <PhotosSection state={state} />}
           </>
         )}
       </QueryView>

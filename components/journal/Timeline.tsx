@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, EmptyView, QueryView } from '@/components/ui';
+import type { JournalFilter } from '@/database/journal.repository';
+import { useGrowState } from '@/hooks/grows/useGrowQueries';
+import { useDayLabels } from '@/hooks/journal/useDayLabels';
+import { useJournal } from '@/hooks/journal/useJournalQueries';
+import { useContentPadding } from '@/hooks/useContentPadding';
+import { joinDetails } from '@/locales/formatter';
+import { SPACING } from '@/theme/metrics';
+import { EntryRow } from './EntryRow';
+
+interface TimelineProps extends JournalFilter {
+  header: ReactElement;
+  /** Replaces the view for a journal with no entries. */
+  emptyView?: ReactElement | undefined;
+  hasFab?: boolean;
+}
+
+/** The journal, newest first and grouped by day. It loads a page at a time. */
+export function Timeline({
+  header,
+  emptyView,
+  hasFab = false,
+  ...filter
+}: TimelineProps) {
+  const { t } = useTranslation();
+  const { formatDay, formatGrowDay } = useDayLabels();
+  const padding = useContentPadding({ hasFab });
+  const journal = useJournal(filter);
+  const batches = journal.data ?? [];
+
+  function loadNextPage(): void {
+    if (journal.hasNextPage && !journal.isFetching)
+      void journal.fetchNextPage();
+  }
+
+  const footer = (
+    <QueryView query={journal}>
+      {({ length }) =>
+        length === 0 &&
+        (emptyView ?? (
+          <EmptyView
+            icon="book-outline"
+            title={t('journal.empty.title')}
+            message={t('journal.empty.message')}
+          />
+        ))
+      }
+    </QueryView>
+  );
+
+  return (
+    <QueryView query={useGrowState(filter.growId)}>
+      {({ grow, pots }) => (
+        <FlashList
+          data={batches}
+          keyExtractor={batch => batch.batchId}
+          getItemType={batch => (batch.photos.length > 0 ? 'photos' : 'text')}
+          renderItem={({ item: batch, index }) => {
+            const isFirst = batches[index - 1]?.date !== batch.date;
+            return (
+              <>
+                {isFirst && (
+                  <AppText
+                    variant="overline"
+                    color="muted"
+                    role="heading"
+                    style={styles.day}
+                  >
+                    {joinDetails(
+                      formatDay(batch.date, 'medium'),
+                      formatGrowDay(grow, batch.date)
+                    )}
+                  </AppText>
+                )}
+                <EntryRow
+                  batch={batch}
+                  pots={pots}
+                  potId={filter.potId}
+                  isFirst={isFirst}
+                  isLast={batches[index + 1]?.date !== batch.date}
+                />
+              </>
+            );
+          }}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          // A new entry at the top must come into view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={loadNextPage}
+          contentContainerStyle={padding}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,138 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Card,
+  ChipButton,
+  ChoiceSheet,
+  Column,
+  QueryView,
+  Row,
+  ValueText,
+} from '@/components/ui';
+import type { Grow } from '@/domain/grow';
+import {
+  buildTrendPoints,
+  downsamplePoints,
+  listMeasuredMetrics,
+  METRIC_QUANTITIES,
+  type Reading,
+  type TrendMetric,
+  type TrendPoint,
+} from '@/domain/trend';
+import { useDayLabels } from '@/hooks/journal/useDayLabels';
+import { useReadings } from '@/hooks/journal/useJournalQueries';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useToday';
+import { joinDetails } from '@/locales/formatter';
+import { TrendChart } from './TrendChart';
+
+interface ReadingsCardProps {
+  grow: Grow;
+  readings: Reading[];
+}
+
+function ReadingsCard({ grow, readings }: ReadingsCardProps) {
+  const { t } = useTranslation();
+  const { formatValue, formatNumber, getUnitSymbol } = useFormatter();
+  const { formatDay, formatGrowDay } = useDayLabels();
+  const today = useToday();
+  const [selectedMetric, setSelectedMetric] = useState<TrendMetric>('ph');
+  const [selectedPoint, setSelectedPoint] = useState<TrendPoint>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const metrics = useMemo(() => listMeasuredMetrics(readings), [readings]);
+  const metric = metrics.includes(selectedMetric)
+    ? selectedMetric
+    : (metrics[0] ?? selectedMetric);
+  const points = useMemo(
+    () => buildTrendPoints(grow, readings, metric, today),
+    [grow, readings, metric, today]
+  );
+  const chartPoints = useMemo(() => downsamplePoints(points), [points]);
+  const shownPoint =
+    chartPoints.find(point => point === selectedPoint) ?? points.at(-1);
+  if (!shownPoint) return null;
+
+  const quantity = METRIC_QUANTITIES[metric];
+  const statuses = points.flatMap(point => point.status ?? []);
+  const getMetricLabel = (option: TrendMetric) =>
+    t(`journal.trend.metrics.${option}`);
+
+  return (
+    <Card gap="xs">
+      <Row gap="sm">
+        <Column fill>
+          <AppText variant="overline" color="muted">
+            {joinDetails(
+              formatDay(shownPoint.date, 'short'),
+              formatGrowDay(grow, shownPoint.date)
+            )}
+          </AppText>
+          <ValueText
+            variant="title"
+            value={formatValue(shownPoint.value, quantity)}
+            unit={getUnitSymbol(quantity)}
+          />
+        </Column>
+        <ChipButton
+          icon="chevron-down"
+          label={t('journal.trend.title')}
+          value={getMetricLabel(metric)}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </Row>
+      {points.length > 1 && (
+        <TrendChart
+          label={getMetricLabel(metric)}
+          quantity={quantity}
+          points={chartPoints}
+          selectedPoint={shownPoint}
+          onSelect={setSelectedPoint}
+        />
+      )}
+      <AppText variant="caption" color="muted">
+        {points.length > 1
+          ? joinDetails(
+              shownPoint.target &&
+                t('journal.editor.target', {
+                  range: formatValue(shownPoint.target, quantity),
+                }),
+              statuses.length > 0
+                ? t('journal.trend.onTarget', {
+                    onTarget: formatNumber(
+                      statuses.filter(status => status === 'inRange').length
+                    ),
+                    total: formatNumber(statuses.length),
+                  })
+                : t('journal.trend.readingCount', { count: points.length })
+            )
+          : t('journal.trend.needsMore')}
+      </AppText>
+      {isSheetOpen && (
+        <ChoiceSheet
+          title={t('journal.trend.title')}
+          options={metrics}
+          value={metric}
+          getLabel={getMetricLabel}
+          onChange={setSelectedMetric}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface TrendCardProps {
+  grow: Grow;
+  potId: string | undefined;
+}
+
+/** Charts one of the measured values over its target band. Without readings it shows nothing. */
+export function TrendCard({ grow, potId }: TrendCardProps) {
+  return (
+    <QueryView query={useReadings(grow.id, potId)}>
+      {readings => <ReadingsCard grow={grow} readings={readings} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { WriteGuard } from '@/components/billing/WriteGuard';
+import { SectionHeader, TextButton } from '@/components/ui';
+import type { DayPlan } from '@/domain/dayPlan';
+import { useLatestClimate } from '@/hooks/journal/useJournalQueries';
+import { useToday } from '@/hooks/useToday';
+import { TargetTiles } from './TargetTiles';
+
+interface TargetSectionProps {
+  growId: string;
+  dayPlan: DayPlan;
+}
+
+/** The day's climate and light targets. Today's also show the latest reading. */
+export function TargetSection({ growId, dayPlan }: TargetSectionProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { date, stagePlan, climate, light } = dayPlan;
+  const { stage } = dayPlan.progress;
+  const isToday = date === useToday();
+  const reading = useLatestClimate(growId, stagePlan[stage], date);
+  if (!climate) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('today.targets.title')}>
+        {isToday && (
+          <WriteGuard>
+            <TextButton
+              label={t('journal.logReading')}
+              onPress={() =>
+                navigation.navigate('EntryEditor', { growId, type: 'climate' })
+              }
+            />
+          </WriteGuard>
+        )}
+      </SectionHeader>
+      <TargetTiles
+        stage={stage}
+        climate={climate}
+        light={light}
+        reading={isToday ? reading : null}
+      />
+    </>
+  );
+}

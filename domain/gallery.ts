@@ -1,0 +1,31 @@
+import { splitIntoChunks } from './collections';
+import type { Photo } from './photo';
+import { getStageAtDate } from './progress';
+import { STAGES, type Stage } from './stage';
+import type { StagePlan } from './stagePlan';
+
+export const GALLERY_COLUMN_COUNT = 3;
+
+export interface GalleryRow {
+  /** Set on the first row of each stage. */
+  heading: { stage: Stage; photoCount: number } | null;
+  photos: Photo[];
+}
+
+/** Lays out `photos`, which are newest first, in rows under the stage in which they were taken. */
+export function buildGalleryRows(
+  photos: Photo[],
+  stagePlan: StagePlan
+): GalleryRow[] {
+  return [...STAGES].reverse().flatMap(stage => {
+    const stagePhotos = photos.filter(
+      photo => getStageAtDate(stagePlan, photo.date) === stage
+    );
+    return splitIntoChunks(stagePhotos, GALLERY_COLUMN_COUNT).map(
+      (rowPhotos, index) => ({
+        heading: index === 0 ? { stage, photoCount: stagePhotos.length } : null,
+        photos: rowPhotos,
+      })
+    );
+  });
+}

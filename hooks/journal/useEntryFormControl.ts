@@ -1,0 +1,10 @@
+import { useFormContext, type Control } from 'react-hook-form';
+import type { EntryFormInput, EntryFormValues } from '@/domain/entryForm';
+
+export function useEntryFormControl(): Control<
+  EntryFormInput,
+  unknown,
+  EntryFormValues
+> {
+  return useFormContext<EntryFormInput, unknown, EntryFormValues>().control;
+}
