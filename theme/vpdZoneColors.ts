@@ -1,19 +1,22 @@
 import type { VpdZone } from '@/domain/calculators/vpdChart';
-import type { Tone } from './colors';
-import { STAGE_TONES } from './stageTones';
 
-/** A zone's legend tone and its fills, which are stronger than the tone's tint. */
+/** The hues of the stage tones, stronger than their tints so that adjacent zones differ. */
 export const VPD_ZONE_COLORS: Record<
-  VpdZone,
-  { tone: Tone; light: string; dark: string }
+  'light' | 'dark',
+  Record<VpdZone, string>
 > = {
-  humid: { tone: 'neutral', light: '#e2e8f0', dark: '#2c3c52' },
-  seedling: { tone: STAGE_TONES.seedling, light: '#bfdbfe', dark: '#234f82' },
-  vegetative: {
-    tone: STAGE_TONES.vegetative,
-    light: '#8fe3b9',
-    dark: '#176647',
+  light: {
+    dry: '#fde3b0',
+    flowering: '#d6cbfb',
+    vegetative: '#8fe3b9',
+    seedling: '#bfdbfe',
+    humid: '#e2e8f0',
   },
-  flowering: { tone: STAGE_TONES.flowering, light: '#d6cbfb', dark: '#4c3d8f' },
-  dry: { tone: 'amber', light: '#fde3b0', dark: '#6b5316' },
+  dark: {
+    dry: '#6b5316',
+    flowering: '#4c3d8f',
+    vegetative: '#176647',
+    seedling: '#234f82',
+    humid: '#2c3c52',
+  },
 };

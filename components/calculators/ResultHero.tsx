@@ -27,6 +27,9 @@ const VERDICT_CHIPS: Record<Verdict, { tone: Tone; icon: IconName }> = {
   condensation: { tone: 'red', icon: 'water-outline' },
 };
 
+/** An en dash and a word joiner, which keeps a range on one line. */
+const NO_BREAK_DASH = '–\u2060';
+
 interface ResultHeroProps {
   result: CalculatorResult;
 }
@@ -48,15 +51,14 @@ export function ResultHero({ result }: ResultHeroProps) {
         <Row wrap justify="space-between" style={styles.valueRow}>
           <AppText variant="display" color="onHero" style={styles.value}>
             {main ? formatValue(main.value, OUTPUT_QUANTITIES[main.name]) : '–'}
-            {main && (
-              <AppText
-                variant="bodyStrong"
-                color="onHeroMuted"
-                style={styles.unit}
-              >
-                {` ${getUnitSymbol(OUTPUT_QUANTITIES[main.name])}`}
-              </AppText>
-            )}
+            <AppText
+              variant="bodyStrong"
+              color="onHeroMuted"
+              style={styles.unit}
+            >
+              {' '}
+              {main && getUnitSymbol(OUTPUT_QUANTITIES[main.name])}
+            </AppText>
           </AppText>
           {verdict && (
             <StatusChip
@@ -67,7 +69,12 @@ export function ResultHero({ result }: ResultHeroProps) {
         </Row>
         <AppText color={main ? 'onHeroMuted' : 'onHero'} style={styles.message}>
           {t(`calculators.messages.${code}`, {
-            amount: amount && formatQuantity(amount.value, amount.quantity),
+            amount:
+              amount &&
+              formatQuantity(amount.value, amount.quantity).replace(
+                '–',
+                NO_BREAK_DASH
+              ),
           })}
         </AppText>
       </Column>
@@ -78,7 +85,7 @@ export function ResultHero({ result }: ResultHeroProps) {
 const VALUE_LINE_HEIGHT = 52;
 
 const styles = StyleSheet.create({
-  valueRow: { columnGap: SPACING.sm, marginBottom: 2 },
+  valueRow: { columnGap: SPACING.sm },
   value: { fontSize: 44, lineHeight: VALUE_LINE_HEIGHT },
   unit: { letterSpacing: 0, lineHeight: VALUE_LINE_HEIGHT },
   message: { fontSize: 14 },

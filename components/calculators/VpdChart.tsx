@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Polygon, Text } from 'react-native-svg';
-import { Card, Row, StatusChip } from '@/components/ui';
+import { AppText, Card, Row } from '@/components/ui';
 import { useAppTheme } from '@/contexts/AppThemeContext';
 import { parseCalculatorInputs } from '@/domain/calculators/calculator';
 import {
@@ -18,6 +18,7 @@ import type { Range } from '@/domain/range';
 import { getUnit, toDisplayValue, toStoredValue } from '@/domain/units';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import { SPACING } from '@/theme/metrics';
 import { FONTS } from '@/theme/typography';
 import { VPD_ZONE_COLORS } from '@/theme/vpdZoneColors';
 
@@ -46,6 +47,7 @@ export function VpdChart({ inputs }: VpdChartProps) {
     preferences
   );
   const { leafOffsetC } = marker ?? DEFAULT_VALUES;
+  const zoneColors = VPD_ZONE_COLORS[isDark ? 'dark' : 'light'];
   const axes = getVpdChartAxes(marker);
   const toX = (rh: number) => PLOT.left + getFraction(rh, axes.rh) * PLOT.width;
   const toY = (tempC: number) =>
@@ -78,7 +80,7 @@ export function VpdChart({ inputs }: VpdChartProps) {
           {VPD_ZONES.map(zone => (
             <Polygon
               key={zone}
-              fill={VPD_ZONE_COLORS[zone][isDark ? 'dark' : 'light']}
+              fill={zoneColors[zone]}
               points={buildZonePolygon(zone, axes, leafOffsetC)
                 .map(({ rh, tempC }) => `${toX(rh)},${toY(tempC)}`)
                 .join(' ')}
@@ -129,17 +131,20 @@ export function VpdChart({ inputs }: VpdChartProps) {
           )}
         </Svg>
       </View>
-      <Row wrap gap="xs">
+      <Row wrap justify="space-between" style={styles.legend}>
         {VPD_ZONES.map(zone => (
-          <StatusChip
-            key={zone}
-            tone={VPD_ZONE_COLORS[zone].tone}
-            label={t(
-              zone === 'humid' || zone === 'dry'
-                ? `calculators.vpdChart.${zone}`
-                : `common.stages.${zone}`
-            )}
-          />
+          <Row key={zone} gap="xs">
+            <View
+              style={[styles.swatch, { backgroundColor: zoneColors[zone] }]}
+            />
+            <AppText variant="small" color="muted">
+              {t(
+                zone === 'humid' || zone === 'dry'
+                  ? `calculators.vpdChart.${zone}`
+                  : `common.stages.${zone}`
+              )}
+            </AppText>
+          </Row>
         ))}
       </Row>
     </Card>
@@ -148,4 +153,6 @@ export function VpdChart({ inputs }: VpdChartProps) {
 
 const styles = StyleSheet.create({
   chart: { aspectRatio: VIEW_BOX.width / VIEW_BOX.height },
+  legend: { columnGap: SPACING.xs },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow, StatusChip } from '@/components/ui';
+import { IconChip, ListCard, ListRow, StatusChip } from '@/components/ui';
 import type { CatalogLamp } from '@/domain/catalog';
 import { calculateCoveragePct } from '@/domain/catalogFilters';
 import type { Grow } from '@/domain/grow';
@@ -24,6 +24,7 @@ export function LampRoomList({ lamp, grows, onSelect }: LampRoomListProps) {
             key={grow.id}
             title={grow.name}
             subtitle={formatDimensions(grow.room.widthCm, grow.room.depthCm)}
+            leading={onSelect && <IconChip icon="add" tone="primary" />}
             trailing={
               coveragePct === null ? (
                 <StatusChip

@@ -61,7 +61,7 @@ export const NUMBER_FIELDS = {
   otherHours: DEVICE_HOURS,
   dayCount: DAY_COUNT,
   pricePerKwh: NUMBER_RULES.energyPrice,
-  electricityCost: NUMBER_RULES.money,
+  energyKwh: { quantity: 'energy', min: 0, max: 100_000 },
   otherCost: NUMBER_RULES.money,
   dryWeightG: { quantity: 'weight', min: 0.1, max: 25_000 },
 } satisfies Record<string, NumberRule>;
@@ -133,7 +133,7 @@ export const DEFAULT_VALUES: CalculatorValues = {
   otherHours: 8,
   dayCount: 30,
   pricePerKwh: 0.35,
-  electricityCost: 150,
+  energyKwh: 430,
   otherCost: 90,
   dryWeightG: 300,
   stage: 'vegetative',

@@ -1,5 +1,7 @@
 import { sumBy } from '../collections';
+import { calculateLampWatts, estimateLampEnergyKwh } from '../costFormulas';
 import { buildDayPlan, type DayPlan, type GrowState } from '../dayPlan';
+import type { Grow } from '../grow';
 import {
   buildLightPlan,
   calculateAreaM2,
@@ -34,7 +36,7 @@ function measureLitSpanCm(
 }
 
 /** Several lamps count as one, over the rectangle that bounds their footprints. */
-function readLampValues(lamps: Lamp[]): GrowValues {
+function readLampValues(grow: Grow, lamps: Lamp[]): GrowValues {
   if (lamps.length === 0) return {};
   const ppf = sumBy(lamps, lamp => lamp.ppf);
   const dimmerPct = sumBy(lamps, lamp => lamp.ppf * lamp.dimmerPct) / ppf;
@@ -50,7 +52,8 @@ function readLampValues(lamps: Lamp[]): GrowValues {
       dimmerPct,
       calculateAreaM2(litWidthCm, litDepthCm)
     ),
-    lampWatts: sumBy(lamps, lamp => (lamp.watts * lamp.dimmerPct) / 100),
+    lampWatts: calculateLampWatts(lamps),
+    energyKwh: estimateLampEnergyKwh(grow, lamps),
     technology:
       lamps.find(lamp => lamp.technology !== 'led')?.technology ?? 'led',
   };
@@ -69,7 +72,7 @@ function readIndoorValues(
   );
   const targetPpfd = getMidpoint(light.ppfd);
   return {
-    ...readLampValues(lamps),
+    ...readLampValues(grow, lamps),
     roomWidthCm: grow.room.widthCm,
     roomDepthCm: grow.room.depthCm,
     roomHeightCm: grow.room.heightCm,

@@ -80,16 +80,23 @@ export const electricityCalculator = defineCalculator({
 });
 
 export const costPerGramCalculator = defineCalculator({
-  listRows: () => [['electricityCost', 'otherCost'], ['dryWeightG']],
-  calculate({ electricityCost, otherCost, dryWeightG }) {
-    const totalCost = electricityCost + otherCost;
+  listRows: () => [
+    ['energyKwh', 'pricePerKwh'],
+    ['otherCost', 'dryWeightG'],
+  ],
+  calculate({ energyKwh, pricePerKwh, otherCost, dryWeightG }) {
+    const energyCost = energyKwh * pricePerKwh;
+    const totalCost = energyCost + otherCost;
     return {
       main: {
         name: 'costPerWeight',
         value: calculateCostPerGram(totalCost, dryWeightG),
       },
       message: { code: 'ownCurrency' },
-      details: [{ name: 'totalCost', value: totalCost }],
+      details: [
+        { name: 'energyCost', value: energyCost },
+        { name: 'totalCost', value: totalCost },
+      ],
     };
   },
 });

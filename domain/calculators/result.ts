@@ -31,6 +31,7 @@ export const OUTPUT_QUANTITIES = {
   flipHeight: 'roundedLength',
   finalHeight: 'roundedLength',
   energy: 'energy',
+  energyCost: 'money',
   totalCost: 'money',
   dailyCost: 'money',
   costPerWeight: 'weightPrice',

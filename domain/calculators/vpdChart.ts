@@ -1,10 +1,15 @@
 import { calculateRhForVpd, CLIMATE_TARGETS } from '../climate';
 import { clampToRange, type Range } from '../range';
-import { GROWING_STAGES } from '../stage';
 import type { CalculatorValues } from './fields';
 
-/** In order of rising VPD. */
-export const VPD_ZONES = ['humid', ...GROWING_STAGES, 'dry'] as const;
+/** In order of rising humidity. */
+export const VPD_ZONES = [
+  'dry',
+  'flowering',
+  'vegetative',
+  'seedling',
+  'humid',
+] as const;
 export type VpdZone = (typeof VPD_ZONES)[number];
 
 export type ClimatePoint = Pick<CalculatorValues, 'tempC' | 'rh'>;
@@ -20,6 +25,7 @@ const DEFAULT_AXES: VpdChartAxes = {
 };
 const MARKER_MARGIN: ClimatePoint = { tempC: 2, rh: 5 };
 const CURVE_SEGMENT_COUNT = 32;
+const MAX_TICK_INTERVAL_COUNT = 7;
 
 function getZoneRangeKpa(zone: VpdZone): Range {
   if (zone === 'humid')
@@ -65,8 +71,6 @@ export function buildZonePolygon(
   const { min, max } = getZoneRangeKpa(zone);
   return [...buildCurve(min), ...buildCurve(max).reverse()];
 }
-
-const MAX_TICK_INTERVAL_COUNT = 7;
 
 /** Returns evenly spaced multiples of `minStep` strictly inside `range`. */
 export function listAxisTicks({ min, max }: Range, minStep: number): number[] {

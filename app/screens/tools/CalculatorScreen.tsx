@@ -28,17 +28,23 @@ import type { RootScreenProps } from '@/types/navigation';
 
 /** On a shorter window, a pinned result would leave no room for a field above the keyboard. */
 const MIN_HEIGHT_TO_PIN_RESULT = 700;
+const MIN_WIDTH_FOR_TWO_FIELDS = 330;
 
 export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
   const { calculatorId } = route.params;
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const preferences = useUnitPreferences();
   const [inputs, setInputs] = useState<CalculatorInputs>(DEFAULT_VALUES);
   const [growName, setGrowName] = useState<string | null>(null);
 
   const calculator = CALCULATORS[calculatorId];
-  const rows = calculator.listRows(inputs);
+  const fieldRows = calculator.listRows(inputs);
+  const fieldNames = fieldRows.flat();
+  const rows =
+    width / fontScale >= MIN_WIDTH_FOR_TWO_FIELDS
+      ? fieldRows
+      : fieldNames.map(name => [name]);
   const result = runCalculator(calculator, inputs, preferences);
   const isResultPinned = height / fontScale >= MIN_HEIGHT_TO_PIN_RESULT;
 
@@ -78,7 +84,7 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
             </Row>
           ))}
           <FillFromGrowButton
-            fieldNames={rows.flat()}
+            fieldNames={fieldNames}
             onFill={({ grow, values }) => {
               changeInputs(values);
               setGrowName(grow.name);
