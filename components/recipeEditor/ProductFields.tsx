@@ -63,11 +63,9 @@ export function ProductFields() {
   });
 
   function changeDoses(getDoses: (doses: CellInput[]) => CellInput[]): void {
-    const weeks = getValues('weeks').map(week => ({
-      ...week,
-      doses: getDoses(week.doses),
-    }));
-    setValue('weeks', weeks);
+    getValues('weeks').forEach((week, index) =>
+      setValue(`weeks.${index}`, { ...week, doses: getDoses(week.doses) })
+    );
     clearErrors('weeks');
   }
 

@@ -75,7 +75,7 @@ export function WeekCard({
           key={productIndex}
           label={
             products[productIndex]?.name.trim() ||
-            t('recipes.editor.productNumber', { number: productIndex + 1 })
+            t('recipes.editor.unnamedDose', { number: productIndex + 1 })
           }
           cell={cell}
           onChange={changedCell =>

@@ -1,0 +1,6 @@
+import { pressControl } from './renderApp';
+
+export async function openTool(name: string) {
+  await pressControl('Tools', 'tab');
+  await pressControl(new RegExp(`^${name}`));
+}
