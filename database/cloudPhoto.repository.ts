@@ -145,15 +145,22 @@ export function deleteCloudPhoto(
   database.delete(cloudPhotos).where(matchUnchanged(cloudPhoto)).run();
 }
 
-/** Lists the photos that have no cloud copy and are not waiting for one. */
-export function listDeviceOnlyPhotoIds(database: Database): string[] {
+/** The photos that have no cloud copy and are not waiting for one. */
+function selectDeviceOnlyPhotos(database: Database) {
   return database
     .select({ id: photos.id })
     .from(photos)
     .leftJoin(cloudPhotos, eq(photos.id, cloudPhotos.photoId))
-    .where(or(isNull(cloudPhotos.photoId), hasStatus('deletionQueued')))
-    .all()
-    .map(({ id }) => id);
+    .where(or(isNull(cloudPhotos.photoId), hasStatus('deletionQueued')));
+}
+
+export function listDeviceOnlyPhotoIds(database: Database): string[] {
+  return selectDeviceOnlyPhotos(database).all().map(({ id }) => id);
+}
+
+export function countDeviceOnlyPhotos(database: Database): number {
+  const deviceOnlyPhotos = selectDeviceOnlyPhotos(database).as('device_only');
+  return database.select({ photoCount: count() }).from(deviceOnlyPhotos).get()?.photoCount ?? 0;
 }
 
 export function countCloudPhotos(database: Database): CloudPhotoCount[] {

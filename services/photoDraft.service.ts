@@ -28,7 +28,7 @@ export function discardPhotoDrafts(
   );
 }
 
-async function encodePhotoDraft(
+export async function encodePhotoDraft(
   { adapters }: AppScope,
   image: PickedImage
 ): Promise<PhotoDraft> {

@@ -2,13 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import type { Database } from '@/database/connection';
 import {
   deleteFileDeletion,
-  listFileDeletions,
   upsertFileDeletion,
 } from '@/database/fileDeletion.repository';
 import type { PhotoDraft, PhotoPaths } from '@/domain/photo';
 import { runGuardedWrite, type AccountScope } from './accountScope';
 import type { FileStorage } from './adapters/fileStorage';
 import { deleteFiles } from './photoDraft.service';
+
+/** The `queuedAt` of a reserved file, which no clock reaches. */
+export const RESERVED_QUEUE_TIME = Number.MAX_SAFE_INTEGER;
 
 export interface StoredPhotoFiles
   extends PhotoPaths, Omit<PhotoDraft, 'uri' | 'thumbnailUri'> {
@@ -53,26 +55,8 @@ export function reservePhotoFiles(
   for (const path of listPaths(photos))
     upsertFileDeletion(transaction, {
       path,
-      queuedAt: Number.MAX_SAFE_INTEGER,
+      queuedAt: RESERVED_QUEUE_TIME,
     });
-}
-
-/** Deletes the files queued up to `maxQueuedAt`, and returns whether any are still queued. */
-export async function deleteQueuedFiles(
-  scope: AccountScope,
-  maxQueuedAt: number
-): Promise<boolean> {
-  const { adapters, database } = scope;
-  const deletions = listFileDeletions(database).filter(
-    ({ queuedAt }) => queuedAt <= maxQueuedAt
-  );
-  for (const { path } of deletions)
-    await adapters.fileStorage.deleteFile(getPhotoUri(scope, path));
-  if (deletions.length > 0)
-    database.transaction(transaction =>
-      deletions.forEach(({ path }) => deleteFileDeletion(transaction, path))
-    );
-  return listFileDeletions(database).length > 0;
 }
 
 export function cancelFileDeletions(
