@@ -1,6 +1,7 @@
 import { useChatQueue } from '@/hooks/ai/useChat';
 import { useEntitlementRefresh } from '@/hooks/billing/useEntitlementRefresh';
 import { useLowStockNotifications } from '@/hooks/inventory/useLowStockNotifications';
+import { usePhotoSync } from '@/hooks/photos/useCloudPhotos';
 import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule';
 import { useReminderTap } from '@/hooks/reminders/useReminderTap';
 
@@ -11,5 +12,6 @@ export function BackgroundTasks() {
   useReminderTap();
   useChatQueue();
   useLowStockNotifications();
+  usePhotoSync();
   return null;
 }

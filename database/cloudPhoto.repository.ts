@@ -155,12 +155,17 @@ function selectDeviceOnlyPhotos(database: Database) {
 }
 
 export function listDeviceOnlyPhotoIds(database: Database): string[] {
-  return selectDeviceOnlyPhotos(database).all().map(({ id }) => id);
+  return selectDeviceOnlyPhotos(database)
+    .all()
+    .map(({ id }) => id);
 }
 
 export function countDeviceOnlyPhotos(database: Database): number {
   const deviceOnlyPhotos = selectDeviceOnlyPhotos(database).as('device_only');
-  return database.select({ photoCount: count() }).from(deviceOnlyPhotos).get()?.photoCount ?? 0;
+  return (
+    database.select({ photoCount: count() }).from(deviceOnlyPhotos).get()
+      ?.photoCount ?? 0
+  );
 }
 
 export function countCloudPhotos(database: Database): CloudPhotoCount[] {

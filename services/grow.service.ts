@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { listGrowDiagnoses } from '@/database/diagnosis.repository';
 import { deleteGrow, insertGrow, updateGrow } from '@/database/grow.repository';
+import { listPhotos } from '@/database/photo.repository';
 import { insertLamp, insertPots } from '@/database/room.repository';
 import type { Grow } from '@/domain/grow';
 import type { GrowFormValues } from '@/domain/growForm';
@@ -8,6 +9,7 @@ import type { LocalDate } from '@/domain/localDate';
 import type { Stage } from '@/domain/stage';
 import { confirmPastStages, moveStageStart } from '@/domain/stagePlan';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
+import { queuePhotoDeletions } from './cloudPhoto.service';
 import { buildLamp } from './lamp.service';
 import { queueFileDeletions } from './photoFile.service';
 import { buildInitialPots } from './pot.service';
@@ -87,6 +89,11 @@ export function removeGrow(scope: AccountScope, growId: string): void {
       scope,
       transaction,
       listGrowDiagnoses(transaction, growId)
+    );
+    queuePhotoDeletions(
+      scope,
+      transaction,
+      listPhotos(transaction, { growId })
     );
     deleteGrow(transaction, growId);
   });

@@ -1,5 +1,8 @@
 import { queueOrphanDeletions } from '@/database/cloudPhoto.repository';
-import { deleteFileDeletion, listFileDeletions } from '@/database/fileDeletion.repository';
+import {
+  deleteFileDeletion,
+  listFileDeletions,
+} from '@/database/fileDeletion.repository';
 import { calculateRetryDelayMs } from '@/domain/cloudPhoto';
 import { useSettingsStore } from '@/stores/settings.store';
 import type { AccountScope } from './accountScope';
@@ -12,15 +15,23 @@ import { runNextTransfer } from './photoTransfer.service';
 const UNDO_WINDOW_MS = 30_000;
 
 /** Deletes the files queued up to `maxQueuedAt`, and queues the deletion of their cloud copies. */
-async function sweepDeletedPhotos(scope: AccountScope, maxQueuedAt: number): Promise<void> {
+async function sweepDeletedPhotos(
+  scope: AccountScope,
+  maxQueuedAt: number
+): Promise<void> {
   const { adapters, database } = scope;
-  const deletions = listFileDeletions(database).filter(({ queuedAt }) => queuedAt <= maxQueuedAt);
+  const deletions = listFileDeletions(database).filter(
+    ({ queuedAt }) => queuedAt <= maxQueuedAt
+  );
   if (deletions.length === 0) return;
 
-  for (const { path } of deletions) await adapters.fileStorage.deleteFile(getPhotoUri(scope, path));
+  for (const { path } of deletions)
+    await adapters.fileStorage.deleteFile(getPhotoUri(scope, path));
   database.transaction(transaction => {
     for (const { path } of deletions) deleteFileDeletion(transaction, path);
-    const canUndo = listFileDeletions(transaction).some(({ queuedAt }) => queuedAt !== RESERVED_QUEUE_TIME);
+    const canUndo = listFileDeletions(transaction).some(
+      ({ queuedAt }) => queuedAt !== RESERVED_QUEUE_TIME
+    );
     if (!canUndo) queueOrphanDeletions(transaction);
   });
 }
@@ -41,13 +52,17 @@ export class PhotoSyncWorker {
 
   start(): void {
     const { clock, networkStatus } = this.scope.adapters;
-    const sweepTimer = setInterval(() => void this.runSweep(clock.getNow().getTime() - UNDO_WINDOW_MS), UNDO_WINDOW_MS);
+    const sweepTimer = setInterval(
+      () => void this.runSweep(clock.getNow().getTime() - UNDO_WINDOW_MS),
+      UNDO_WINDOW_MS
+    );
     this.subscriptions = [
       () => clearInterval(sweepTimer),
       networkStatus.addChangeListener(() => this.retryNow()),
       clock.addChangeListener(() => this.retryNow()),
       useSettingsStore.subscribe((settings, previousSettings) => {
-        if (settings.photoMode !== previousSettings.photoMode) this.abortController?.abort();
+        if (settings.photoMode !== previousSettings.photoMode)
+          this.abortController?.abort();
       }),
     ];
     // No Undo and no unfinished write survives a restart.
@@ -64,7 +79,8 @@ export class PhotoSyncWorker {
   /** Does nothing while the queue is running, backing off or offline. */
   async processQueue(): Promise<void> {
     const isOnline = this.scope.adapters.networkStatus.isOnline();
-    if (this.isStopped || this.abortController || this.retryTimer || !isOnline) return;
+    if (this.isStopped || this.abortController || this.retryTimer || !isOnline)
+      return;
 
     this.abortController = new AbortController();
     const { signal } = this.abortController;
@@ -84,7 +100,10 @@ export class PhotoSyncWorker {
   private scheduleRetry(): void {
     if (this.isStopped) return;
     this.failureCount += 1;
-    this.retryTimer = setTimeout(() => this.retryNow(), calculateRetryDelayMs(this.failureCount));
+    this.retryTimer = setTimeout(
+      () => this.retryNow(),
+      calculateRetryDelayMs(this.failureCount)
+    );
   }
 
   private retryNow(): void {
@@ -94,11 +113,14 @@ export class PhotoSyncWorker {
   }
 
   private async runSweep(maxQueuedAt: number): Promise<void> {
-    await sweepDeletedPhotos(this.scope, maxQueuedAt).catch(error => this.reportUnexpectedError(error));
+    await sweepDeletedPhotos(this.scope, maxQueuedAt).catch(error =>
+      this.reportUnexpectedError(error)
+    );
     await this.processQueue();
   }
 
   private reportUnexpectedError(error: unknown): void {
-    if (!this.isStopped && !(error instanceof AppError)) this.scope.adapters.crashReporter.reportError(error);
+    if (!this.isStopped && !(error instanceof AppError))
+      this.scope.adapters.crashReporter.reportError(error);
   }
 }

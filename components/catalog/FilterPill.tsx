@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow, Pill, Sheet } from '@/components/ui';
+import { ChoiceSheet, Pill } from '@/components/ui';
 
 interface FilterPillProps<Value> {
   title: string;
@@ -31,23 +31,16 @@ export function FilterPill<Value>({
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
-          <ListCard>
-            {[null, ...options].map((option, index) => (
-              <ListRow
-                key={index}
-                title={
-                  option === null ? t('tools.filters.any') : getLabel(option)
-                }
-                isSelected={option === value}
-                onPress={() => {
-                  setIsSheetOpen(false);
-                  onChange(option);
-                }}
-              />
-            ))}
-          </ListCard>
-        </Sheet>
+        <ChoiceSheet
+          title={title}
+          options={[null, ...options]}
+          value={value}
+          getLabel={option =>
+            option === null ? t('tools.filters.any') : getLabel(option)
+          }
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -10,7 +10,11 @@ import type { PhotoMode } from '@/domain/settings';
 import { useCloudPhotoQueue } from '@/hooks/photos/useCloudPhotos';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocalMutation } from '@/hooks/useLocalMutation';
-import { removeCloudCopies, setPhotoMode, uploadDeviceOnlyPhotos } from '@/services/cloudPhoto.service';
+import {
+  removeCloudCopies,
+  setPhotoMode,
+  uploadDeviceOnlyPhotos,
+} from '@/services/cloudPhoto.service';
 import { useSettingsStore } from '@/stores/settings.store';
 
 const PHOTO_MODES: PhotoMode[] = ['device', 'cloud'];
@@ -26,11 +30,16 @@ export function PhotoSettings() {
   const modeChange = useLocalMutation({ write: setPhotoMode });
   const olderUpload = useLocalMutation({ write: uploadDeviceOnlyPhotos });
   const copyRemoval = useLocalMutation({ write: removeCloudCopies });
-  const uploadRetry = useLocalMutation({ write: ({ database }) => requeueRefusedUploads(database) });
-  const countPhotos = (status: CloudPhoto['status']) => counts.find(count => count.status === status)?.photoCount ?? 0;
+  const uploadRetry = useLocalMutation({
+    write: ({ database }) => requeueRefusedUploads(database),
+  });
+  const countPhotos = (status: CloudPhoto['status']) =>
+    counts.find(count => count.status === status)?.photoCount ?? 0;
   const uploadedCount = countPhotos('uploaded');
 
-  async function offerAction(action: 'uploadOlder' | 'removeCopies'): Promise<void> {
+  async function offerAction(
+    action: 'uploadOlder' | 'removeCopies'
+  ): Promise<void> {
     const isRemoval = action === 'removeCopies';
     const count = isRemoval ? uploadedCount : deviceOnlyCount;
     if (count === 0) return;
@@ -68,7 +77,9 @@ export function PhotoSettings() {
           icon={isOnline ? 'sync-outline' : 'cloud-offline-outline'}
           tone="blue"
           title={t(`photos.settings.${status}`, { count: countPhotos(status) })}
-          subtitle={t(isOnline ? 'photos.settings.inProgress' : 'photos.settings.waiting')}
+          subtitle={t(
+            isOnline ? 'photos.settings.inProgress' : 'photos.settings.waiting'
+          )}
         />
       ))}
       {counts.map(
@@ -80,7 +91,12 @@ export function PhotoSettings() {
               tone="amber"
               title={t('photos.settings.refused', { count: photoCount })}
               subtitle={t(`photos.settings.refusals.${errorCode}`)}
-              trailing={<TextButton label={t('common.retry')} onPress={uploadRetry.mutate} />}
+              trailing={
+                <TextButton
+                  label={t('common.retry')}
+                  onPress={uploadRetry.mutate}
+                />
+              }
             />
           )
       )}
@@ -89,7 +105,11 @@ export function PhotoSettings() {
           icon="cloud-done-outline"
           tone="green"
           title={t('photos.settings.uploaded', { count: uploadedCount })}
-          onPress={photoMode === 'device' ? () => offerAction('removeCopies') : undefined}
+          onPress={
+            photoMode === 'device'
+              ? () => offerAction('removeCopies')
+              : undefined
+          }
         />
       )}
       {photoMode === 'cloud' && deviceOnlyCount > 0 && (

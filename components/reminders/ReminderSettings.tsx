@@ -1,20 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TimePickerModal } from 'react-native-paper-dates';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
-import { IconChip, SwitchRow } from '@/components/ui';
+import { IconChip, SwitchRow, TimePicker } from '@/components/ui';
 import { getReminderInstant, toReminderTime } from '@/domain/reminder';
 import { useCanWrite } from '@/hooks/billing/useEntitlement';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useToday } from '@/hooks/useToday';
 import { useSettingsStore } from '@/stores/settings.store';
 
 export function ReminderSettings() {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const language = useLanguage();
   const canWrite = useCanWrite();
   const { isReminderEnabled, reminderTime } = useSettingsStore();
   const instant = getReminderInstant(useToday(), reminderTime);
@@ -45,22 +42,15 @@ export function ReminderSettings() {
         )}
       </SettingsGroup>
       {isPickerOpen && (
-        <TimePickerModal
-          visible
-          use24HourClock
-          locale={language}
+        <TimePicker
           label={t('reminders.settings.time')}
-          cancelLabel={t('common.cancel')}
-          confirmLabel={t('common.done')}
-          hours={instant.getHours()}
-          minutes={instant.getMinutes()}
-          onDismiss={() => setIsPickerOpen(false)}
-          onConfirm={({ hours, minutes }) => {
-            setIsPickerOpen(false);
+          value={instant}
+          onChange={(hours, minutes) =>
             useSettingsStore.setState({
               reminderTime: toReminderTime(hours, minutes),
-            });
-          }}
+            })
+          }
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

@@ -28,17 +28,30 @@ export class Bitmap {
     header.setUint16(28, 24, true); // Bits per pixel
   }
 
-  setPixel(x: number, y: number, color: Color, brightness: number, opacity = 1): void {
+  setPixel(
+    x: number,
+    y: number,
+    color: Color,
+    brightness: number,
+    opacity = 1
+  ): void {
     // Rows run bottom-up, and channels are blue, green, red.
     const offset = HEADER_BYTES + ((this.height - 1 - y) * this.width + x) * 3;
     for (let channel = 0; channel < 3; channel += 1) {
       const value = Math.min((color[2 - channel] ?? 0) * brightness, 255);
-      this.bytes[offset + channel] = value * opacity + (this.bytes[offset + channel] ?? 0) * (1 - opacity);
+      this.bytes[offset + channel] =
+        value * opacity + (this.bytes[offset + channel] ?? 0) * (1 - opacity);
     }
   }
 
   /** Fills a shape that is symmetric around a line. `getHalfWidth` takes a position from 0 to 1 along it. */
-  drawShape(start: Point, end: Point, color: Color, brightness: number, getHalfWidth: (position: number) => number): void {
+  drawShape(
+    start: Point,
+    end: Point,
+    color: Color,
+    brightness: number,
+    getHalfWidth: (position: number) => number
+  ): void {
     const length = Math.hypot(end.x - start.x, end.y - start.y);
     const directionX = (end.x - start.x) / length;
     const directionY = (end.y - start.y) / length;
@@ -50,11 +63,22 @@ export class Bitmap {
 
     for (let y = minY; y < maxY; y += 1) {
       for (let x = minX; x < maxX; x += 1) {
-        const position = ((x - start.x) * directionX + (y - start.y) * directionY) / length;
+        const position =
+          ((x - start.x) * directionX + (y - start.y) * directionY) / length;
         if (position < 0 || position > 1) continue;
         const offset = (x - start.x) * directionY - (y - start.y) * directionX;
-        const opacity = Math.min(getHalfWidth(position) - Math.abs(offset) + 0.5, 1);
-        if (opacity > 0) this.setPixel(x, y, color, brightness * (offset > 0 ? 1 : 0.86), opacity);
+        const opacity = Math.min(
+          getHalfWidth(position) - Math.abs(offset) + 0.5,
+          1
+        );
+        if (opacity > 0)
+          this.setPixel(
+            x,
+            y,
+            color,
+            brightness * (offset > 0 ? 1 : 0.86),
+            opacity
+          );
       }
     }
   }

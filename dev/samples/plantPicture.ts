@@ -26,7 +26,10 @@ const COLORS = {
 
 /** `angle` is in radians, clockwise from straight up. */
 function movePoint({ x, y }: Point, angle: number, distance: number): Point {
-  return { x: x + Math.sin(angle) * distance, y: y - Math.cos(angle) * distance };
+  return {
+    x: x + Math.sin(angle) * distance,
+    y: y - Math.cos(angle) * distance,
+  };
 }
 
 function drawBackground(bitmap: Bitmap, isOutdoor: boolean): void {
@@ -40,38 +43,82 @@ function drawBackground(bitmap: Bitmap, isOutdoor: boolean): void {
   }
 }
 
-function drawEllipse(bitmap: Bitmap, centre: Point, radiusX: number, radiusY: number, color: Color): void {
-  bitmap.drawShape(movePoint(centre, 0, radiusY), movePoint(centre, 0, -radiusY), color, 1, position => radiusX * 2 * Math.sqrt(position * (1 - position)));
+function drawEllipse(
+  bitmap: Bitmap,
+  centre: Point,
+  radiusX: number,
+  radiusY: number,
+  color: Color
+): void {
+  bitmap.drawShape(
+    movePoint(centre, 0, radiusY),
+    movePoint(centre, 0, -radiusY),
+    color,
+    1,
+    position => radiusX * 2 * Math.sqrt(position * (1 - position))
+  );
 }
 
 function drawPot(bitmap: Bitmap, color: Color): void {
-  bitmap.drawShape(SOIL, { x: SOIL.x, y: HEIGHT }, color, 1, position => 112 - 20 * position);
+  bitmap.drawShape(
+    SOIL,
+    { x: SOIL.x, y: HEIGHT },
+    color,
+    1,
+    position => 112 - 20 * position
+  );
   drawEllipse(bitmap, SOIL, 116, 28, color);
   drawEllipse(bitmap, SOIL, 104, 21, COLORS.soil);
 }
 
-function drawLeaf(bitmap: Bitmap, base: Point, angle: number, length: number, color: Color): void {
+function drawLeaf(
+  bitmap: Bitmap,
+  base: Point,
+  angle: number,
+  length: number,
+  color: Color
+): void {
   const sideCount = length > 55 ? 3 : 1;
-  const brightness = 1.3 - base.y / HEIGHT * 0.8;
+  const brightness = 1.3 - (base.y / HEIGHT) * 0.8;
   for (let index = -sideCount; index <= sideCount; index += 1) {
     const leafletLength = length * (1 - Math.abs(index) * 0.18);
-    bitmap.drawShape(base, movePoint(base, angle + index * 0.5, leafletLength), color, brightness, position => {
-      const serration = 0.8 + 0.3 * ((position * 9) % 1);
-      return leafletLength * 0.12 * Math.sin(Math.PI * position) * serration;
-    });
+    bitmap.drawShape(
+      base,
+      movePoint(base, angle + index * 0.5, leafletLength),
+      color,
+      brightness,
+      position => {
+        const serration = 0.8 + 0.3 * ((position * 9) % 1);
+        return leafletLength * 0.12 * Math.sin(Math.PI * position) * serration;
+      }
+    );
   }
 }
 
 function drawBud(bitmap: Bitmap, centre: Point, size: number): void {
   drawEllipse(bitmap, centre, size * 0.55, size, COLORS.bud);
   for (let index = 0; index < size; index += 1) {
-    const start = { x: centre.x + Math.sin(index * 2.4) * size * 0.4, y: centre.y + (index * 1.7 - size * 0.85) };
-    bitmap.drawShape(start, movePoint(start, Math.sin(index * 2.4), 8), COLORS.pistil, 1, () => 0.7);
+    const start = {
+      x: centre.x + Math.sin(index * 2.4) * size * 0.4,
+      y: centre.y + (index * 1.7 - size * 0.85),
+    };
+    bitmap.drawShape(
+      start,
+      movePoint(start, Math.sin(index * 2.4), 8),
+      COLORS.pistil,
+      1,
+      () => 0.7
+    );
   }
 }
 
 /** Draws a potted plant of the given age, and returns it as a BMP file. */
-export function drawPlantPicture({ dayNumber, floweringDays, isOutdoor, hasYellowLeaves }: PlantPicture): Uint8Array {
+export function drawPlantPicture({
+  dayNumber,
+  floweringDays,
+  isOutdoor,
+  hasYellowLeaves,
+}: PlantPicture): Uint8Array {
   const bitmap = new Bitmap(WIDTH, HEIGHT);
   const stemHeight = 400 * (1 - Math.exp(-dayNumber / 28));
   const nodeCount = Math.ceil(stemHeight / 48);
@@ -79,21 +126,36 @@ export function drawPlantPicture({ dayNumber, floweringDays, isOutdoor, hasYello
   const top = movePoint(SOIL, 0, stemHeight);
   drawBackground(bitmap, isOutdoor);
   drawPot(bitmap, isOutdoor ? COLORS.terracotta : COLORS.pot);
-  bitmap.drawShape(SOIL, top, COLORS.stem, 1, position => 2 + (nodeCount / 2) * (1 - position));
+  bitmap.drawShape(
+    SOIL,
+    top,
+    COLORS.stem,
+    1,
+    position => 2 + (nodeCount / 2) * (1 - position)
+  );
 
   for (let nodeIndex = 1; nodeIndex <= nodeCount; nodeIndex += 1) {
     const position = nodeIndex / nodeCount;
     const node = movePoint(SOIL, 0, stemHeight * position);
     const reach = (50 + stemHeight * 0.22) * (1.35 - position * 0.8);
-    const color = hasYellowLeaves && nodeIndex === 1 ? COLORS.yellowLeaf : COLORS.leaf;
+    const color =
+      hasYellowLeaves && nodeIndex === 1 ? COLORS.yellowLeaf : COLORS.leaf;
     for (const side of [-1, 1]) {
       const variation = Math.sin(dayNumber + nodeIndex * 5 + side) * 0.16;
       const angle = side * (1.35 - position * 0.45) + variation;
       const leafBase = movePoint(node, angle, reach * (1.1 - position * 0.7));
       bitmap.drawShape(node, leafBase, COLORS.stem, 1, () => 1.4);
       drawLeaf(bitmap, leafBase, angle * 1.35, reach, color);
-      if (nodeCount > 3) drawLeaf(bitmap, movePoint(node, angle, reach * 0.25), angle * 0.45, reach * 0.7, COLORS.leaf);
-      if (budSize > 0 && nodeIndex % 2 === 0) drawBud(bitmap, leafBase, budSize * 0.75);
+      if (nodeCount > 3)
+        drawLeaf(
+          bitmap,
+          movePoint(node, angle, reach * 0.25),
+          angle * 0.45,
+          reach * 0.7,
+          COLORS.leaf
+        );
+      if (budSize > 0 && nodeIndex % 2 === 0)
+        drawBud(bitmap, leafBase, budSize * 0.75);
     }
   }
   if (budSize > 0) drawBud(bitmap, top, budSize * 1.4);

@@ -2,6 +2,7 @@ import { DEFAULT_LAMP } from '@/domain/lampForm';
 import type { AccountScope } from '@/services/accountScope';
 import { createSampleGrow } from './sampleGrow';
 import { loadSampleInventory } from './sampleInventory';
+import { loadSampleJournals } from './sampleJournal';
 import { loadSampleRecipes } from './sampleRecipes';
 
 export async function loadSampleData(scope: AccountScope): Promise<void> {
@@ -37,6 +38,7 @@ export async function loadSampleData(scope: AccountScope): Promise<void> {
     potVolumeL: 20,
     room: { widthCm: 200, depthCm: 100, heightCm: 250 },
   });
+  await loadSampleJournals(scope);
   loadSampleRecipes(scope);
   loadSampleInventory(scope);
 }

@@ -2,16 +2,26 @@ import { listGrowStates } from '@/database/growState.repository';
 import { CLIMATE_TARGETS } from '@/domain/climate';
 import type { GrowState } from '@/domain/dayPlan';
 import { buildFeedPlan } from '@/domain/dosing';
-import { buildEntryTime, buildVolumeGroups } from '@/domain/entryForm';
-import { countDaysBetween, listDates, type LocalDate } from '@/domain/localDate';
+import { buildEntryTime } from '@/domain/entryForm';
+import {
+  countDaysBetween,
+  listDates,
+  type LocalDate,
+} from '@/domain/localDate';
 import { isSoilless } from '@/domain/medium';
 import { getProgress } from '@/domain/progress';
 import { getMidpoint } from '@/domain/range';
 import { isGrowingStage, type GrowingStage } from '@/domain/stage';
-import { getWateringIntervalDays } from '@/domain/watering';
+import {
+  calculateWaterVolumeL,
+  getWateringIntervalDays,
+} from '@/domain/watering';
 import { getToday, type AccountScope } from '@/services/accountScope';
 import { saveEntry, type EntryValues } from '@/services/entry.service';
-import { discardPhotoDrafts, encodePhotoDraft } from '@/services/photoDraft.service';
+import {
+  discardPhotoDrafts,
+  encodePhotoDraft,
+} from '@/services/photoDraft.service';
 import { randomUUID } from 'expo-crypto';
 import { drawPlantPicture, type PlantPicture } from './plantPicture';
 
@@ -32,14 +42,31 @@ function addNoise(value: number, spread: number, seed: number): number {
   return Math.round((value + Math.sin(seed * seed) * spread) * 10) / 10;
 }
 
-function buildWatering(state: GrowState, stage: GrowingStage, date: LocalDate, dayNumber: number): SampleEntry {
+function buildWatering(
+  state: GrowState,
+  stage: GrowingStage,
+  date: LocalDate,
+  dayNumber: number
+): SampleEntry {
   const { doses, targets } = buildFeedPlan(state.grow, stage, date);
-  const ph = addNoise(dayNumber === HIGH_PH_DAY ? targets.ph.max + 0.3 : getMidpoint(targets.ph), 0.15, dayNumber);
-  const ecIn = targets.ec && addNoise(getMidpoint(targets.ec), 0.1, dayNumber + 1);
+  const ph = addNoise(
+    dayNumber === HIGH_PH_DAY ? targets.ph.max + 0.3 : getMidpoint(targets.ph),
+    0.15,
+    dayNumber
+  );
+  const ecIn =
+    targets.ec && addNoise(getMidpoint(targets.ec), 0.1, dayNumber + 1);
   return {
     hour: 8,
     type: doses.length > 0 ? 'feed' : 'watering',
-    volumes: buildVolumeGroups({ state, batch: null, today: date }, { potIds: [], time: null, volumes: [] }),
+    volumes: state.pots.map(pot => {
+      const volumeL = calculateWaterVolumeL(
+        pot.volumeL,
+        stage,
+        state.grow.medium
+      );
+      return { potIds: [pot.id], defaultVolumeL: volumeL, volumeL };
+    }),
     ph,
     ecIn,
     ...(isSoilless(state.grow.medium) &&
@@ -50,7 +77,11 @@ function buildWatering(state: GrowState, stage: GrowingStage, date: LocalDate, d
   };
 }
 
-function listDayEntries(state: GrowState, date: LocalDate, today: LocalDate): SampleEntry[] {
+function listDayEntries(
+  state: GrowState,
+  date: LocalDate,
+  today: LocalDate
+): SampleEntry[] {
   const { grow, pots } = state;
   const { stage, dayNumber } = getProgress(grow.stagePlan, date);
   const ageDays = countDaysBetween(date, today);
@@ -60,10 +91,16 @@ function listDayEntries(state: GrowState, date: LocalDate, today: LocalDate): Sa
   if (!isGrowingStage(stage)) return entries;
 
   // Counted back from today, so that a watering is due today.
-  if (ageDays % getWateringIntervalDays(grow, stage) === 0) entries.push(buildWatering(state, stage, date, dayNumber));
+  if (ageDays % getWateringIntervalDays(grow, stage) === 0)
+    entries.push(buildWatering(state, stage, date, dayNumber));
   if (grow.setting === 'indoor' && ageDays % 3 === 1) {
     const { tempC, rh } = CLIMATE_TARGETS[stage].setPoint;
-    entries.push({ hour: 20, type: 'climate', tempC: addNoise(tempC, 1.2, dayNumber), rh: Math.round(addNoise(rh, 6, dayNumber + 1)) });
+    entries.push({
+      hour: 20,
+      type: 'climate',
+      tempC: addNoise(tempC, 1.2, dayNumber),
+      rh: Math.round(addNoise(rh, 6, dayNumber + 1)),
+    });
   }
   if (ageDays % 7 === 1) {
     const heightCm = Math.round(95 / (1 + Math.exp((38 - dayNumber) / 10)));
@@ -73,15 +110,29 @@ function listDayEntries(state: GrowState, date: LocalDate, today: LocalDate): Sa
     );
   }
   if (dayNumber === PROBLEM_DAY)
-    entries.push({ hour: 18, type: 'problem', potIds: potIds.slice(1, 2), note: 'The lowest leaves are turning yellow. Checking the pH pen.' });
+    entries.push({
+      hour: 18,
+      type: 'problem',
+      potIds: potIds.slice(1, 2),
+      note: 'The lowest leaves are turning yellow. Checking the pH pen.',
+    });
   return entries;
 }
 
-async function saveWithPicture(scope: AccountScope, values: EntryValues, picture: PlantPicture): Promise<void> {
+async function saveWithPicture(
+  scope: AccountScope,
+  values: EntryValues,
+  picture: PlantPicture
+): Promise<void> {
   const { fileStorage } = scope.adapters;
   const uri = `${fileStorage.cacheUri}${randomUUID()}.bmp`;
   await fileStorage.writeFile(uri, drawPlantPicture(picture));
-  const newPhotos = [await encodePhotoDraft(scope, { uri: fileStorage.getDisplayUri(uri), exifDate: null })];
+  const newPhotos = [
+    await encodePhotoDraft(scope, {
+      uri: fileStorage.getDisplayUri(uri),
+      exifDate: null,
+    }),
+  ];
   await saveEntry(scope, { ...values, newPhotos });
   await discardPhotoDrafts(scope, newPhotos);
   await fileStorage.deleteFile(uri);
@@ -96,13 +147,22 @@ export async function loadSampleJournals(scope: AccountScope): Promise<void> {
     for (const date of listDates(grow.stagePlan.germination, today)) {
       const { dayNumber } = getProgress(grow.stagePlan, date);
       for (const { hour, ...entry } of listDayEntries(state, date, today)) {
-        const time = buildEntryTime(date, hour, (dayNumber * hour) % 47, scope.adapters.clock.getNow());
+        const time = buildEntryTime(
+          date,
+          hour,
+          (dayNumber * hour) % 47,
+          scope.adapters.clock.getNow()
+        );
         const values = { ...entry, growId: grow.id, time };
-        if (entry.type !== 'photo' && entry.type !== 'problem') await saveEntry(scope, values);
+        if (entry.type !== 'photo' && entry.type !== 'problem')
+          await saveEntry(scope, values);
         else
           await saveWithPicture(scope, values, {
             dayNumber,
-            floweringDays: Math.max(countDaysBetween(grow.stagePlan.flowering, date), 0),
+            floweringDays: Math.max(
+              countDaysBetween(grow.stagePlan.flowering, date),
+              0
+            ),
             isOutdoor: grow.setting === 'outdoor',
             hasYellowLeaves: entry.type === 'problem',
           });

@@ -1,7 +1,10 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import { countCloudPhotos, countDeviceOnlyPhotos } from '@/database/cloudPhoto.repository';
+import {
+  countCloudPhotos,
+  countDeviceOnlyPhotos,
+} from '@/database/cloudPhoto.repository';
 import type { CloudPhotoCount } from '@/domain/cloudPhoto';
 import { PhotoSyncWorker } from '@/services/photoSync.service';
 import { LOCAL_QUERY_KEY, useLocalQuery } from '../useLocalQuery';
@@ -26,10 +29,17 @@ export function usePhotoSync(): void {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    const worker = new PhotoSyncWorker(scope, () => void queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY, QUEUE_KEY] }));
+    const worker = new PhotoSyncWorker(
+      scope,
+      () =>
+        void queryClient.invalidateQueries({
+          queryKey: [LOCAL_QUERY_KEY, QUEUE_KEY],
+        })
+    );
     worker.start();
     const unsubscribe = queryClient.getMutationCache().subscribe(event => {
-      if (event.type === 'updated' && event.action.type === 'success') void worker.processQueue();
+      if (event.type === 'updated' && event.action.type === 'success')
+        void worker.processQueue();
     });
     return () => {
       unsubscribe();

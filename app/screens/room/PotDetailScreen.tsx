@@ -3,6 +3,7 @@ import {
   SubscriptionBanner,
   WriteGuard,
 } from '@/components/billing/WriteGuard';
+import { Timeline } from '@/components/journal/Timeline';
 import { PotActions } from '@/components/pot/PotActions';
 import { PotFacts } from '@/components/pot/PotFacts';
 import { PotHero } from '@/components/pot/PotHero';
@@ -13,7 +14,6 @@ import {
   QueryView,
   Screen,
   ScreenHeader,
-  ScrollBody,
 } from '@/components/ui';
 import { useSetPotRemoved } from '@/hooks/room/useRoomMutations';
 import { usePotDetail, type PotDetail } from '@/hooks/room/useRoomQueries';
@@ -57,7 +57,7 @@ function PotDetailContent({ pot, state }: PotDetail) {
         )}
       </ScreenHeader>
       <SubscriptionBanner />
-      <ScrollBody>{summary}</ScrollBody>
+      <Timeline growId={grow.id} potId={pot.id} header={summary} />
       {pot.removedOn === null && <PotActions pot={pot} />}
     </>
   );

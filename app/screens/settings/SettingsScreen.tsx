@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AiSettings } from '@/components/ai/AiSettings';
 import { BackupSettings } from '@/components/backup/BackupSettings';
 import { SubscriptionSettings } from '@/components/billing/SubscriptionSettings';
+import { PhotoSettings } from '@/components/photos/PhotoSettings';
 import { NotificationBanner } from '@/components/reminders/NotificationBanner';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { AccountCard } from '@/components/settings/AccountCard';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
         <SubscriptionSettings />
         <ReminderSettings />
         <PreferenceSettings />
+        <PhotoSettings />
         <AiSettings />
         <BackupSettings />
         <AccountSettings />
