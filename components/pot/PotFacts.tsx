@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LightReading } from '@/components/room/LightReading';
 import { IconChip, ListCard, ListRow, ValueText } from '@/components/ui';
@@ -17,6 +18,7 @@ interface PotFactsProps {
 
 export function PotFacts({ grow, pot, lamps, dayPlan }: PotFactsProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const {
     formatDate,
     formatQuantity,
@@ -77,6 +79,13 @@ export function PotFacts({ grow, pot, lamps, dayPlan }: PotFactsProps) {
           trailing={<LightReading {...light} />}
         />
       )}
+      <ListRow
+        title={t('room.pot.photos')}
+        leading={<IconChip icon="images-outline" tone="violet" />}
+        onPress={() =>
+          navigation.navigate('Gallery', { growId: grow.id, potId: pot.id })
+        }
+      />
     </ListCard>
   );
 }

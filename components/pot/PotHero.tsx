@@ -8,6 +8,9 @@ import { useGrowLabels } from '@/hooks/grows/useGrowLabels';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 
+/** A longer plant name is set in smaller type. */
+const MAX_TITLE_LENGTH = 14;
+
 interface PotHeroProps {
   grow: Grow;
   pot: Pot;
@@ -25,7 +28,12 @@ export function PotHero({ grow, pot, dayPlan }: PotHeroProps) {
           <AppText variant="overline" color="onHeroMuted">
             {joinDetails(labels.day, labels.stage)}
           </AppText>
-          <AppText variant="title" color="onHero">
+          <AppText
+            variant={
+              pot.plantName.length > MAX_TITLE_LENGTH ? 'section' : 'title'
+            }
+            color="onHero"
+          >
             {pot.plantName || formatPotName(pot)}
           </AppText>
           <AppText color="onHeroMuted">

@@ -4,14 +4,16 @@ import {
   WriteGuard,
 } from '@/components/billing/WriteGuard';
 import { Timeline } from '@/components/journal/Timeline';
-import { PotActions } from '@/components/pot/PotActions';
+import { PotEntryButton } from '@/components/pot/PotEntryButton';
 import { PotFacts } from '@/components/pot/PotFacts';
 import { PotHero } from '@/components/pot/PotHero';
 import { PotMenu } from '@/components/pot/PotMenu';
 import {
   Column,
+  FooterBar,
   Notice,
   QueryView,
+  Row,
   Screen,
   ScreenHeader,
 } from '@/components/ui';
@@ -31,7 +33,12 @@ function PotDetailContent({ pot, state }: PotDetail) {
   const summary = (
     <Column gap="md">
       <PotHero grow={grow} pot={pot} dayPlan={dayPlan} />
-      {pot.removedOn !== null && (
+      {pot.removedOn === null ? (
+        <Row wrap gap="sm" align="stretch">
+          <PotEntryButton pot={pot} type="photo" />
+          <PotEntryButton pot={pot} type="problem" />
+        </Row>
+      ) : (
         <WriteGuard>
           <Notice
             tone="primary"
@@ -58,7 +65,11 @@ function PotDetailContent({ pot, state }: PotDetail) {
       </ScreenHeader>
       <SubscriptionBanner />
       <Timeline growId={grow.id} potId={pot.id} header={summary} />
-      {pot.removedOn === null && <PotActions pot={pot} />}
+      {pot.removedOn === null && (
+        <FooterBar>
+          <PotEntryButton pot={pot} type="watering" />
+        </FooterBar>
+      )}
     </>
   );
 }
