@@ -5,6 +5,8 @@ the broker loses therefore delays the work by one interval and never drops it.
 """
 
 from celery import Celery
+from celery.beat import ScheduleEntry, Scheduler
+from kombu import Producer
 from sqlalchemy import Engine, NullPool, create_engine, delete, func, text
 
 from canoplan.auth.models import DeviceSession, SignInCode
@@ -13,6 +15,14 @@ from canoplan.photos.cleanup import remove_stale_staged_files, run_photo_cleanup
 from canoplan.rate_limits.models import RateLimitCounter
 
 PRUNE_INTERVAL_SECONDS = 10 * 60
+
+
+class ReconnectingScheduler(Scheduler):
+    """Connects for each message, since beat's own producer stays closed after a broker outage."""
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, Producer(connection, auto_declare=False))
 
 
 def delete_expired_rows(engine: Engine) -> None:
@@ -30,12 +40,14 @@ def delete_consumed_messages(engine: Engine) -> None:
 def create_worker(settings: WorkerSettings) -> Celery:
     engine = create_engine(settings.database_url, poolclass=NullPool, hide_parameters=True)
     app = Celery("canoplan", broker=settings.broker_url or f"sqla+{settings.database_url}")
+    app.conf.beat_scheduler = "canoplan.worker:ReconnectingScheduler"
+    app.conf.worker_cancel_long_running_tasks_on_connection_loss = True
 
-    @app.task(name="clean_up_photos")
+    @app.task(name="clean_up_photos", shared=False)
     def clean_up_photos() -> None:
         run_photo_cleanup_jobs(engine, settings.photo_directory)
 
-    @app.task(name="prune_expired_data")
+    @app.task(name="prune_expired_data", shared=False)
     def prune_expired_data() -> None:
         delete_expired_rows(engine)
         remove_stale_staged_files(settings.photo_directory)

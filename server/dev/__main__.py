@@ -2,8 +2,9 @@
 
 from dev.packages import exit_on_missing_package
 
-with exit_on_missing_package():
-    from dev.api import run_dev_api
-
+# The PDF renderer's child process imports this module too, and needs none of the API.
 if __name__ == "__main__":
+    with exit_on_missing_package():
+        from dev.api import run_dev_api
+
     run_dev_api()

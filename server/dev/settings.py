@@ -20,7 +20,8 @@ class DevSettings(Settings):
     photo_directory: Path = PHOTO_DIRECTORY
     secret_key: SecretStr = SecretStr("development-secret-key-of-no-value")
 
-    # End-to-end tests sign in hundreds of times from one address.
+    # End-to-end tests make hundreds of requests from one address.
     sign_in_codes_per_email_per_hour: int = 100_000
     sign_in_requests_per_address_per_hour: int = 100_000
     weather_requests_per_account_per_hour: int = 100_000
+    ai_requests_per_day: int = 1_000

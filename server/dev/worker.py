@@ -5,7 +5,7 @@ from threading import Thread
 from dev.packages import exit_on_missing_package
 
 with exit_on_missing_package():
-    from celery.beat import Scheduler, Service
+    from celery.beat import Service
 
     from canoplan.worker import create_worker
     from dev.database import prepare_dev_database
@@ -14,8 +14,7 @@ with exit_on_missing_package():
 
 def run_dev_worker() -> None:
     app = create_worker(DevWorkerSettings(database_url=prepare_dev_database()))
-    # The default scheduler would write its state to a file in the working directory.
-    beat = Service(app, scheduler_cls=Scheduler)
+    beat = Service(app, scheduler_cls=app.conf.beat_scheduler)
     # Beat runs in a thread, since `worker --beat` does not run on Windows.
     Thread(target=beat.start, daemon=True).start()
     app.worker_main(["--quiet", "worker", "--pool=solo", "--loglevel=WARNING"])

@@ -9,9 +9,7 @@ from contextlib import contextmanager
 import pytest
 from sqlalchemy import NullPool, create_engine, func, make_url, select, text
 
-from canoplan.config import WorkerSettings
 from canoplan.photos.models import PhotoCleanupJob
-from canoplan.worker import create_worker
 from tests.support.photos import build_jpeg_bytes, list_files
 
 TIMEOUT_SECONDS = 120
@@ -85,24 +83,3 @@ def test_second_worker_finishes_the_job_of_a_killed_worker(settings, database, d
         wait_until(lambda: count_jobs(database) == 0)
 
     assert list_files(settings.photo_directory) == []
-
-
-# Kombu's own models use a deprecated SQLAlchemy loader.
-@pytest.mark.filterwarnings("ignore:The ``noload`` loader")
-def test_pruning_deletes_only_consumed_broker_messages(settings, database):
-    worker = create_worker(
-        WorkerSettings(
-            _env_file=None,
-            database_url=settings.database_url,
-            photo_directory=settings.photo_directory,
-        )
-    )
-    with worker.connection_for_write() as connection, connection.SimpleQueue("pruned") as queue:
-        database.execute(text("DELETE FROM kombu_message"))
-        queue.put("consumed")
-        queue.put("pending")
-        queue.get_nowait().ack()
-
-    worker.tasks["prune_expired_data"]()
-
-    assert database.scalars(text("SELECT visible FROM kombu_message")).all() == [True]

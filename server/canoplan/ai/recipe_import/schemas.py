@@ -41,7 +41,7 @@ class RecipeImportForm(ApiSchema):
     def check_single_source(self) -> Self:
         has_text = bool(self.text and self.text.strip())
         if has_text == (self.file is not None):
-            raise ValueError("exactly one of text and file is required")
+            raise ValueError("either non-blank text or a file is required, but not both")
         return self
 
 
