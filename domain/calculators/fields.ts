@@ -6,6 +6,7 @@ import { MEDIUMS } from '../medium';
 import type { NumberInput, NumberRule } from '../numberInput';
 import { LAMP_TECHNOLOGIES } from '../room';
 import { GROWING_STAGES } from '../stage';
+import type { UnitSystem } from '../units';
 
 const LIGHT_HOURS: NumberRule = { quantity: 'hours', min: 1, max: 24 };
 const DEVICE_HOURS: NumberRule = { quantity: 'hours', min: 0, max: 24 };
@@ -147,6 +148,31 @@ export const DEFAULT_VALUES: CalculatorValues = {
     { product: '', mlPerL: 1 },
   ],
 };
+
+/** Round figures near the defaults. As strings, they are in inches, ounces and US gallons. */
+const IMPERIAL_INPUTS: Partial<CalculatorInputs> = {
+  litWidthCm: '40',
+  litDepthCm: '40',
+  roomWidthCm: '40',
+  roomDepthCm: '40',
+  roomHeightCm: '80',
+  fixtureCm: '12',
+  clearanceCm: '12',
+  potHeightCm: '12',
+  potVolumeL: '3',
+  waterL: '5',
+  dryWeightG: '10',
+  doses: [
+    { product: '', mlPerL: '8' },
+    { product: '', mlPerL: '4' },
+  ],
+};
+
+export function getInitialInputs(unitSystem: UnitSystem): CalculatorInputs {
+  return unitSystem === 'imperial'
+    ? { ...DEFAULT_VALUES, ...IMPERIAL_INPUTS }
+    : DEFAULT_VALUES;
+}
 
 export function isNumberField(name: FieldName): name is NumberFieldName {
   return name in NUMBER_FIELDS;

@@ -86,6 +86,9 @@ test('catalogs', async ({ app }) => {
   await captureScreen(app, 'lamp');
   await app.pressControl('Add to a room');
   await captureScreen(app, 'lamp-add');
+  await app.pressControl('Close');
+  await app.runDevAction('Expired');
+  await captureScreen(app, 'lamp-read-only');
 });
 
 test('imperial units without a grow', async ({ app }) => {

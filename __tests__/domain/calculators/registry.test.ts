@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { runCalculator } from '@/domain/calculators/calculator';
 import {
   CHOICE_FIELDS,
-  DEFAULT_VALUES,
+  getInitialInputs,
   NUMBER_FIELDS,
   type CalculatorInputs,
 } from '@/domain/calculators/fields';
@@ -23,7 +23,7 @@ function calculateResult(
 ) {
   return runCalculator(
     CALCULATORS[id],
-    { ...DEFAULT_VALUES, ...inputs },
+    { ...getInitialInputs(unitSystem), ...inputs },
     { unitSystem, ecScale: 'mS' }
   );
 }

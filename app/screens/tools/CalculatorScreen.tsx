@@ -18,7 +18,7 @@ import {
 } from '@/components/ui';
 import { runCalculator } from '@/domain/calculators/calculator';
 import {
-  DEFAULT_VALUES,
+  getInitialInputs,
   type CalculatorInputs,
 } from '@/domain/calculators/fields';
 import { CALCULATORS } from '@/domain/calculators/registry';
@@ -35,7 +35,9 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
   const preferences = useUnitPreferences();
-  const [inputs, setInputs] = useState<CalculatorInputs>(DEFAULT_VALUES);
+  const [inputs, setInputs] = useState(() =>
+    getInitialInputs(preferences.unitSystem)
+  );
   const [growName, setGrowName] = useState<string | null>(null);
 
   const calculator = CALCULATORS[calculatorId];

@@ -19,6 +19,7 @@ import {
   StatusChip,
   TileGrid,
 } from '@/components/ui';
+import { getLightTargets } from '@/domain/light';
 import { countDaysBetween } from '@/domain/localDate';
 import { ACTIVE_STAGES } from '@/domain/stage';
 import { countStageDays } from '@/domain/stagePlan';
@@ -34,7 +35,7 @@ export function CatalogStrainScreen({
 }: RootScreenProps<'CatalogStrain'>) {
   const { strain } = route.params;
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatter();
+  const { formatDate, formatNumber, formatValue } = useFormatter();
   const preset = buildStrainPreset(strain, useToday());
   const { stagePlan } = preset.schedule;
 
@@ -50,7 +51,7 @@ export function CatalogStrainScreen({
         >
           <StageIllustration stage="flowering" size={96} />
         </CatalogHero>
-        <TileGrid>
+        <TileGrid maxColumnCount={2}>
           <StatTile
             icon="flower-outline"
             tone="violet"
@@ -72,6 +73,16 @@ export function CatalogStrainScreen({
               countDaysBetween(stagePlan.germination, stagePlan.drying)
             )}
             unit={t('common.units.days')}
+          />
+          <StatTile
+            icon="sunny-outline"
+            tone="amber"
+            label={t('tools.strains.floweringLight')}
+            value={formatValue(
+              getLightTargets('flowering', strain.type).hours,
+              'hours'
+            )}
+            unit={t('common.units.hours')}
           />
         </TileGrid>
         <SectionHeader title={t('tools.strains.plan')} />
