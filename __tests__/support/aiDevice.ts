@@ -1,5 +1,8 @@
+import { findDiagnosis } from '@/database/diagnosis.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { grantAiConsent } from '@/services/aiConsent.service';
+import { requestDiagnosis } from '@/services/diagnosis.service';
+import { pickPhotoDrafts } from '@/services/photoDraft.service';
 import type { ApiSchemas } from '@/types/api';
 import type { FakeApiServer, FakeResponse } from './fakeApiServer';
 import { createSubscribedDevice } from './testDevice';
@@ -109,6 +112,19 @@ export async function createAiDevice({ hasConsent = true } = {}) {
 }
 
 export type AiDevice = Awaited<ReturnType<typeof createAiDevice>>;
+
+export async function createDiagnosis(
+  { scope, growId }: AiDevice,
+  signal = new AbortController().signal
+) {
+  const [photo] = await pickPhotoDrafts(scope, 'camera', 1);
+  const diagnosisId = await requestDiagnosis(
+    scope,
+    { photo: photo!, growId, pot: null, region: 'UK' },
+    signal
+  );
+  return findDiagnosis(scope.database, diagnosisId)!;
+}
 
 /** Leaves requests to `route` unanswered until the app aborts them. */
 export function suspendRoute(server: FakeApiServer, route: string) {
