@@ -63,6 +63,8 @@ interface StockDeduction {
 }
 
 const STOCK_DECIMALS = 6;
+/** Absorbs the rounding that repeated steps in a converted unit accumulate. */
+const STOCK_TOLERANCE = 0.001;
 
 /** Applied to every stored amount, so that a deduction and its reversal cancel exactly. */
 export function roundStock(amount: number): number {
@@ -76,7 +78,13 @@ export function isVolumeUnit(unit: StockUnit): boolean {
 export function isLowStock(
   item: Pick<InventoryItem, 'quantity' | 'lowThreshold'>
 ): boolean {
-  return item.quantity <= item.lowThreshold;
+  return item.quantity <= item.lowThreshold + STOCK_TOLERANCE;
+}
+
+/** Adds `amount`, which may be negative, to `quantity`. The result stops at 0. */
+export function addStock(quantity: number, amount: number): number {
+  const sum = roundStock(quantity + amount);
+  return sum < STOCK_TOLERANCE ? 0 : sum;
 }
 
 /** Low items first, then by name. */
@@ -121,6 +129,21 @@ export function listBrandedProducts(
 }
 
 type DosedEntry = Pick<Entry, 'date' | 'volumeL' | 'doses'>;
+
+function serializeDosing(entries: DosedEntry[]): string {
+  return entries
+    .map(({ volumeL, doses }) => JSON.stringify([volumeL, doses]))
+    .sort()
+    .join();
+}
+
+/** Whether two batches pour the same volumes with the same doses. */
+export function hasSameDosing(
+  first: DosedEntry[],
+  second: DosedEntry[]
+): boolean {
+  return serializeDosing(first) === serializeDosing(second);
+}
 
 /**
  * Returns what `entries`, dosed with products of `brand`, take from each item: never more

@@ -22,6 +22,28 @@ function toRange(
   return low === null ? null : { min: low, max: max ?? low };
 }
 
+/** Adjacent cells that are shown as one. */
+interface CellSpan {
+  range: Range | null;
+  startIndex: number;
+  cellCount: number;
+}
+
+/** Joins adjacent equal pH or EC cells. A dose keeps a cell of its own under each week. */
+export function listCellSpans({ quantity, cells }: RecipeTableRow): CellSpan[] {
+  const spans: CellSpan[] = [];
+  cells.forEach((range, startIndex) => {
+    const lastSpan = spans.at(-1);
+    const isRepeated =
+      range &&
+      lastSpan?.range?.min === range.min &&
+      lastSpan.range.max === range.max;
+    if (isRepeated && quantity !== 'doseRate') lastSpan.cellCount += 1;
+    else spans.push({ range, startIndex, cellCount: 1 });
+  });
+  return spans;
+}
+
 function buildRows(weeks: RecipeWeek[]): RecipeTableRow[] {
   const rows: RecipeTableRow[] = [
     ...listRecipeProducts({ weeks }).map((product): RecipeTableRow => ({

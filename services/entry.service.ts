@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { queueUploads } from '@/database/cloudPhoto.repository';
-import type { Database } from '@/database/connection';
 import { findGrow } from '@/database/grow.repository';
 import { findEntryBatch } from '@/database/journal.repository';
 import { deleteBatchPhotos, insertPhotos } from '@/database/photo.repository';
@@ -9,14 +8,17 @@ import {
   buildPlanSnapshot,
   toEntryTime,
   type BatchFields,
-  type EntryBatch,
 } from '@/domain/entryBatch';
 import { BLANK_READINGS, type EntryFormValues } from '@/domain/entryForm';
 import { MAX_PHOTOS_PER_ENTRY } from '@/domain/limits';
 import type { Photo } from '@/domain/photo';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
 import { isCloudMode, queuePhotoDeletions } from './cloudPhoto.service';
-import { addEntryBatch, removeEntryBatch } from './entryBatch.service';
+import {
+  addEntryBatch,
+  removeEntryBatch,
+  replaceEntryBatch,
+} from './entryBatch.service';
 import { AppError } from './errors';
 import {
   cancelFileDeletions,
@@ -62,19 +64,6 @@ function buildPhoto(files: StoredPhotoFiles, fields: BatchFields): Photo {
     takenAt: loggedAt,
     date,
   };
-}
-
-function insertBatch(
-  transaction: Database,
-  { entries, photos }: Pick<EntryBatch, 'entries' | 'photos'>
-): void {
-  addEntryBatch(transaction, entries);
-  insertPhotos(transaction, photos);
-}
-
-function deleteBatch(transaction: Database, batchId: string): void {
-  removeEntryBatch(transaction, batchId);
-  deleteBatchPhotos(transaction, batchId);
 }
 
 /** Adds or replaces a journal entry with its photos, all or nothing. Returns its `batchId`. */
@@ -124,8 +113,11 @@ export function saveEntry(
     if (photos.length > MAX_PHOTOS_PER_ENTRY)
       throw new AppError('too_many_photos');
 
-    if (previous) deleteBatch(transaction, batchId);
-    insertBatch(transaction, { entries: buildEntries(fields, values), photos });
+    const entries = buildEntries(fields, values);
+    if (previous) replaceEntryBatch(transaction, previous, entries);
+    else addEntryBatch(transaction, entries);
+    deleteBatchPhotos(transaction, batchId);
+    insertPhotos(transaction, photos);
     queuePhotoDeletions(scope, transaction, storedPhotos.filter(isRemoved));
     if (isCloudMode())
       queueUploads(
@@ -144,11 +136,13 @@ export function deleteEntry(
   return runGuardedWrite(scope, transaction => {
     const batch = findEntryBatch(transaction, batchId);
     if (!batch) return null;
-    deleteBatch(transaction, batchId);
+    removeEntryBatch(transaction, batchId);
+    deleteBatchPhotos(transaction, batchId);
     queuePhotoDeletions(scope, transaction, batch.photos);
     return () =>
       runGuardedWrite(scope, undoTransaction => {
-        insertBatch(undoTransaction, batch);
+        addEntryBatch(undoTransaction, batch.entries);
+        insertPhotos(undoTransaction, batch.photos);
         cancelFileDeletions(undoTransaction, batch.photos);
       });
   });

@@ -7,6 +7,7 @@ import {
   updateInventoryItem,
 } from '@/database/inventory.repository';
 import {
+  addStock,
   isLowStock,
   isVolumeUnit,
   roundStock,
@@ -68,7 +69,7 @@ export function saveInventoryItem(
   });
 }
 
-/** Adds `amount`, which may be negative, to the stored quantity. The result stops at 0. */
+/** A negative `amount` lowers the quantity. */
 export function adjustStock(
   scope: AccountScope,
   itemId: string,
@@ -78,7 +79,7 @@ export function adjustStock(
   runGuardedWrite(scope, transaction => {
     const item = findInventoryItem(transaction, itemId);
     if (!item) return;
-    const quantity = roundStock(Math.max(item.quantity + amount, 0));
+    const quantity = addStock(item.quantity, amount);
     changeItem(transaction, item, { ...otherChanges, quantity });
   });
 }

@@ -157,6 +157,7 @@ describe('the recipe editor', () => {
       await pressControl(`Add ${stage} week`);
       await fillField('Vega', '9');
       await pressControl('Remove week');
+      await pressControl('Remove');
       await saveRecipe();
 
       expect(getWeeks()).toEqual(RECIPE.weeks);

@@ -1,4 +1,5 @@
 import {
+  addStock,
   calculateDeductions,
   isLowStock,
   listBrandedProducts,
@@ -6,7 +7,10 @@ import {
   type InventoryItem,
   type StockUnit,
 } from '@/domain/inventory';
-import { buildInventoryFormSchema } from '@/domain/inventoryForm';
+import {
+  buildInventoryFormSchema,
+  getAdjustmentStep,
+} from '@/domain/inventoryForm';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { buildRecipe, TODAY } from '../support/builders';
 
@@ -84,6 +88,20 @@ it.each([
     expect(isLowStock(buildItem({ quantity }))).toBe(expected);
   }
 );
+
+it('reaches exactly 0 after 32 steps down from 32 fluid ounces', () => {
+  const step = getAdjustmentStep('fluidOunces', DEFAULT_SETTINGS);
+  let quantity = addStock(0, 32 * step);
+  for (let index = 0; index < 32; index++) quantity = addStock(quantity, -step);
+  expect(quantity).toBe(0);
+});
+
+it('is low after 32 steps up to a threshold of 32 fluid ounces', () => {
+  const step = getAdjustmentStep('fluidOunces', DEFAULT_SETTINGS);
+  let quantity = 0;
+  for (let index = 0; index < 32; index++) quantity = addStock(quantity, step);
+  expect(isLowStock({ quantity, lowThreshold: 32 * step })).toBe(true);
+});
 
 it('sorts low items first, then by name', () => {
   const items = [

@@ -1,4 +1,4 @@
-import { buildRecipeTables } from '@/domain/recipeTable';
+import { buildRecipeTables, listCellSpans } from '@/domain/recipeTable';
 import { buildRecipeWeek } from '../support/builders';
 
 it('lists only the rows that have a figure in the stage', () => {
@@ -30,4 +30,12 @@ it('splits a stage evenly when its weeks exceed the column count', () => {
     [1, 2, 3],
     [4, 5],
   ]);
+});
+
+it('joins only adjacent equal targets', () => {
+  const target = { min: 6, max: 6.5 };
+  const cells = [target, target, { min: 6, max: 7 }, null, target];
+  expect(
+    listCellSpans({ quantity: 'ph', cells }).map(span => span.cellCount)
+  ).toEqual([2, 1, 1, 1]);
 });

@@ -2,5 +2,5 @@ import { pressControl } from './renderApp';
 
 export async function openTool(name: string) {
   await pressControl('Tools', 'tab');
-  await pressControl(new RegExp(`^${name}`));
+  await pressControl(name);
 }

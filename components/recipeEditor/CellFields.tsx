@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Column, Notice, NumberField, Row } from '@/components/ui';
 import { NUMBER_RULES } from '@/domain/limits';
 import { DOSE_RULE, EMPTY_CELL, type CellInput } from '@/domain/recipeForm';
 import { useFormatter } from '@/hooks/useFormatter';
+
+/** Fits "15.14 ml/US gal" at the default text size. */
+const DOSE_FIELD_WIDTH = 156;
 
 interface CellProps {
   cell: CellInput;
@@ -36,10 +40,11 @@ interface DoseFieldProps extends CellProps {
 export function DoseField({ label, cell, onChange }: DoseFieldProps) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   return (
     <Column gap="xs">
-      <Row gap="md">
-        <Column fill>
+      <Row gap="sm" wrap>
+        <Column fill style={styles.doseLabel}>
           <AppText variant="bodyStrong" color={cell.flag ? 'amber' : 'text'}>
             {label}
           </AppText>
@@ -51,14 +56,15 @@ export function DoseField({ label, cell, onChange }: DoseFieldProps) {
             </AppText>
           )}
         </Column>
-        <NumberField
-          fill
-          isLabelHidden
-          label={label}
-          rule={DOSE_RULE}
-          value={cell.min}
-          onChange={min => onChange({ ...EMPTY_CELL, min })}
-        />
+        <View style={{ width: DOSE_FIELD_WIDTH * fontScale }}>
+          <NumberField
+            isLabelHidden
+            label={label}
+            rule={DOSE_RULE}
+            value={cell.min}
+            onChange={min => onChange({ ...EMPTY_CELL, min })}
+          />
+        </View>
       </Row>
       <FlagNotice cell={cell} onChange={onChange} />
     </Column>
@@ -100,3 +106,5 @@ export function TargetRangeFields({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ doseLabel: { minWidth: 110 } });

@@ -7,6 +7,7 @@ import {
   SwitchRow,
   TextButton,
 } from '@/components/ui';
+import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
 import { countFlaggedCells, type WeekInput } from '@/domain/recipeForm';
 import { useRecipeForm } from '@/hooks/recipes/useRecipeForm';
 import { DoseField, TargetRangeFields } from './CellFields';
@@ -26,6 +27,7 @@ export function WeekCard({
   onRemove,
 }: WeekCardProps) {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmDialog();
   const { control, getValues, setValue, trigger } = useRecipeForm();
   const { errors, isSubmitted } = useFormState({ control });
   const [week, products] = useWatch({
@@ -34,6 +36,7 @@ export function WeekCard({
   });
   const weekErrors = errors.weeks?.[index];
   const flagCount = countFlaggedCells([week]);
+  const doseCount = week.doses.filter(cell => cell.min).length;
 
   function changeWeek(changes: Partial<WeekInput>): void {
     setValue(`weeks.${index}`, { ...week, ...changes }, { shouldDirty: true });
@@ -46,13 +49,24 @@ export function WeekCard({
     changeWeek({ doses, ph, ec });
   }
 
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed =
+      doseCount === 0 ||
+      (await requestConfirmation({
+        title: t('recipes.editor.removeWeekTitle', { week: weekNumber }),
+        message: t('recipes.editor.removeWeekMessage'),
+        confirmLabel: t('recipes.editor.remove'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) onRemove();
+  }
+
   function getSummary(): string {
     if (flagCount > 0)
       return t('recipes.review.weekSummary', { count: flagCount });
     if (week.isFlush) return t('recipes.editor.flush');
-    const count = week.doses.filter(cell => cell.min).length;
-    return count > 0
-      ? t('catalog.productCount', { count })
+    return doseCount > 0
+      ? t('catalog.productCount', { count: doseCount })
       : t('common.waterOnly');
   }
 
@@ -108,7 +122,7 @@ export function WeekCard({
         <TextButton
           color="red"
           label={t('recipes.editor.removeWeek')}
-          onPress={onRemove}
+          onPress={confirmRemoval}
         />
       </Row>
     </CollapsibleCard>

@@ -28,7 +28,7 @@ export function RecipeOverview({ recipe }: RecipeOverviewProps) {
 
   return (
     <Column gap="sm">
-      <HeroCard hasGlow>
+      <HeroCard>
         <Column gap="xs">
           {recipe.brand ? (
             <AppText variant="overline" color="onHeroMuted">

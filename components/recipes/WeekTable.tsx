@@ -3,14 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Column, Row } from '@/components/ui';
 import { useAppTheme, useStyles } from '@/contexts/AppThemeContext';
-import type { RecipeTable, RecipeTableRow } from '@/domain/recipeTable';
+import {
+  listCellSpans,
+  type RecipeTable,
+  type RecipeTableRow,
+} from '@/domain/recipeTable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { STAGE_TONES } from '@/theme/stageTones';
 
-const INLINE_COLUMN_WIDTH = 42;
+const INLINE_COLUMN_WIDTH = 50;
+const CELL_GAP = 2;
 
 interface TableLineProps {
   label: ReactNode;
@@ -93,24 +98,31 @@ function FigureLine({ table, row, isLabelInline }: FigureLineProps) {
     ? row.product
     : joinDetails(t(`common.${row.quantity}`), getUnitSymbol(row.quantity));
 
-  const cells = table.weeks.map(({ week }, index) => {
-    const range = row.cells[index];
+  const cells = listCellSpans(row).map(({ range, startIndex, cellCount }) => {
+    const week = table.weeks[startIndex]?.week;
+    const lastWeek = table.weeks[startIndex + cellCount - 1]?.week;
     if (!range) return <View key={week} style={styles.cell} />;
     return (
       <View
         key={week}
-        style={[styles.cell, { backgroundColor: colors[`${tone}Tint`] }]}
+        style={[
+          styles.cell,
+          {
+            flexGrow: cellCount,
+            flexBasis: (cellCount - 1) * CELL_GAP,
+            backgroundColor: colors[`${tone}Tint`],
+          },
+        ]}
       >
         <AppText
           variant="small"
           color={tone}
           align="center"
           style={styles.figure}
-          aria-label={t('recipes.cellLabel', {
-            name,
-            week,
-            value: formatQuantity(range, row.quantity),
-          })}
+          aria-label={t(
+            cellCount > 1 ? 'recipes.spanLabel' : 'recipes.cellLabel',
+            { lastWeek, name, week, value: formatQuantity(range, row.quantity) }
+          )}
         >
           {formatValue(range, row.quantity)}
         </AppText>
@@ -180,10 +192,11 @@ const buildStyles = (colors: ThemeColors) => {
       gap: SPACING.sm,
     },
     stackedLine: { gap: 3 },
-    cells: { gap: 2 },
+    cells: { gap: CELL_GAP },
     weekNumber: { flex: 1 },
     cell: {
-      flex: 1,
+      flexGrow: 1,
+      flexBasis: 0,
       minHeight: 30,
       justifyContent: 'center',
       paddingVertical: 2,

@@ -4,7 +4,7 @@ import { captureScreen } from '../support/screenCapture';
 test('inventory item editor', async ({ app }) => {
   await app.startTrial();
   await app.pressControl('Tools', 'tab');
-  await app.pressControl(/^Inventory/);
+  await app.pressControl(/Inventory/);
   await captureScreen(app, 'inventory-empty');
   await app.pressControl('Add your first item');
   await app.fillField('In stock', '1000');
@@ -19,7 +19,7 @@ test('inventory item editor', async ({ app }) => {
 test('inventory list', async ({ app }) => {
   await app.startWithSampleGrows();
   await app.pressControl('Tools', 'tab');
-  await app.pressControl(/^Inventory/);
+  await app.pressControl(/Inventory/);
   await captureScreen(app, 'inventory');
   await app.pressControl('Restock Cannaboost');
   await captureScreen(app, 'inventory-restock');

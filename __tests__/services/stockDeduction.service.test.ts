@@ -1,0 +1,73 @@
+import { findGrowState } from '@/database/growState.repository';
+import { listInventoryItems } from '@/database/inventory.repository';
+import { createSampleGrow } from '@/dev/samples/sampleGrow';
+import { saveSampleItem } from '@/dev/samples/sampleInventory';
+import {
+  deleteEntry,
+  saveEntry,
+  type EntryValues,
+} from '@/services/entry.service';
+import { restockItem } from '@/services/inventory.service';
+import { buildRecipe, TODAY } from '../support/builders';
+import { createSubscribedDevice } from '../support/testDevice';
+
+/** Logs a journal feed of 5 L at 2 ml/L against an item that holds `quantity` ml. */
+async function logJournalFeed(quantity = 100) {
+  const { scope } = await createSubscribedDevice();
+  const growId = createSampleGrow(scope, {
+    name: 'Tent',
+    dayNumber: 27,
+    recipe: buildRecipe(),
+    potCount: 1,
+  });
+  const potIds = findGrowState(scope.database, growId, TODAY)!.pots.map(
+    pot => pot.id
+  );
+  saveSampleItem(scope, { product: { brand: '', name: 'Grow' }, quantity });
+  const saveFeed = (volumeL: number, fields: Partial<EntryValues> = {}) =>
+    saveEntry(scope, {
+      growId,
+      type: 'feed',
+      volumes: [{ potIds, volumeL, defaultVolumeL: null }],
+      ...fields,
+    });
+  const batchId = await saveFeed(5);
+  return {
+    scope,
+    batchId,
+    saveFeed,
+    getItem: () => listInventoryItems(scope.database)[0]!,
+  };
+}
+
+it('replaces the deduction when the volume of a feed is edited', async () => {
+  const { batchId, saveFeed, getItem } = await logJournalFeed();
+  await saveFeed(2, { batchId });
+  expect(getItem().quantity).toBe(96);
+});
+
+it('restores the stock when a feed is changed to a watering', async () => {
+  const { batchId, saveFeed, getItem } = await logJournalFeed();
+  await saveFeed(5, { batchId, type: 'watering' });
+  expect(getItem().quantity).toBe(100);
+});
+
+it('leaves a later restock untouched when only the note of a feed is edited', async () => {
+  const { scope, batchId, saveFeed, getItem } = await logJournalFeed(4);
+  restockItem(scope, getItem().id, 500);
+  await saveFeed(5, { batchId, note: 'Bottle ran out' });
+  expect(getItem().quantity).toBe(500);
+});
+
+it('restores the stock when a feed is deleted after a note edit', async () => {
+  const { scope, batchId, saveFeed, getItem } = await logJournalFeed();
+  await saveFeed(5, { batchId, note: 'Edited' });
+  deleteEntry(scope, batchId);
+  expect(getItem().quantity).toBe(100);
+});
+
+it('deducts again when the deletion of a feed is undone', async () => {
+  const { scope, batchId, getItem } = await logJournalFeed();
+  await deleteEntry(scope, batchId)!();
+  expect(getItem().quantity).toBe(90);
+});
