@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { IconChip, ListRow, type IconChipProps } from '@/components/ui';
 
-export const PLUS_FEATURES = ['plan', 'journal', 'room', 'tools'] as const;
 export const PREMIUM_FEATURES = ['doctor', 'chat', 'import'] as const;
 export type PremiumFeature = (typeof PREMIUM_FEATURES)[number];
-type Feature = (typeof PLUS_FEATURES)[number] | PremiumFeature;
+type Feature = 'plan' | 'journal' | 'room' | 'tools' | PremiumFeature;
 
 const FEATURE_ICONS: Record<Feature, IconChipProps> = {
   plan: { icon: 'water-outline', tone: 'blue' },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Column, Row, StatusChip, Touchable } from '@/components/ui';
+import { AppText, Column, Row, Touchable } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
 import { BILLING_PERIODS } from '@/domain/entitlement';
 import {
@@ -40,17 +40,12 @@ export function OfferPicker({ offers, value, onChange }: OfferPickerProps) {
             >
               <AppText
                 variant="bodyStrong"
-                color={isSelected ? 'text' : 'muted'}
+                color={isSelected ? 'onPrimary' : 'muted'}
               >
                 {t(`billing.periods.${period}`)}
               </AppText>
               {period === 'yearly' && savingPct > 0 && (
-                <StatusChip
-                  tone="green"
-                  label={t('billing.saving', {
-                    percent: formatNumber(savingPct),
-                  })}
-                />
+                <AppText variant="label" color="onAccent" style={styles.saving}>{t('billing.saving', { percent: formatNumber(savingPct) })}</AppText>
               )}
             </Touchable>
           );
@@ -94,5 +89,6 @@ const buildStyles = (colors: ThemeColors) =>
       padding: SPACING.xs,
       borderRadius: RADIUS.control,
     },
-    selected: { backgroundColor: colors.card },
+    saving: { paddingHorizontal: SPACING.sm, paddingVertical: 2, borderRadius: RADIUS.control, overflow: 'hidden', backgroundColor: colors.accent },
+    selected: { backgroundColor: colors.primary },
   });

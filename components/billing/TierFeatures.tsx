@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListCard, SectionHeader } from '@/components/ui';
 import type { PaidTier } from '@/domain/entitlement';
-import { FeatureRow, PLUS_FEATURES, PREMIUM_FEATURES } from './FeatureRow';
+import { FeatureRow, PREMIUM_FEATURES } from './FeatureRow';
 
 interface TierFeaturesProps {
   tier: PaidTier;
@@ -19,10 +19,9 @@ export function TierFeatures({ tier }: TierFeaturesProps) {
         title={t('billing.included', { tier: t(`billing.tiers.${tier}`) })}
       />
       <ListCard>
-        {isPremium && premiumRows}
-        {PLUS_FEATURES.map(feature => (
-          <FeatureRow key={feature} feature={feature} />
-        ))}
+        <FeatureRow feature="plan" />
+{isPremium && premiumRows}
+<FeatureRow feature="journal" /><FeatureRow feature="room" /><FeatureRow feature="tools" />
         {!isPremium && premiumRows}
       </ListCard>
     </>
