@@ -75,12 +75,10 @@ describe('purchasePlan', () => {
   it('returns deferred when the store keeps the current plan until its renewal', async () => {
     const { scope, billing } = await createDevice();
     await purchasePlan(scope, PREMIUM);
-    jest
-      .spyOn(billing, 'purchase')
-      .mockResolvedValue({
-        outcome: 'purchased',
-        entitlement: await billing.getEntitlement(),
-      });
+    jest.spyOn(billing, 'purchase').mockResolvedValue({
+      outcome: 'purchased',
+      entitlement: await billing.getEntitlement(),
+    });
 
     expect(await purchasePlan(scope, PLUS)).toBe('deferred');
   });

@@ -45,7 +45,9 @@ export function OfferPicker({ offers, value, onChange }: OfferPickerProps) {
                 {t(`billing.periods.${period}`)}
               </AppText>
               {period === 'yearly' && savingPct > 0 && (
-                <AppText variant="label" color="onAccent" style={styles.saving}>{t('billing.saving', { percent: formatNumber(savingPct) })}</AppText>
+                <AppText variant="label" color="onAccent" style={styles.saving}>
+                  {t('billing.saving', { percent: formatNumber(savingPct) })}
+                </AppText>
               )}
             </Touchable>
           );
@@ -89,6 +91,12 @@ const buildStyles = (colors: ThemeColors) =>
       padding: SPACING.xs,
       borderRadius: RADIUS.control,
     },
-    saving: { paddingHorizontal: SPACING.sm, paddingVertical: 2, borderRadius: RADIUS.control, overflow: 'hidden', backgroundColor: colors.accent },
+    saving: {
+      paddingHorizontal: SPACING.sm,
+      paddingVertical: 2,
+      borderRadius: RADIUS.control,
+      overflow: 'hidden',
+      backgroundColor: colors.accent,
+    },
     selected: { backgroundColor: colors.primary },
   });

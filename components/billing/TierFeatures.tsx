@@ -20,8 +20,10 @@ export function TierFeatures({ tier }: TierFeaturesProps) {
       />
       <ListCard>
         <FeatureRow feature="plan" />
-{isPremium && premiumRows}
-<FeatureRow feature="journal" /><FeatureRow feature="room" /><FeatureRow feature="tools" />
+        {isPremium && premiumRows}
+        <FeatureRow feature="journal" />
+        <FeatureRow feature="room" />
+        <FeatureRow feature="tools" />
         {!isPremium && premiumRows}
       </ListCard>
     </>
