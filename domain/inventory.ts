@@ -37,7 +37,7 @@ export interface RecipeProduct {
   name: string;
 }
 
-export interface ProductLink extends RecipeProduct {
+interface ProductLink extends RecipeProduct {
   /** Entries dated before this deduct nothing: the counted stock already reflects them. */
   linkedOn: LocalDate;
 }
@@ -97,7 +97,7 @@ export function sortInventory(items: InventoryItem[]): InventoryItem[] {
 }
 
 /** A blank brand matches any brand. */
-export function isSameProduct(
+function isSameProduct(
   first: RecipeProduct,
   second: RecipeProduct
 ): boolean {

@@ -164,6 +164,21 @@ describe('the recipe editor', () => {
     }
   );
 
+  it('edits the right week after an earlier one is removed', async () => {
+    const { getWeeks } = await startApp();
+    await openEditor();
+
+    await pressControl('Add seedling week');
+    await pressControl('Remove week');
+    await pressControl(/^Week 1/);
+    await fillField('Zyme', '4');
+    await saveRecipe();
+
+    expect(getWeeks()).toMatchObject([
+      { stage: 'vegetative', doses: [{ mlPerL: 2 }, { mlPerL: 4 }] },
+    ]);
+  });
+
   it('reopens a collapsed week with an invalid figure instead of saving', async () => {
     const { getWeeks } = await startApp();
     await openEditor();

@@ -17,18 +17,22 @@ import { STAGE_TONES } from '@/theme/stageTones';
 const INLINE_COLUMN_WIDTH = 50;
 const CELL_GAP = 2;
 
-interface TableLineProps {
-  label: ReactNode;
-  cells: ReactNode[];
-  /** Puts the label beside the cells instead of above them. */
+interface WeekTableProps {
+  table: RecipeTable;
+  /** Puts a row's label beside its cells instead of above them. */
   isLabelInline: boolean;
 }
 
-function TableLine({ label, cells, isLabelInline }: TableLineProps) {
+interface TableLineProps extends WeekTableProps {
+  label: ReactNode;
+  cells: ReactNode[];
+}
+
+function TableLine({ table, label, cells, isLabelInline }: TableLineProps) {
   const styles = useStyles(buildStyles);
   const { fontScale } = useWindowDimensions();
   const width = isLabelInline
-    ? cells.length * INLINE_COLUMN_WIDTH * fontScale
+    ? table.weeks.length * INLINE_COLUMN_WIDTH * fontScale
     : '100%';
   return (
     <View style={isLabelInline ? styles.inlineLine : styles.stackedLine}>
@@ -40,14 +44,7 @@ function TableLine({ label, cells, isLabelInline }: TableLineProps) {
   );
 }
 
-interface WeekTableProps extends Pick<TableLineProps, 'isLabelInline'> {
-  table: RecipeTable;
-}
-
-export function WeekTableHeader({
-  table: { stage, weeks },
-  isLabelInline,
-}: WeekTableProps) {
+export function WeekTableHeader({ table, isLabelInline }: WeekTableProps) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const { getUnitSymbol } = useFormatter();
@@ -56,16 +53,17 @@ export function WeekTableHeader({
       <Column gap="xs" style={styles.header}>
         <Row gap="sm" justify="space-between">
           <AppText variant="section" role="heading">
-            {t(`common.stages.${stage}`)}
+            {t(`common.stages.${table.stage}`)}
           </AppText>
           <AppText variant="label" color="muted">
             {getUnitSymbol('doseRate')}
           </AppText>
         </Row>
         <TableLine
+          table={table}
           isLabelInline={isLabelInline}
           label={<View />}
-          cells={weeks.map(({ week }) => (
+          cells={table.weeks.map(({ week }) => (
             <AppText
               key={week}
               aria-hidden
@@ -131,6 +129,7 @@ function FigureLine({ table, row, isLabelInline }: FigureLineProps) {
   });
   return (
     <TableLine
+      table={table}
       isLabelInline={isLabelInline}
       label={<AppText variant="label">{name}</AppText>}
       cells={cells}
