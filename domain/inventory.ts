@@ -97,10 +97,7 @@ export function sortInventory(items: InventoryItem[]): InventoryItem[] {
 }
 
 /** A blank brand matches any brand. */
-function isSameProduct(
-  first: RecipeProduct,
-  second: RecipeProduct
-): boolean {
+function isSameProduct(first: RecipeProduct, second: RecipeProduct): boolean {
   return (
     isSameName(first.name, second.name) &&
     (!first.brand || !second.brand || isSameName(first.brand, second.brand))

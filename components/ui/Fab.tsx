@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStyles } from '@/contexts/AppThemeContext';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { ThemeColors } from '@/theme/colors';
@@ -15,23 +15,26 @@ export function Fab({ label, onPress, icon = 'add' }: FabProps) {
   const styles = useStyles(buildStyles);
   const bottom = useBottomInset() + SPACING.lg;
   return (
-    <AppButton
-      variant="accent"
-      label={label}
-      icon={icon}
-      onPress={onPress}
-      style={[styles.fab, { bottom }]}
-    />
+    <View style={[styles.fab, { bottom }]}>
+      <AppButton
+        variant="accent"
+        label={label}
+        icon={icon}
+        onPress={onPress}
+        style={styles.button}
+      />
+    </View>
   );
 }
 
 const buildStyles = (colors: ThemeColors) =>
   StyleSheet.create({
+    button: { minHeight: 54, paddingHorizontal: 20, borderRadius: RADIUS.card },
     fab: {
       position: 'absolute',
       right: SPACING.lg,
-      minHeight: 54,
-      paddingHorizontal: 20,
+      // A disabled button is translucent, and the list must not show through it.
+      backgroundColor: colors.page,
       borderRadius: RADIUS.card,
       boxShadow: `0 6px 16px ${colors.floatingShadow}`,
     },
