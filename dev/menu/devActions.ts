@@ -7,6 +7,7 @@ import {
 import { useSessionStore } from '@/stores/session.store';
 import { useDevStore } from '../dev.store';
 import type { DevAdapters } from '../devAdapters';
+import { FakeNotifier } from '../fakes/fakeNotifier';
 import { loadSampleData } from '../samples/sampleData';
 import {
   ENTITLEMENT_ACTIONS,
@@ -66,6 +67,15 @@ export const DEV_ACTION_GROUPS: Record<string, DevAction[]> = {
     buildDateAction('+7 days', 7),
     buildDateAction('+30 days', 30),
     { label: 'Real date', run: () => useDevStore.setState({ dayOffset: 0 }) },
+  ],
+  'Browser preview': [
+    {
+      label: 'Deny notifications',
+      run: ({ notifier }) => {
+        if (notifier instanceof FakeNotifier) notifier.permission = 'denied';
+      },
+      needsRestart: true,
+    },
   ],
   Network: [
     {

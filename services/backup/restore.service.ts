@@ -7,6 +7,7 @@ import {
 import { listGrowSummaries } from '@/database/grow.repository';
 import { useSettingsStore } from '@/stores/settings.store';
 import { runGuardedWrite, type AccountScope } from '../accountScope';
+import { AppError } from '../errors';
 import { deleteFiles } from '../photoDraft.service';
 import { getPhotoUri } from '../photoFile.service';
 import {
@@ -86,7 +87,9 @@ export async function restoreBackup(
       scope,
       paths.map(path => getPhotoUri(scope, path))
     );
-    throw error;
+    throw String(error).includes('FOREIGN KEY constraint failed')
+      ? new AppError('backup_damaged')
+      : error;
   }
 
   if (isFreshInstall) useSettingsStore.setState(archive.manifest.settings);

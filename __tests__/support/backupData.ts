@@ -1,0 +1,97 @@
+import { insertChatMessage } from '@/database/chat.repository';
+import { insertDiagnosis } from '@/database/diagnosis.repository';
+import { recipes } from '@/database/schema/recipes';
+import { listPotStates } from '@/database/watering.repository';
+import { createSampleGrow } from '@/dev/samples/sampleGrow';
+import { saveSampleItem } from '@/dev/samples/sampleInventory';
+import type { Diagnosis } from '@/domain/diagnosis';
+import type { AccountScope } from '@/services/accountScope';
+import { saveEntry } from '@/services/entry.service';
+import {
+  discardPhotoDrafts,
+  pickPhotoDrafts,
+} from '@/services/photoDraft.service';
+import { writeWithPhotoFiles } from '@/services/photoFile.service';
+import { setTaskStatus } from '@/services/task.service';
+import { logDueWatering, postponeWatering } from '@/services/watering.service';
+import { buildRecipe, TODAY } from './builders';
+
+const DIAGNOSIS_RESULT: Diagnosis['result'] = {
+  outcome: 'problems',
+  summary: 'White patches on the upper leaves',
+  problems: [
+    {
+      name: 'Powdery mildew',
+      confidence: 0.78,
+      howToConfirm: 'Rub a patch',
+      firstAction: 'Remove marked leaves',
+      treatments: [
+        {
+          id: 'sulphur',
+          name: 'Sulphur',
+          status: 'authorized',
+          scope: 'substance',
+          sourceDate: '2023-03',
+          stageWarning: 'no_sulphur_on_flowers',
+        },
+      ],
+    },
+  ],
+};
+
+/** Puts at least one row into each table of a backup. */
+export async function fillEveryTable(scope: AccountScope) {
+  const { database } = scope;
+  const createdAt = scope.adapters.clock.getNow().getTime();
+  const recipe = buildRecipe();
+  const growId = createSampleGrow(scope, {
+    name: 'Tent',
+    dayNumber: 25,
+    strainId: 'northern-lights',
+    potCount: 2,
+    recipe,
+  });
+  database.insert(recipes).values(recipe).run();
+  saveSampleItem(scope, { product: { brand: '', name: 'Grow' } });
+  logDueWatering(scope, growId);
+  postponeWatering(scope, [listPotStates(database, growId, TODAY)[0]!.id]);
+  setTaskStatus(scope, growId, 'checkLeaves', 'done');
+
+  // The ids sort against the thread's order.
+  insertChatMessage(database, {
+    id: 'message-b',
+    growId,
+    createdAt,
+    text: 'Answered',
+    reply: 'Yes',
+  });
+  insertChatMessage(database, {
+    id: 'message-a',
+    growId,
+    createdAt,
+    text: 'Failed',
+    failure: 'model_timeout',
+  });
+
+  const drafts = await pickPhotoDrafts(scope, 'library', 1);
+  const batchId = await saveEntry(scope, {
+    growId,
+    type: 'photo',
+    note: 'Blätter 🌱',
+    newPhotos: drafts,
+  });
+  await writeWithPhotoFiles(scope, drafts, (transaction, [files]) =>
+    insertDiagnosis(transaction, {
+      ...files!,
+      growId,
+      potId: null,
+      createdAt,
+      stage: 'vegetative',
+      week: 2,
+      region: 'UK',
+      result: DIAGNOSIS_RESULT,
+    })
+  );
+  await discardPhotoDrafts(scope, drafts);
+  return { growId, batchId };
+}
