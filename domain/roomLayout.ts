@@ -135,22 +135,22 @@ export function findPotPosition(
     : findFreePosition(room, size, potBounds);
 }
 
-/** Avoids the other footprints or, where there is no space for that, the other housings. */
+/** Overlaps the other footprints as little as possible, and keeps the housings apart. */
 export function findLampPosition(
   room: Size,
   lamp: LampSpecification,
   lamps: Lamp[]
 ): Position {
-  const size = getFootprintSize(lamp);
-  const footprints = listFootprintBounds(lamps);
-  const position = findFreePosition(room, size, footprints);
-  return calculateClearanceCm(toBounds(position, size), footprints) >= 0
+  const size = getHousingSize(lamp, room);
+  const housings = listHousingBounds(room, lamps);
+  const position = findFreePosition(
+    room,
+    getFootprintSize(lamp),
+    listFootprintBounds(lamps)
+  );
+  return calculateClearanceCm(toBounds(position, size), housings) >= 0
     ? position
-    : findFreePosition(
-        room,
-        getHousingSize(lamp, room),
-        listHousingBounds(room, lamps)
-      );
+    : findFreePosition(room, size, housings);
 }
 
 function listHousingBounds(room: Size, lamps: Lamp[]): Bounds[] {

@@ -1,7 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { deleteLamp, insertLamp, updateLamp } from '@/database/room.repository';
 import type { GrowState } from '@/domain/dayPlan';
-import { buildLightPlan } from '@/domain/light';
+import {
+  calculateHangingHeightCm,
+  getLightTargets,
+  suggestDimmer,
+} from '@/domain/light';
 import { MAX_LAMPS_PER_ROOM } from '@/domain/limits';
 import type { LocalDate } from '@/domain/localDate';
 import { getStageAtDate, resolveStagePlan } from '@/domain/progress';
@@ -39,16 +43,18 @@ export function buildLamp(
     dimmerPct: 100,
   };
   const stage = getStageAtDate(resolveStagePlan(grow, today), today);
-  const light = buildLightPlan(
+  const targets = getLightTargets(
     isGrowingStage(stage) ? stage : 'seedling',
-    grow.photoperiod,
-    listCurrentPots(pots),
-    [...lamps, lamp]
+    grow.photoperiod
   );
+  const dimmer = suggestDimmer(targets.ppfd, listCurrentPots(pots), [
+    ...lamps,
+    lamp,
+  ]);
   return {
     ...lamp,
-    heightCm: light.heightCm.min,
-    dimmerPct: light.dimmer?.dimmerPct ?? lamp.dimmerPct,
+    heightCm: calculateHangingHeightCm(targets.heightCm, [lamp]).min,
+    dimmerPct: dimmer?.dimmerPct ?? lamp.dimmerPct,
   };
 }
 

@@ -58,13 +58,12 @@ export function resizeRoom(
 ): void {
   runRoomWrite(scope, growId, (transaction, { grow, pots }) => {
     // The state omits an outdoor grow's lamps, which return if it moves indoors.
-    const items = listLayoutItems(
-      room,
-      listCurrentPots(pots),
-      listLamps(transaction, growId)
-    );
+    const lamps = listLamps(transaction, growId);
+    const items = listLayoutItems(room, listCurrentPots(pots), lamps);
     updateGrow(transaction, growId, { room });
     for (const item of fitItemsToRoom(items, grow.room, room))
       updatePosition(transaction, item, item);
+    for (const lamp of lamps.filter(({ heightCm }) => heightCm > room.heightCm))
+      updateLamp(transaction, lamp.id, { heightCm: room.heightCm });
   });
 }

@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  type RenderOptions,
+} from '@testing-library/react-native';
 import type { Role } from 'react-native';
 import { App } from '@/app/App';
 import { useDevStore } from '@/dev/dev.store';
@@ -6,11 +12,14 @@ import type { LocalDate } from '@/domain/localDate';
 import type { TestDevice } from './testDevice';
 
 /** Starts the whole app on `device`. From here on, timers advance only in `findBy…` and `waitFor`. */
-export async function renderApp({ adapters }: TestDevice) {
+export async function renderApp(
+  { adapters }: TestDevice,
+  options?: RenderOptions
+) {
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
-  render(<App adapters={adapters} />);
+  render(<App adapters={adapters} />, options);
   await screen.findAllByRole('heading');
 }
 

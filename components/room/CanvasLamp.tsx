@@ -5,6 +5,7 @@ import { getFootprintSize, type Size } from '@/domain/roomLayout';
 import { useFormatter } from '@/hooks/useFormatter';
 import { FONTS } from '@/theme/typography';
 import { CanvasItem, type CanvasState } from './CanvasItem';
+import { PressRing } from './PressRing';
 import { ZoomableSvg } from './ZoomableSvg';
 
 interface LampFootprintProps {
@@ -60,6 +61,7 @@ export function LampHousing({ canvas, lamp, size }: LampHousingProps) {
   const { formatQuantity } = useFormatter();
   return (
     <CanvasItem canvas={canvas} item={lamp} size={size}>
+      <PressRing drag={canvas.drag} itemId={lamp.id} />
       <ZoomableSvg
         width={size.widthCm * canvas.pointsPerCm}
         height={size.depthCm * canvas.pointsPerCm}

@@ -7,11 +7,12 @@ import { getPotSize } from '@/domain/roomLayout';
 import type { Stage } from '@/domain/stage';
 import { FONTS } from '@/theme/typography';
 import { CanvasItem, type CanvasState } from './CanvasItem';
+import { PressRing } from './PressRing';
 import { ZoomableSvg } from './ZoomableSvg';
 
 const BADGE_RADIUS = 11;
 /** In percent of the pot's width. */
-const BADGE_RADIUS_PCT = { min: 10, max: 24 };
+const BADGE_RADIUS_PCT = { min: 10, max: 20 };
 
 interface CanvasPotProps {
   canvas: CanvasState;
@@ -35,6 +36,11 @@ export function CanvasPot({ canvas, pot, stage }: CanvasPotProps) {
       size={getPotSize(pot)}
       testID={`canvas-pot-${pot.label}`}
     >
+      <PressRing
+        drag={canvas.drag}
+        itemId={pot.id}
+        isRound={pot.shape === 'round'}
+      />
       <ZoomableSvg
         width={size}
         height={size}

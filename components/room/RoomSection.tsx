@@ -32,7 +32,13 @@ export function RoomSection({ state }: RoomSectionProps) {
 
   const header = (
     <Column gap="md">
-      <RoomCanvas state={state} stage={progress.stage} overlaps={overlaps} />
+      {/* A resized room starts unzoomed. */}
+      <RoomCanvas
+        key={`${grow.room.widthCm}x${grow.room.depthCm}`}
+        state={state}
+        stage={progress.stage}
+        overlaps={overlaps}
+      />
       {overlaps.length > 0 && (
         <Notice
           message={t('room.overlap', {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
   useSharedValue,
@@ -8,23 +8,22 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Position, Room } from '@/domain/room';
 import {
-  DEFAULT_VIEWPORT,
   findItemAt,
   isInsideRoom,
   panViewport,
   toRoomPosition,
-  zoomViewport,
   type CanvasLayout,
   type Point,
-  type Viewport,
 } from '@/domain/roomCanvas';
 import { clampToRoom, type LayoutItem } from '@/domain/roomLayout';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { useCanWrite } from '../billing/useEntitlement';
+import { useCanvasZoom, type CanvasZoom } from './useCanvasZoom';
 import { useMoveItem } from './useRoomMutations';
 
-/** The item that is drawn at this position instead of its stored one. */
 export interface DragState {
+  pressedItemId: SharedValue<string | null>;
+  /** The item that is drawn at (`xCm`, `yCm`) instead of its stored position. */
   itemId: SharedValue<string | null>;
   xCm: SharedValue<number>;
   yCm: SharedValue<number>;
@@ -38,13 +37,9 @@ interface CanvasGestureOptions {
   onTapItem: (item: LayoutItem) => void;
 }
 
-interface CanvasGestures {
+interface CanvasGestures extends Omit<CanvasZoom, 'pinch'> {
   gesture: ComposedGesture;
   drag: DragState;
-  viewport: SharedValue<Viewport>;
-  /** The zoom at the end of the last pinch. */
-  settledZoom: number;
-  resetZoom: () => void;
 }
 
 /** Below the distance at which a native scroll view takes the touch: 8 on Android, 10 on iOS. */
@@ -63,12 +58,12 @@ export function useCanvasGestures({
 }: CanvasGestureOptions): CanvasGestures {
   const draggableItems = useCanWrite() ? items : [];
   const potItems = items.filter(item => item.kind === 'pot');
-  const [settledZoom, setSettledZoom] = useState(1);
-  const viewport = useSharedValue(DEFAULT_VIEWPORT);
+  const { pinch, viewport, settledZoom, resetZoom } = useCanvasZoom(layout);
   const dragStart = useSharedValue<{
     item: LayoutItem;
     pointer: Position;
   } | null>(null);
+  const pressedItemId = useSharedValue<string | null>(null);
   const itemId = useSharedValue<string | null>(null);
   const xCm = useSharedValue(0);
   const yCm = useSharedValue(0);
@@ -116,6 +111,7 @@ export function useCanvasGestures({
     })
     .onBegin(event => {
       const item = findTouchedItem(draggableItems, event);
+      pressedItemId.set(item?.id ?? null);
       dragStart.set(
         item
           ? { item, pointer: toRoomPosition(event, viewport.get(), layout) }
@@ -148,26 +144,9 @@ export function useCanvasGestures({
           { xCm: xCm.get(), yCm: yCm.get() },
           isComplete
         );
-    });
-
-  const pinch = Gesture.Pinch()
-    .withTestId('room-pinch')
-    .onTouchesDown(({ numberOfTouches }, stateManager) => {
-      // Otherwise the page would take a vertical pinch for a scroll.
-      if (numberOfTouches === 2) stateManager.activate();
     })
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      viewport.set(
-        zoomViewport(
-          viewport.get(),
-          scaleChange,
-          { x: focalX, y: focalY },
-          layout
-        )
-      );
-    })
-    .onEnd(() => {
-      scheduleOnRN(setSettledZoom, viewport.get().zoom);
+    .onFinalize(() => {
+      pressedItemId.set(null);
     });
 
   const tap = Gesture.Tap()
@@ -180,14 +159,9 @@ export function useCanvasGestures({
       if (item) scheduleOnRN(onTapItem, item);
     });
 
-  function resetZoom(): void {
-    viewport.set(DEFAULT_VIEWPORT);
-    setSettledZoom(1);
-  }
-
   return {
     gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
-    drag: { itemId, xCm, yCm },
+    drag: { pressedItemId, itemId, xCm, yCm },
     viewport,
     settledZoom,
     resetZoom,
