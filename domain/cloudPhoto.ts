@@ -1,3 +1,5 @@
+import { sumBy } from './collections';
+
 /** Error codes with which the server refuses a photo on every attempt. */
 export const UPLOAD_REFUSAL_CODES = [
   'photo_quota_exceeded',
@@ -19,6 +21,10 @@ export interface CloudPhotoCount extends Pick<
   'status' | 'errorCode'
 > {
   photoCount: number;
+}
+
+export function countByStatus(counts: CloudPhotoCount[], status: CloudPhoto['status']): number {
+  return sumBy(counts, count => (count.status === status ? count.photoCount : 0));
 }
 
 const FIRST_RETRY_DELAY_MS = 5000;

@@ -1,8 +1,8 @@
 import {
   listDeviceOnlyPhotoIds,
   queueDeletionsByStatus,
-  queueUntrackedDeletion,
   queueUploads,
+  trackCloudPhoto,
 } from '@/database/cloudPhoto.repository';
 import type { Database } from '@/database/connection';
 import type { Photo } from '@/domain/photo';
@@ -11,7 +11,7 @@ import { useSettingsStore } from '@/stores/settings.store';
 import type { AccountScope } from './accountScope';
 import { queueFileDeletions } from './photoFile.service';
 
-// These are privacy choices, so they bypass `runGuardedWrite` and still work after expiry.
+// The photo mode is a privacy choice, so its changes bypass `runGuardedWrite` and still work after expiry.
 
 export function isCloudMode(): boolean {
   return useSettingsStore.getState().photoMode === 'cloud';
@@ -46,5 +46,5 @@ export function queuePhotoDeletions(
 ): void {
   queueFileDeletions(scope, transaction, photos);
   if (isCloudMode())
-    photos.forEach(({ id }) => queueUntrackedDeletion(transaction, id));
+    photos.forEach(({ id }) => trackCloudPhoto(transaction, id, 'deletionQueued'));
 }

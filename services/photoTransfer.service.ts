@@ -3,6 +3,7 @@ import {
   deleteCloudPhoto,
   findCloudPhoto,
   findNextTransfer,
+  trackCloudPhoto,
   updateCloudPhoto,
   type PhotoTransfer,
 } from '@/database/cloudPhoto.repository';
@@ -11,7 +12,7 @@ import { THUMBNAIL_EDGE_PX, type Photo } from '@/domain/photo';
 import type { AccountScope } from './accountScope';
 import { isCloudMode } from './cloudPhoto.service';
 import { AppError, hasErrorCode } from './errors';
-import { getPhotoUri } from './photoFile.service';
+import { cancelFileDeletions, getPhotoUri } from './photoFile.service';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
@@ -43,6 +44,7 @@ async function downloadPhoto(
   const temporaryUri = `${fileStorage.cacheUri}${randomUUID()}.jpg`;
   await fileStorage.writeFile(temporaryUri, new Uint8Array(body));
   await fileStorage.moveFile(temporaryUri, getPhotoUri(scope, photo.path));
+  trackCloudPhoto(scope.database, photo.id, 'uploaded');
 }
 
 /** Replaces the missing files of `photo`. Rejects with `photo_not_found` when no copy exists. */
@@ -107,6 +109,8 @@ async function deleteCloudCopy(
     await downloadPhoto(scope, photo, signal).catch(error => {
       if (!hasErrorCode(error, 'photo_not_found')) throw error;
     });
+  // A failed restore can leave the path reserved, and the next start would delete the file.
+  if (photo) cancelFileDeletions(scope.database, [photo]);
   await scope.api.sendRequest({
     method: 'DELETE',
     url: `/photos/${cloudPhoto.photoId}`,

@@ -4,8 +4,9 @@ import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { TextButton } from '@/components/ui';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
-import { requeueRefusedUploads } from '@/database/cloudPhoto.repository';
-import type { CloudPhoto } from '@/domain/cloudPhoto';
+import { useAccountScope } from '@/contexts/ScopeContext';
+import { countCloudPhotos, countDeviceOnlyPhotos, requeueRefusedUploads } from '@/database/cloudPhoto.repository';
+import { countByStatus } from '@/domain/cloudPhoto';
 import type { PhotoMode } from '@/domain/settings';
 import { useCloudPhotoQueue } from '@/hooks/photos/useCloudPhotos';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -24,6 +25,7 @@ const QUEUED_STATUSES = ['uploadQueued', 'deletionQueued'] as const;
 export function PhotoSettings() {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmDialog();
+  const { database } = useAccountScope();
   const isOnline = useIsOnline();
   const photoMode = useSettingsStore(settings => settings.photoMode);
   const { counts = [], deviceOnlyCount = 0 } = useCloudPhotoQueue().data ?? {};
@@ -31,17 +33,15 @@ export function PhotoSettings() {
   const olderUpload = useLocalMutation({ write: uploadDeviceOnlyPhotos });
   const copyRemoval = useLocalMutation({ write: removeCloudCopies });
   const uploadRetry = useLocalMutation({
-    write: ({ database }) => requeueRefusedUploads(database),
+    write: () => requeueRefusedUploads(database),
   });
-  const countPhotos = (status: CloudPhoto['status']) =>
-    counts.find(count => count.status === status)?.photoCount ?? 0;
-  const uploadedCount = countPhotos('uploaded');
+  const uploadedCount = countByStatus(counts, 'uploaded');
 
   async function offerAction(
     action: 'uploadOlder' | 'removeCopies'
   ): Promise<void> {
     const isRemoval = action === 'removeCopies';
-    const count = isRemoval ? uploadedCount : deviceOnlyCount;
+    const count = isRemoval ? countByStatus(countCloudPhotos(database), 'uploaded') : countDeviceOnlyPhotos(database);
     if (count === 0) return;
     const isConfirmed = await requestConfirmation({
       title: t(`photos.settings.${action}.title`),
@@ -71,12 +71,12 @@ export function PhotoSettings() {
         getHint={mode => t(`photos.settings.modeHints.${mode}`)}
         onChange={changeMode}
       />
-      {QUEUED_STATUSES.filter(status => countPhotos(status) > 0).map(status => (
+      {QUEUED_STATUSES.filter(status => countByStatus(counts, status) > 0).map(status => (
         <SettingsRow
           key={status}
           icon={isOnline ? 'sync-outline' : 'cloud-offline-outline'}
           tone="blue"
-          title={t(`photos.settings.${status}`, { count: countPhotos(status) })}
+          title={t(`photos.settings.${status}`, { count: countByStatus(counts, status) })}
           subtitle={t(
             isOnline ? 'photos.settings.inProgress' : 'photos.settings.waiting'
           )}

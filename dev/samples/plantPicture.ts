@@ -120,7 +120,7 @@ export function drawPlantPicture({
   hasYellowLeaves,
 }: PlantPicture): Uint8Array {
   const bitmap = new Bitmap(WIDTH, HEIGHT);
-  const stemHeight = 400 * (1 - Math.exp(-dayNumber / 28));
+  const stemHeight = 350 * (1 - Math.exp(-dayNumber / 28));
   const nodeCount = Math.ceil(stemHeight / 48);
   const budSize = Math.min(floweringDays, 32);
   const top = movePoint(SOIL, 0, stemHeight);
@@ -137,7 +137,7 @@ export function drawPlantPicture({
   for (let nodeIndex = 1; nodeIndex <= nodeCount; nodeIndex += 1) {
     const position = nodeIndex / nodeCount;
     const node = movePoint(SOIL, 0, stemHeight * position);
-    const reach = (50 + stemHeight * 0.22) * (1.35 - position * 0.8);
+    const reach = (48 + stemHeight * 0.16) * (1.35 - position * 0.8);
     const color =
       hasYellowLeaves && nodeIndex === 1 ? COLORS.yellowLeaf : COLORS.leaf;
     for (const side of [-1, 1]) {
@@ -154,8 +154,8 @@ export function drawPlantPicture({
           reach * 0.7,
           COLORS.leaf
         );
-      if (budSize > 0 && nodeIndex % 2 === 0)
-        drawBud(bitmap, leafBase, budSize * 0.75);
+      if (budSize > 0 && nodeIndex < nodeCount - 1)
+        drawBud(bitmap, leafBase, budSize * 0.65);
     }
   }
   if (budSize > 0) drawBud(bitmap, top, budSize * 1.4);

@@ -99,7 +99,7 @@ function listDayEntries(
       hour: 20,
       type: 'climate',
       tempC: addNoise(tempC, 1.2, dayNumber),
-      rh: Math.round(addNoise(rh, 6, dayNumber + 1)),
+      rh: Math.round(addNoise(rh, 5.6, dayNumber + 1)),
     });
   }
   if (ageDays % 7 === 1) {

@@ -1,0 +1,74 @@
+import { test } from '../support/fixtures';
+import { createGeotaggedJpeg, pickPhoto } from '../support/photoFiles';
+import { captureScreen } from '../support/screenCapture';
+
+test('journal and entry editor', async ({ app, page }) => {
+  await app.startWithSampleGrows();
+  await captureScreen(app, 'journal-grow-covers');
+  await app.openGrow('Main tent');
+  await app.getControl('Log').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'journal-latest-reading');
+  await app.pressControl('Journal', 'tab');
+  await captureScreen(app, 'journal');
+  await app.getText('pH high').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'journal-amber');
+  await app.pressControl('Log');
+  await app.fillField('pH', '15');
+  await app.fillField('EC', '2,7');
+  await captureScreen(app, 'journal-editor-invalid');
+  await app.pressControl(/^When:/);
+  await captureScreen(app, 'journal-editor-time');
+  await app.pressControl('Done');
+  await app.pressControl('Problem', 'radio');
+  await pickPhoto(app, await createGeotaggedJpeg(page));
+  await captureScreen(app, 'journal-editor-problem');
+});
+
+test('trends and gallery', async ({ app }) => {
+  await app.startWithSampleGrows();
+  await app.openGrow('Cabinet', 'Journal');
+  await app.pressControl(/^Chart:/);
+  await app.pressControl('Humidity', 'radio');
+  await captureScreen(app, 'journal-trend-humidity');
+  await app.pressControl('Photos', 'tab');
+  await captureScreen(app, 'photos');
+  await app
+    .getControl(/^Photo from/)
+    .first()
+    .click();
+  await captureScreen(app, 'photos-viewer');
+  await app.pressControl('Back');
+  await app.pressControl('Compare');
+  await app
+    .getControl(/^Photo from/, 'checkbox')
+    .first()
+    .click();
+  await captureScreen(app, 'photos-select');
+  await app
+    .getControl(/^Photo from/, 'checkbox')
+    .nth(7)
+    .click();
+  await captureScreen(app, 'photos-compare');
+});
+
+test('cloud photo settings', async ({ app }) => {
+  await app.startWithSampleGrows();
+  await app.runDevAction('Go offline');
+  await app.pressControl('Settings', 'tab');
+  await app.pressControl(/^Photo storage/);
+  await app.pressControl(/^Private cloud/, 'radio');
+  await captureScreen(app, 'photos-upload-older');
+  await app.pressControl('Upload');
+  await captureScreen(app, 'photos-queue');
+});
+
+test('empty journal and gallery', async ({ app }) => {
+  await app.startTrial();
+  await app.pressControl('Create your first grow');
+  await app.fillField('Name', 'Tent');
+  await app.pressControl('Create grow');
+  await app.pressControl('Journal', 'tab');
+  await captureScreen(app, 'journal-empty');
+  await app.pressControl('Photos', 'tab');
+  await captureScreen(app, 'photos-empty');
+});
