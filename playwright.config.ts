@@ -50,6 +50,7 @@ export default defineConfig({
       url: `${API_URL}/health`,
       env: SERVER_ENVIRONMENT,
     },
+    { command: 'npm run dev:worker', env: SERVER_ENVIRONMENT },
     {
       ...serverOptions,
       command: `npm run dev:app -- --port ${APP_PORT}`,

@@ -55,8 +55,16 @@ export function queueUploads(database: Database, photoIds: string[]): void {
 }
 
 /** Tracks a copy that another phone may have uploaded. A tracked copy is left as it is. */
-export function trackCloudPhoto(database: Database, photoId: string, status: Status): void {
-  database.insert(cloudPhotos).values({ photoId, status }).onConflictDoNothing().run();
+export function trackCloudPhoto(
+  database: Database,
+  photoId: string,
+  status: Status
+): void {
+  database
+    .insert(cloudPhotos)
+    .values({ photoId, status })
+    .onConflictDoNothing()
+    .run();
 }
 
 /** An upload that was never attempted has left no copy, so it is only forgotten. */

@@ -23,8 +23,13 @@ export interface CloudPhotoCount extends Pick<
   photoCount: number;
 }
 
-export function countByStatus(counts: CloudPhotoCount[], status: CloudPhoto['status']): number {
-  return sumBy(counts, count => (count.status === status ? count.photoCount : 0));
+export function countByStatus(
+  counts: CloudPhotoCount[],
+  status: CloudPhoto['status']
+): number {
+  return sumBy(counts, count =>
+    count.status === status ? count.photoCount : 0
+  );
 }
 
 const FIRST_RETRY_DELAY_MS = 5000;

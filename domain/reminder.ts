@@ -14,11 +14,8 @@ export function getReminderInstant(
   return parseISO(`${date}T${reminderTime}`);
 }
 
-/** The time picker reports midnight as hour 24. */
 export function toReminderTime(hours: number, minutes: number): string {
-  return [hours % 24, minutes]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
+  return [hours, minutes].map(part => String(part).padStart(2, '0')).join(':');
 }
 
 export function listReminderInstants(now: Date, reminderTime: string): Date[] {

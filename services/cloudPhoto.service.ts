@@ -46,5 +46,7 @@ export function queuePhotoDeletions(
 ): void {
   queueFileDeletions(scope, transaction, photos);
   if (isCloudMode())
-    photos.forEach(({ id }) => trackCloudPhoto(transaction, id, 'deletionQueued'));
+    photos.forEach(({ id }) =>
+      trackCloudPhoto(transaction, id, 'deletionQueued')
+    );
 }

@@ -37,10 +37,12 @@ export async function encodePhotoDraft(
     image.uri,
     PHOTO_EDGE_PX
   );
-  const thumbnail = await imageEncoder.encodeJpeg(uri, THUMBNAIL_EDGE_PX).catch(async error => {
- await adapters.fileStorage.deleteFile(uri);
- throw error;
-});
+  const thumbnail = await imageEncoder
+    .encodeJpeg(uri, THUMBNAIL_EDGE_PX)
+    .catch(async error => {
+      await adapters.fileStorage.deleteFile(uri);
+      throw error;
+    });
   return {
     uri,
     thumbnailUri: thumbnail.uri,

@@ -11,7 +11,9 @@ it('shows a watering of pot A only in the history of pot A', async () => {
   await pressControl('Save entry');
 
   const wateringRow = { name: 'Water' };
-  expect(await screen.findByRole('button', wateringRow)).toHaveTextContent(/2\.2 L/);
+  expect(await screen.findByRole('button', wateringRow)).toHaveTextContent(
+    /2\.2 L/
+  );
   await pressControl('Back');
   await pressControl(/^Pot B/);
   expect(await screen.findByText('Nothing logged yet')).toBeOnTheScreen();

@@ -1,7 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useSettingsStore } from '@/stores/settings.store';
-import { createJournalDevice, getTimeDaysAgo, type JournalDevice } from '../support/journalDevice';
-import { fillField, openGrow, pressControl, renderApp } from '../support/renderApp';
+import {
+  createJournalDevice,
+  getTimeDaysAgo,
+  type JournalDevice,
+} from '../support/journalDevice';
+import {
+  fillField,
+  openGrow,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import { setEntitlement } from '../support/testDevice';
 
 let device: JournalDevice;
@@ -21,11 +30,18 @@ it('saves a feed above the EC range and shows it as one amber row', async () => 
   expect(screen.getByText('Above this week’s 1.0–1.4')).toBeOnTheScreen();
   await pressControl('Save entry');
 
-  expect(await screen.findByRole('button', { name: /^Feed · 2 pots/ })).toHaveTextContent(/4\.4 L · EC 1\.7.*EC high/);
+  expect(
+    await screen.findByRole('button', { name: /^Feed · 2 pots/ })
+  ).toHaveTextContent(/4\.4 L · EC 1\.7.*EC high/);
 });
 
 it('changes no untouched value when an entry is edited in imperial units', async () => {
-  await device.addEntry({ type: 'climate', tempC: 24.37, rh: 60, time: getTimeDaysAgo(2) });
+  await device.addEntry({
+    type: 'climate',
+    tempC: 24.37,
+    rh: 60,
+    time: getTimeDaysAgo(2),
+  });
   useSettingsStore.setState({ unitSystem: 'imperial' });
   await openJournal();
   await pressControl(/^Climate/);
@@ -33,7 +49,9 @@ it('changes no untouched value when an entry is edited in imperial units', async
   await pressControl('Save entry');
   await screen.findByText('Entry saved');
 
-  expect(device.listBatches()).toMatchObject([{ tempC: 24.37, rh: 55, ...getTimeDaysAgo(2) }]);
+  expect(device.listBatches()).toMatchObject([
+    { tempC: 24.37, rh: 55, ...getTimeDaysAgo(2) },
+  ]);
 });
 
 it('back-dates an entry to 00:30 when the clock reports hour 24', async () => {
@@ -41,7 +59,13 @@ it('back-dates an entry to 00:30 when the clock reports hour 24', async () => {
   await pressControl('Log');
   await pressControl('When: Today, 07:00');
   await pressControl('Time: 07:00');
-  await act(async () => fireEvent(screen.UNSAFE_getByProps({ use24HourClock: true, visible: true }), 'confirm', { hours: 24, minutes: 30 }));
+  await act(async () =>
+    fireEvent(
+      screen.UNSAFE_getByProps({ use24HourClock: true, visible: true }),
+      'confirm',
+      { hours: 24, minutes: 30 }
+    )
+  );
   await pressControl('Done');
   await pressControl('Save entry');
 
@@ -76,7 +100,9 @@ it('counts the readings of the chosen chart that are on target', async () => {
   await pressControl('Chart: pH in');
   await pressControl('EC in', 'radio');
 
-  expect(await screen.findByText('Target 1.0–1.4 · 1 of 2 on target')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Target 1.0–1.4 · 1 of 2 on target')
+  ).toBeOnTheScreen();
 });
 
 it('shows a logged reading beside its target on Today', async () => {

@@ -1,8 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { setPhotoMode } from '@/services/cloudPhoto.service';
-import { createJournalDevice, failFileWrites, getTimeDaysAgo, type JournalDevice } from '../support/journalDevice';
-import { fillField, openGrow, pressControl, renderApp } from '../support/renderApp';
+import {
+  createJournalDevice,
+  failFileWrites,
+  getTimeDaysAgo,
+  type JournalDevice,
+} from '../support/journalDevice';
+import {
+  fillField,
+  openGrow,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 
 let device: JournalDevice;
 beforeEach(async () => {
@@ -39,7 +49,9 @@ it('keeps the form after a full disk, so that saving again works', async () => {
   await pressControl('Save entry');
   await screen.findByText('Entry saved');
 
-  expect(device.listBatches()).toMatchObject([{ note: 'Spots', photos: [{ height: 2048 }] }]);
+  expect(device.listBatches()).toMatchObject([
+    { note: 'Spots', photos: [{ height: 2048 }] },
+  ]);
 });
 
 it('compares two photos, the older one first, with the days between', async () => {
@@ -52,7 +64,9 @@ it('compares two photos, the older one first, with the days between', async () =
   await pressControl('Photo from 29 May 2027', 'checkbox');
 
   expect(await screen.findByText('14 days apart')).toBeOnTheScreen();
-  expect(screen.getAllByText(/^Day \d+$/).map(text => text.props.children)).toEqual(['Day 13', 'Day 27']);
+  expect(
+    screen.getAllByText(/^Day \d+$/).map(text => text.props['children'])
+  ).toEqual(['Day 13', 'Day 27']);
 });
 
 it('says so in the viewer when the file of a photo is missing', async () => {
@@ -62,9 +76,13 @@ it('says so in the viewer when the file of a photo is missing', async () => {
   await openGrow('Tent', 'Photos');
   await pressControl('Photo from 12 June 2027');
   await screen.findByText('1 of 1');
-  await act(async () => fireEvent(screen.UNSAFE_getAllByType(Image).at(-1)!, 'error'));
+  await act(async () =>
+    fireEvent(screen.UNSAFE_getAllByType(Image).at(-1)!, 'error')
+  );
 
-  expect(await screen.findByText(/^This photo is not on this phone/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^This photo is not on this phone/)
+  ).toBeOnTheScreen();
 });
 
 it('asks before uploading older photos', async () => {
@@ -75,7 +93,9 @@ it('asks before uploading older photos', async () => {
   await pressControl(/^Private cloud/, 'radio');
   await pressControl('Only new photos');
 
-  expect(await screen.findByText('1 photo is only on this phone')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('1 photo is only on this phone')
+  ).toBeOnTheScreen();
   expect(device.cloudBodies.size).toBe(0);
 });
 

@@ -18,5 +18,11 @@ it('accepts a value on the edge of its range, and a blank', () => {
 });
 
 it('never reports an EC whose target excludes the source water', () => {
-  expect(listReadingAlerts({ ph: null, ecIn: 3, targets: { ...targets, isEcAdded: true } })).toEqual([]);
+  expect(
+    listReadingAlerts({
+      ph: null,
+      ecIn: 3,
+      targets: { ...targets, isEcAdded: true },
+    })
+  ).toEqual([]);
 });

@@ -6,7 +6,12 @@ import { deleteEntry } from '@/services/entry.service';
 import { changeGrow } from '@/services/grow.service';
 import { pickPhotoDrafts } from '@/services/photoDraft.service';
 import { TODAY } from '../support/builders';
-import { createJournalDevice, failFileWrites, getTimeDaysAgo, type JournalDevice } from '../support/journalDevice';
+import {
+  createJournalDevice,
+  failFileWrites,
+  getTimeDaysAgo,
+  type JournalDevice,
+} from '../support/journalDevice';
 import { failStatements, setEntitlement } from '../support/testDevice';
 
 let device: JournalDevice;
@@ -44,25 +49,34 @@ describe('saveEntry', () => {
 
   it('gives plain water no doses and no EC target', async () => {
     await device.addFeed({ type: 'watering' });
-    expect(device.listBatches()[0]).toMatchObject({ doses: [], targets: { ec: null } });
+    expect(device.listBatches()[0]).toMatchObject({
+      doses: [],
+      targets: { ec: null },
+    });
   });
 
   it('keeps the doses and targets of a feed that is edited after the recipe changed', async () => {
     const batchId = await device.addFeed();
     changeGrow(device.scope, device.state.grow, { recipe: null });
     await device.addFeed({ batchId, ph: 6.1 });
-    expect(device.listBatches()).toMatchObject([{ ph: 6.1, doses: [{ mlPerL: 2 }], targets: { ec: { max: 1.4 } } }]);
+    expect(device.listBatches()).toMatchObject([
+      { ph: 6.1, doses: [{ mlPerL: 2 }], targets: { ec: { max: 1.4 } } },
+    ]);
   });
 
   it('takes the targets of the new week, and keeps the doses, when a feed is re-dated', async () => {
     const batchId = await device.addFeed();
     await device.addFeed({ batchId, time: getTimeDaysAgo(7) });
-    expect(device.listBatches()).toMatchObject([{ doses: [{ mlPerL: 2 }], targets: { ec: { max: 1 } } }]);
+    expect(device.listBatches()).toMatchObject([
+      { doses: [{ mlPerL: 2 }], targets: { ec: { max: 1 } } },
+    ]);
   });
 
   it('is refused after expiry, before any file is written', async () => {
     setEntitlement(device, 'plus', 'expired');
-    await expect(device.addPhoto()).rejects.toMatchObject({ code: 'read_only' });
+    await expect(device.addPhoto()).rejects.toMatchObject({
+      code: 'read_only',
+    });
     expect(device.listStoredUris()).toEqual([]);
   });
 });
@@ -77,35 +91,51 @@ describe('saveEntry with photos', () => {
   });
 
   it('keeps the date on which the photo was taken', async () => {
-    device.adapters.photoPicker.selection = [{ ...DEFAULT_FAKE_IMAGE, exif: { DateTimeOriginal: '2027:06:01 23:30:00' } }];
+    device.adapters.photoPicker.selection = [
+      {
+        ...DEFAULT_FAKE_IMAGE,
+        exif: { DateTimeOriginal: '2027:06:01 23:30:00' },
+      },
+    ];
     const { batchId } = await device.addPhoto();
     await device.addEntry({ type: 'photo', batchId, time: getTimeDaysAgo(2) });
-    expect(device.listBatches()[0]?.photos).toMatchObject([{ date: '2027-06-01' }]);
+    expect(device.listBatches()[0]?.photos).toMatchObject([
+      { date: '2027-06-01' },
+    ]);
   });
 
   it('moves a photo with no date of its own along with its entry', async () => {
     const { batchId } = await device.addPhoto();
     await device.addEntry({ type: 'photo', batchId, time: getTimeDaysAgo(2) });
-    expect(device.listBatches()[0]?.photos).toMatchObject([{ date: '2027-06-10' }]);
+    expect(device.listBatches()[0]?.photos).toMatchObject([
+      { date: '2027-06-10' },
+    ]);
   });
 
   it('refuses a 21st photo', async () => {
     device.adapters.photoPicker.selection = Array(11).fill(DEFAULT_FAKE_IMAGE);
     const { batchId } = await device.addPhoto();
     device.adapters.photoPicker.selection.pop();
-    await expect(device.addPhoto({ batchId })).rejects.toMatchObject({ code: 'too_many_photos' });
+    await expect(device.addPhoto({ batchId })).rejects.toMatchObject({
+      code: 'too_many_photos',
+    });
   });
 
-  it.each([0, 1, 2, 3])('leaves nothing when the disk is full after %d files', async allowedCount => {
-    device.adapters.photoPicker.selection = Array(2).fill(DEFAULT_FAKE_IMAGE);
-    const newPhotos = await pickPhotoDrafts(device.scope, 'library', 2);
-    failFileWrites(device, allowedCount);
+  it.each([0, 1, 2, 3])(
+    'leaves nothing when the disk is full after %d files',
+    async allowedCount => {
+      device.adapters.photoPicker.selection = Array(2).fill(DEFAULT_FAKE_IMAGE);
+      const newPhotos = await pickPhotoDrafts(device.scope, 'library', 2);
+      failFileWrites(device, allowedCount);
 
-    await expect(device.addEntry({ type: 'photo', newPhotos })).rejects.toThrow('no space');
+      await expect(
+        device.addEntry({ type: 'photo', newPhotos })
+      ).rejects.toThrow('no space');
 
-    expect(device.listBatches()).toEqual([]);
-    expect(device.listStoredUris()).toEqual([]);
-  });
+      expect(device.listBatches()).toEqual([]);
+      expect(device.listStoredUris()).toEqual([]);
+    }
+  );
 
   it.each([
     'insert into "file_deletions"',
@@ -116,18 +146,23 @@ describe('saveEntry with photos', () => {
     'insert into "photos"',
     'insert into "cloud_photos"',
     'commit',
-  ])('leaves an edited entry and its files unchanged when `%s` fails', async statement => {
-    setPhotoMode(device.scope, 'cloud');
-    const { id, batchId } = await device.addPhoto();
-    const batches = device.listBatches();
-    const uris = device.listStoredUris();
-    failStatements(device, new RegExp(`^${statement}`));
+  ])(
+    'leaves an edited entry and its files unchanged when `%s` fails',
+    async statement => {
+      setPhotoMode(device.scope, 'cloud');
+      const { id, batchId } = await device.addPhoto();
+      const batches = device.listBatches();
+      const uris = device.listStoredUris();
+      failStatements(device, new RegExp(`^${statement}`));
 
-    await expect(device.addPhoto({ batchId, note: 'Edited', removedPhotoIds: [id] })).rejects.toThrow();
+      await expect(
+        device.addPhoto({ batchId, note: 'Edited', removedPhotoIds: [id] })
+      ).rejects.toThrow();
 
-    expect(device.listBatches()).toEqual(batches);
-    expect(device.listStoredUris()).toEqual(uris);
-  });
+      expect(device.listBatches()).toEqual(batches);
+      expect(device.listStoredUris()).toEqual(uris);
+    }
+  );
 });
 
 describe('deleteEntry', () => {
@@ -137,7 +172,9 @@ describe('deleteEntry', () => {
   });
 
   it('restores the entry and its photos on Undo', async () => {
-    const { batchId } = await device.addPhoto({ potIds: [device.potA, device.potB] });
+    const { batchId } = await device.addPhoto({
+      potIds: [device.potA, device.potB],
+    });
     const batches = device.listBatches();
     await deleteEntry(device.scope, batchId)!();
     expect(device.listBatches()).toEqual(batches);

@@ -8,19 +8,26 @@ it('leaves only the re-encoded photo and its thumbnail', async () => {
   expect(device.listCachedUris()).toEqual([draft?.uri, draft?.thumbnailUri]);
 });
 
-it.each([0, 1, 2, 3])('leaves no file when encoding fails after %d images', async encodedCount => {
-  const device = await createJournalDevice();
-  device.adapters.photoPicker.selection = Array(2).fill(DEFAULT_FAKE_IMAGE);
-  failFileWrites(device, 2 + encodedCount);
+it.each([0, 1, 2, 3])(
+  'leaves no file when encoding fails after %d images',
+  async encodedCount => {
+    const device = await createJournalDevice();
+    device.adapters.photoPicker.selection = Array(2).fill(DEFAULT_FAKE_IMAGE);
+    failFileWrites(device, 2 + encodedCount);
 
-  await expect(pickPhotoDrafts(device.scope, 'library', 2)).rejects.toMatchObject({ code: 'photo_encoding_failed' });
-  expect(device.listCachedUris()).toEqual([]);
-});
+    await expect(
+      pickPhotoDrafts(device.scope, 'library', 2)
+    ).rejects.toMatchObject({ code: 'photo_encoding_failed' });
+    expect(device.listCachedUris()).toEqual([]);
+  }
+);
 
 it('refuses more photos than `maxCount`', async () => {
   const device = await createJournalDevice();
   device.adapters.photoPicker.selection = Array(2).fill(DEFAULT_FAKE_IMAGE);
 
-  await expect(pickPhotoDrafts(device.scope, 'library', 1)).rejects.toMatchObject({ code: 'too_many_photos' });
+  await expect(
+    pickPhotoDrafts(device.scope, 'library', 1)
+  ).rejects.toMatchObject({ code: 'too_many_photos' });
   expect(device.listCachedUris()).toEqual([]);
 });

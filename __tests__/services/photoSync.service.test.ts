@@ -1,14 +1,24 @@
-import { countCloudPhotos, requeueRefusedUploads } from '@/database/cloudPhoto.repository';
+import {
+  countCloudPhotos,
+  requeueRefusedUploads,
+} from '@/database/cloudPhoto.repository';
 import { useDevStore } from '@/dev/dev.store';
 import { openAccountScope } from '@/services/accountScope';
-import { removeCloudCopies, setPhotoMode, uploadDeviceOnlyPhotos } from '@/services/cloudPhoto.service';
+import {
+  removeCloudCopies,
+  setPhotoMode,
+  uploadDeviceOnlyPhotos,
+} from '@/services/cloudPhoto.service';
 import { deleteEntry } from '@/services/entry.service';
 import { removeGrow } from '@/services/grow.service';
 import { getPhotoUri, reservePhotoFiles } from '@/services/photoFile.service';
 import { PhotoSyncWorker } from '@/services/photoSync.service';
 import { recoverPhotoFiles } from '@/services/photoTransfer.service';
 import { buildErrorResponse } from '../support/fakeApiServer';
-import { createJournalDevice, type JournalDevice } from '../support/journalDevice';
+import {
+  createJournalDevice,
+  type JournalDevice,
+} from '../support/journalDevice';
 import { setEntitlement, signInOnDevice } from '../support/testDevice';
 
 let device: JournalDevice;
@@ -16,7 +26,9 @@ let worker: PhotoSyncWorker;
 
 beforeEach(async () => {
   device = await createJournalDevice();
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   await startWorker();
 });
 
@@ -53,7 +65,10 @@ async function addUploadedPhoto() {
 }
 
 const countUploads = () => device.server.listRequests('PUT /photos/').length;
-const deleteStoredFiles = () => device.adapters.fileStorage.deleteDirectory(device.adapters.fileStorage.documentUri);
+const deleteStoredFiles = () =>
+  device.adapters.fileStorage.deleteDirectory(
+    device.adapters.fileStorage.documentUri
+  );
 
 describe('in device mode', () => {
   it('keeps the files of a deleted entry until Undo has passed', async () => {
@@ -74,15 +89,25 @@ describe('in device mode', () => {
 
   it('deletes the files of a photo that an edit removed', async () => {
     const { id, batchId } = await device.addPhoto();
-    await device.addEntry({ type: 'note', note: 'Blurred', batchId, removedPhotoIds: [id] });
+    await device.addEntry({
+      type: 'note',
+      note: 'Blurred',
+      batchId,
+      removedPhotoIds: [id],
+    });
     await advanceSeconds(60);
     expect(device.listStoredUris()).toEqual([]);
   });
 
   it('deletes the files of an unfinished write only at the next start', async () => {
     const { scope, adapters } = device;
-    reservePhotoFiles(scope.database, [{ path: 'a.jpg', thumbnailPath: 'b.jpg' }]);
-    await adapters.fileStorage.writeFile(getPhotoUri(scope, 'a.jpg'), new Uint8Array(1));
+    reservePhotoFiles(scope.database, [
+      { path: 'a.jpg', thumbnailPath: 'b.jpg' },
+    ]);
+    await adapters.fileStorage.writeFile(
+      getPhotoUri(scope, 'a.jpg'),
+      new Uint8Array(1)
+    );
     await advanceSeconds(3600);
     expect(device.listStoredUris()).toHaveLength(1);
     await restartWorker();
@@ -92,13 +117,17 @@ describe('in device mode', () => {
   it('sends no request for a photo that is added and deleted', async () => {
     deleteEntry(device.scope, (await device.addPhoto()).batchId);
     await advanceSeconds(120);
-    expect(device.server.requests.filter(({ url }) => url?.startsWith('/photos'))).toEqual([]);
+    expect(
+      device.server.requests.filter(({ url }) => url?.startsWith('/photos'))
+    ).toEqual([]);
   });
 
   it('does not ask the server for a missing photo', async () => {
     const photo = await device.addPhoto();
     await deleteStoredFiles();
-    await expect(recoverPhotoFiles(device.scope, photo, new AbortController().signal)).rejects.toMatchObject({ code: 'photo_not_found' });
+    await expect(
+      recoverPhotoFiles(device.scope, photo, new AbortController().signal)
+    ).rejects.toMatchObject({ code: 'photo_not_found' });
     expect(device.server.listRequests('GET /photos/')).toEqual([]);
   });
 
@@ -127,7 +156,9 @@ describe('in cloud mode', () => {
   });
 
   it('retries after 5, 10, 20 and 40 seconds', async () => {
-    device.server.setRoute('PUT /photos/', () => buildErrorResponse(503, 'storage_unavailable'));
+    device.server.setRoute('PUT /photos/', () =>
+      buildErrorResponse(503, 'storage_unavailable')
+    );
     await device.addPhoto();
     await worker.processQueue();
     const uploadCounts = [];
@@ -140,30 +171,43 @@ describe('in cloud mode', () => {
 
   it('refreshes a refused access token and uploads again', async () => {
     device.server.setRoute('PUT /photos/', () =>
-      device.server.listRequests('POST /auth/refresh').length > 0 ? { status: 204 } : buildErrorResponse(401, 'invalid_access_token')
+      device.server.listRequests('POST /auth/refresh').length > 0
+        ? { status: 204 }
+        : buildErrorResponse(401, 'invalid_access_token')
     );
     await device.addPhoto();
     await worker.processQueue();
-    expect(countCloudPhotos(device.scope.database)).toMatchObject([{ status: 'uploaded' }]);
+    expect(countCloudPhotos(device.scope.database)).toMatchObject([
+      { status: 'uploaded' },
+    ]);
   });
 
   it.each([
     [415, 'unsupported_file_type', 'refused'],
     [503, 'storage_unavailable', 'uploadQueued'],
-  ] as const)('is not blocked by a photo that gets a %d', async (httpStatus, code, status) => {
-    const { id } = await device.addPhoto();
-    await device.addPhoto();
-    device.server.setRoute('PUT /photos/', ({ url }) => (url?.endsWith(id) ? buildErrorResponse(httpStatus, code) : { status: 204 }));
-    await worker.processQueue();
-    await advanceSeconds(5);
-    expect(countCloudPhotos(device.scope.database)).toMatchObject([
-      { status, photoCount: 1 },
-      { status: 'uploaded', photoCount: 1 },
-    ]);
-  });
+  ] as const)(
+    'is not blocked by a photo that gets a %d',
+    async (httpStatus, code, status) => {
+      const { id } = await device.addPhoto();
+      await device.addPhoto();
+      device.server.setRoute('PUT /photos/', ({ url }) =>
+        url?.endsWith(id)
+          ? buildErrorResponse(httpStatus, code)
+          : { status: 204 }
+      );
+      await worker.processQueue();
+      await advanceSeconds(5);
+      expect(countCloudPhotos(device.scope.database)).toMatchObject([
+        { status, photoCount: 1 },
+        { status: 'uploaded', photoCount: 1 },
+      ]);
+    }
+  );
 
   it('sends a refused photo again only on request', async () => {
-    device.server.setRoute('PUT /photos/', () => buildErrorResponse(403, 'photo_quota_exceeded'));
+    device.server.setRoute('PUT /photos/', () =>
+      buildErrorResponse(403, 'photo_quota_exceeded')
+    );
     await device.addPhoto();
     await advanceSeconds(600);
     expect(countUploads()).toBe(1);
@@ -187,7 +231,11 @@ describe('in cloud mode', () => {
       return { status: 204 };
     });
     await advanceSeconds(120);
-    expect(device.server.listRequests('PUT /photos/').map(({ signal }) => signal?.aborted)).toEqual([true]);
+    expect(
+      device.server
+        .listRequests('PUT /photos/')
+        .map(({ signal }) => signal?.aborted)
+    ).toEqual([true]);
     expect(countCloudPhotos(device.scope.database)).toEqual([]);
   });
 
@@ -229,7 +277,12 @@ describe('in cloud mode', () => {
 
   it('fetches a missing photo back and rebuilds its thumbnail', async () => {
     const photo = await addUploadedPhoto();
-    const readFiles = () => Promise.all(device.listStoredUris().map(uri => device.adapters.fileStorage.readFile(uri)));
+    const readFiles = () =>
+      Promise.all(
+        device
+          .listStoredUris()
+          .map(uri => device.adapters.fileStorage.readFile(uri))
+      );
     const files = await readFiles();
     await deleteStoredFiles();
     await recoverPhotoFiles(device.scope, photo, new AbortController().signal);

@@ -5,7 +5,10 @@ import { createSampleGrow, type SampleGrow } from '@/dev/samples/sampleGrow';
 import { toEntryTime } from '@/domain/entryBatch';
 import { addDays } from '@/domain/localDate';
 import { saveEntry, type EntryValues } from '@/services/entry.service';
-import { discardPhotoDrafts, pickPhotoDrafts } from '@/services/photoDraft.service';
+import {
+  discardPhotoDrafts,
+  pickPhotoDrafts,
+} from '@/services/photoDraft.service';
 import { buildRecipe, buildRecipeWeek, TODAY } from './builders';
 import { buildErrorResponse } from './fakeApiServer';
 import { createSubscribedDevice, type TestDevice } from './testDevice';
@@ -23,7 +26,9 @@ function servePhotos({ server }: TestDevice) {
     return { status: 204 };
   });
   server.setRoute('GET /photos/', ({ url }) =>
-    bodies.has(url!) ? { status: 200, data: bodies.get(url!) } : buildErrorResponse(404, 'photo_not_found')
+    bodies.has(url!)
+      ? { status: 200, data: bodies.get(url!) }
+      : buildErrorResponse(404, 'photo_not_found')
   );
   server.setRoute('DELETE /photos/', ({ url }) => {
     bodies.delete(url!);
@@ -42,20 +47,28 @@ export async function createJournalDevice(fields: Partial<SampleGrow> = {}) {
     potCount: 2,
     potVolumeL: 11,
     recipe: buildRecipe([
-      buildRecipeWeek({ week: 1, ecMin: 0.8, ecMax: 1, doses: [{ product: 'Grow', mlPerL: 1 }] }),
+      buildRecipeWeek({
+        week: 1,
+        ecMin: 0.8,
+        ecMax: 1,
+        doses: [{ product: 'Grow', mlPerL: 1 }],
+      }),
       buildRecipeWeek({ week: 2, ecMin: 1, ecMax: 1.4 }),
     ]),
     ...fields,
   });
   const state = findGrowState(scope.database, growId, TODAY)!;
-  const addEntry = (values: Omit<EntryValues, 'growId'>) => saveEntry(scope, { growId, ...values });
+  const addEntry = (values: Omit<EntryValues, 'growId'>) =>
+    saveEntry(scope, { growId, ...values });
 
   /** Saves a photo entry with the picker's selection, and returns its first photo. */
   async function addPhoto(values: Partial<EntryValues> = {}) {
     const newPhotos = await pickPhotoDrafts(scope, 'library', 20);
     const batchId = await addEntry({ type: 'photo', newPhotos, ...values });
     await discardPhotoDrafts(scope, newPhotos);
-    return listPhotos(scope.database, { growId }).findLast(photo => photo.batchId === batchId)!;
+    return listPhotos(scope.database, { growId }).findLast(
+      photo => photo.batchId === batchId
+    )!;
   }
 
   return {
@@ -70,12 +83,20 @@ export async function createJournalDevice(fields: Partial<SampleGrow> = {}) {
     addFeed: (values: Partial<EntryValues> = {}) =>
       addEntry({
         type: 'feed',
-        volumes: [{ potIds: state.pots.map(pot => pot.id), defaultVolumeL: 2, volumeL: 2 }],
+        volumes: [
+          {
+            potIds: state.pots.map(pot => pot.id),
+            defaultVolumeL: 2,
+            volumeL: 2,
+          },
+        ],
         ...values,
       }),
     listBatches: () => readJournalPage(scope.database, { growId }).batches,
-    listStoredUris: () => adapters.fileStorage.listUris(adapters.fileStorage.documentUri),
-    listCachedUris: () => adapters.fileStorage.listUris(adapters.fileStorage.cacheUri),
+    listStoredUris: () =>
+      adapters.fileStorage.listUris(adapters.fileStorage.documentUri),
+    listCachedUris: () =>
+      adapters.fileStorage.listUris(adapters.fileStorage.cacheUri),
   };
 }
 

@@ -5,7 +5,11 @@ import { SettingsRow } from '@/components/settings/SettingsRow';
 import { TextButton } from '@/components/ui';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import { countCloudPhotos, countDeviceOnlyPhotos, requeueRefusedUploads } from '@/database/cloudPhoto.repository';
+import {
+  countCloudPhotos,
+  countDeviceOnlyPhotos,
+  requeueRefusedUploads,
+} from '@/database/cloudPhoto.repository';
 import { countByStatus } from '@/domain/cloudPhoto';
 import type { PhotoMode } from '@/domain/settings';
 import { useCloudPhotoQueue } from '@/hooks/photos/useCloudPhotos';
@@ -41,7 +45,9 @@ export function PhotoSettings() {
     action: 'uploadOlder' | 'removeCopies'
   ): Promise<void> {
     const isRemoval = action === 'removeCopies';
-    const count = isRemoval ? countByStatus(countCloudPhotos(database), 'uploaded') : countDeviceOnlyPhotos(database);
+    const count = isRemoval
+      ? countByStatus(countCloudPhotos(database), 'uploaded')
+      : countDeviceOnlyPhotos(database);
     if (count === 0) return;
     const isConfirmed = await requestConfirmation({
       title: t(`photos.settings.${action}.title`),
@@ -71,17 +77,23 @@ export function PhotoSettings() {
         getHint={mode => t(`photos.settings.modeHints.${mode}`)}
         onChange={changeMode}
       />
-      {QUEUED_STATUSES.filter(status => countByStatus(counts, status) > 0).map(status => (
-        <SettingsRow
-          key={status}
-          icon={isOnline ? 'sync-outline' : 'cloud-offline-outline'}
-          tone="blue"
-          title={t(`photos.settings.${status}`, { count: countByStatus(counts, status) })}
-          subtitle={t(
-            isOnline ? 'photos.settings.inProgress' : 'photos.settings.waiting'
-          )}
-        />
-      ))}
+      {QUEUED_STATUSES.filter(status => countByStatus(counts, status) > 0).map(
+        status => (
+          <SettingsRow
+            key={status}
+            icon={isOnline ? 'sync-outline' : 'cloud-offline-outline'}
+            tone="blue"
+            title={t(`photos.settings.${status}`, {
+              count: countByStatus(counts, status),
+            })}
+            subtitle={t(
+              isOnline
+                ? 'photos.settings.inProgress'
+                : 'photos.settings.waiting'
+            )}
+          />
+        )
+      )}
       {counts.map(
         ({ errorCode, photoCount }) =>
           errorCode && (

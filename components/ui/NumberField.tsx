@@ -43,7 +43,8 @@ export function NumberField({
 }: NumberFieldProps) {
   const { t } = useTranslation();
   const preferences = useUnitPreferences();
-  const { formatEditableValue, formatValue, formatQuantity } = useFormatter();
+  const { formatEditableValue, formatNumber, formatValue, formatQuantity } =
+    useFormatter();
   const unit = getUnit(rule.quantity, preferences);
   const text =
     typeof value === 'number'
@@ -62,15 +63,15 @@ export function NumberField({
     }
     if (code !== 'outOfRange') return t(`errors.fields.${code}`);
     const { min, max } = roundRangeInward(rule, unit);
-    return t(
-      rule.quantity === 'ph'
-        ? 'errors.fields.phOutOfRange'
-        : 'errors.fields.outOfRange',
-      {
-        min: formatValue(min, rule.quantity),
-        max: formatQuantity(max, rule.quantity),
-      }
-    );
+    if (rule.quantity === 'ph')
+      return t('errors.fields.phOutOfRange', {
+        min: formatNumber(min, unit.decimals),
+        max: formatNumber(max, unit.decimals),
+      });
+    return t('errors.fields.outOfRange', {
+      min: formatValue(min, rule.quantity),
+      max: formatQuantity(max, rule.quantity),
+    });
   }
 
   return (

@@ -68,7 +68,15 @@ export class ExpoFileStorage implements FileStorage {
   }
 
   async appendFile(uri: string, bytes: Uint8Array): Promise<void> {
-    prepareDestination(uri).write(bytes, { append: true });
+    const file = prepareDestination(uri);
+    if (!file.exists) file.create();
+    // On iOS, `write` with `append` uses a call that cannot report a full disk as an error.
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   }
 
   async copyFile(sourceUri: string, destinationUri: string): Promise<void> {

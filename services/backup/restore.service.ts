@@ -9,7 +9,7 @@ import { useSettingsStore } from '@/stores/settings.store';
 import { runGuardedWrite, type AccountScope } from '../accountScope';
 import { AppError } from '../errors';
 import { deleteFiles } from '../photoDraft.service';
-import { getPhotoUri } from '../photoFile.service';
+import { getPhotoUri, RESERVED_QUEUE_TIME } from '../photoFile.service';
 import {
   assertWithinLimit,
   getPhotoFileName,
@@ -69,10 +69,9 @@ export async function restoreBackup(
   );
 
   // Queued first, so that the files are also removed if the app is killed midway.
-  const queuedAt = scope.adapters.clock.getNow().getTime();
   runGuardedWrite(scope, transaction => {
     for (const path of paths)
-      upsertFileDeletion(transaction, { path, queuedAt });
+      upsertFileDeletion(transaction, { path, queuedAt: RESERVED_QUEUE_TIME });
   });
 
   let insertedRowCount: number;

@@ -7,7 +7,9 @@ describe.each([ExpoFileStorage, FakeFileStorage])('%p', Storage => {
   const directoryUri = `${storage.documentUri}photos/account/`;
   const uri = `${directoryUri}a.jpg`;
   const nestedUri = `${directoryUri}nested/b.jpg`;
-  const readBytes = async (fileUri: string) => [...(await storage.readFile(fileUri))];
+  const readBytes = async (fileUri: string) => [
+    ...(await storage.readFile(fileUri)),
+  ];
 
   beforeEach(async () => {
     await storage.deleteDirectory(directoryUri);
