@@ -32,6 +32,7 @@ export async function runAiRequest<Result>(
   sendRequest: (signal: AbortSignal) => Promise<Result>
 ): Promise<Result> {
   if (!hasAiConsent()) throw new AppError('consent_required');
+  if (signal.aborted) throw new CanceledError();
 
   const controller = new AbortController();
   const abortRequest = () => controller.abort();

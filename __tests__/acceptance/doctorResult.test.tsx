@@ -43,7 +43,7 @@ it('shows a badge for each treatment in the UK, with its scope and date', () => 
 
 it('shows the stage warning of a treatment', () => {
   expect(
-    screen.getByText(/Never put sulphur on the flowers/)
+    screen.getByText(/Sulphur: never put sulphur on the flowers/)
   ).toBeOnTheScreen();
 });
 

@@ -6,6 +6,7 @@ import {
   FormBody,
   Row,
 } from '@/components/ui';
+import { isRetryable } from '@/domain/aiFailure';
 import type { AiRequest } from '@/hooks/ai/useAiRequest';
 import { AiFailureNotice } from './AiFailureNotice';
 import { AiGuard } from './AiGuard';
@@ -22,9 +23,8 @@ export function AiRequestForm({
   children,
 }: AiRequestFormProps) {
   const { t } = useTranslation();
-  const idleLabel = t(
-    failure && failure !== 'offline' ? 'common.retry' : `ai.${feature}.send`
-  );
+  const isRetry = failure && failure !== 'offline' && isRetryable(failure);
+  const idleLabel = t(isRetry ? 'common.retry' : `ai.${feature}.send`);
   const footer = (
     <AiGuard feature={feature}>
       {failure && <AiFailureNotice failure={failure} />}

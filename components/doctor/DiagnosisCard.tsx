@@ -4,7 +4,7 @@ import type { DiagnosisDetails } from '@/database/diagnosis.repository';
 import { useDiagnosisLabels } from '@/hooks/ai/useDiagnosisLabels';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
-import { DiagnosisThumbnail } from './DiagnosisThumbnail';
+import { DiagnosisPhoto } from './DiagnosisPhoto';
 
 interface DiagnosisCardProps {
   diagnosis: DiagnosisDetails;
@@ -19,7 +19,7 @@ export function DiagnosisCard({ diagnosis, onPress }: DiagnosisCardProps) {
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <DiagnosisThumbnail diagnosis={diagnosis} />
+        <DiagnosisPhoto isThumbnail diagnosis={diagnosis} />
         <Column fill>
           <AppText variant="section">{labels.headline}</AppText>
           <AppText variant="caption" color="muted" numberOfLines={1}>

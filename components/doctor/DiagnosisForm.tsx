@@ -72,7 +72,7 @@ export function DiagnosisForm({
       <Card>
         <ChoiceField
           label={t('settings.region.title')}
-          hint={t('ai.doctor.regionHint')}
+          hint={t('settings.region.description')}
           error={region.fieldState.error && t('ai.doctor.regionRequired')}
           options={REGIONS}
           getLabel={option => t(`settings.region.labels.${option ?? 'none'}`)}

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +5,9 @@ import { AppText, Column, Row, Sheet, Touchable } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
 import type { DiagnosisDetails } from '@/database/diagnosis.repository';
 import { useDiagnosisLabels } from '@/hooks/ai/useDiagnosisLabels';
-import { usePhotoDisplayUri } from '@/hooks/photos/usePhotoQueries';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
-import { DiagnosisThumbnail } from './DiagnosisThumbnail';
+import { DiagnosisPhoto } from './DiagnosisPhoto';
 
 interface DiagnosisHeadlineProps {
   diagnosis: DiagnosisDetails;
@@ -20,9 +18,8 @@ export function DiagnosisHeadline({ diagnosis }: DiagnosisHeadlineProps) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const labels = useDiagnosisLabels(diagnosis);
-  const photoUri = usePhotoDisplayUri(diagnosis.path);
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
-  const { result, width, height } = diagnosis;
+  const { result } = diagnosis;
   const [problem] = result.problems;
 
   return (
@@ -32,7 +29,7 @@ export function DiagnosisHeadline({ diagnosis }: DiagnosisHeadlineProps) {
         onPress={() => setIsPhotoOpen(true)}
         style={styles.photo}
       >
-        <DiagnosisThumbnail diagnosis={diagnosis} />
+        <DiagnosisPhoto isThumbnail diagnosis={diagnosis} />
       </Touchable>
       <Column fill>
         <AppText variant="overline" color="muted">
@@ -69,11 +66,7 @@ export function DiagnosisHeadline({ diagnosis }: DiagnosisHeadlineProps) {
           title={t('ai.diagnosis.photoTitle')}
           onClose={() => setIsPhotoOpen(false)}
         >
-          <Image
-            source={photoUri}
-            cachePolicy="memory"
-            style={[styles.photo, { aspectRatio: width / height }]}
-          />
+          <DiagnosisPhoto diagnosis={diagnosis} />
         </Sheet>
       )}
     </Row>

@@ -20,6 +20,7 @@ import { useDiagnosisLabels } from '@/hooks/ai/useDiagnosisLabels';
 import { joinDetails } from '@/locales/formatter';
 import { DiagnosisAction } from './DiagnosisAction';
 import { DiagnosisHeadline } from './DiagnosisHeadline';
+import { DiagnosisPhoto } from './DiagnosisPhoto';
 import { PhotoTips } from './PhotoTips';
 import { ProblemDetails } from './ProblemDetails';
 
@@ -31,7 +32,7 @@ export function DiagnosisView({ diagnosis }: DiagnosisViewProps) {
   const { t } = useTranslation();
   const labels = useDiagnosisLabels(diagnosis);
   const deleteDiagnosis = useDeleteDiagnosis(diagnosis);
-  const { result, region } = diagnosis;
+  const { result } = diagnosis;
   const [likeliestProblem, ...otherProblems] = result.problems;
   const hasTreatment = result.problems.some(
     problem => problem.treatments.length > 0
@@ -60,7 +61,7 @@ export function DiagnosisView({ diagnosis }: DiagnosisViewProps) {
             <AppText selectable>{result.summary}</AppText>
           ) : null}
           {likeliestProblem && (
-            <ProblemDetails problem={likeliestProblem} region={region} />
+            <ProblemDetails problem={likeliestProblem} diagnosis={diagnosis} />
           )}
         </Card>
         {otherProblems.map((problem, index) => (
@@ -69,9 +70,12 @@ export function DiagnosisView({ diagnosis }: DiagnosisViewProps) {
             title={problem.name}
             summary={labels.formatConfidence(problem)}
           >
-            <ProblemDetails problem={problem} region={region} />
+            <ProblemDetails problem={problem} diagnosis={diagnosis} />
           </CollapsibleCard>
         ))}
+        {result.outcome === 'healthy' && (
+          <DiagnosisPhoto diagnosis={diagnosis} />
+        )}
         {result.outcome === 'cannot_tell' && (
           <>
             <SectionHeader title={t('ai.doctor.tipsTitle')} />

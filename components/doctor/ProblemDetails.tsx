@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Column, Notice } from '@/components/ui';
+import type { DiagnosisDetails } from '@/database/diagnosis.repository';
 import { groupStageWarnings, type Problem } from '@/domain/diagnosis';
-import type { Region } from '@/domain/settings';
+import { useDiagnosisLabels } from '@/hooks/ai/useDiagnosisLabels';
 import { joinDetails } from '@/locales/formatter';
 import { TreatmentRow } from './TreatmentRow';
 
@@ -9,11 +10,19 @@ const TEXT_FIELDS = ['howToConfirm', 'firstAction'] as const;
 
 interface ProblemDetailsProps {
   problem: Problem;
-  region: Region;
+  diagnosis: DiagnosisDetails;
 }
 
-export function ProblemDetails({ problem, region }: ProblemDetailsProps) {
+export function ProblemDetails({ problem, diagnosis }: ProblemDetailsProps) {
   const { t } = useTranslation();
+  const { stageWeek } = useDiagnosisLabels(diagnosis);
+  const warnings = groupStageWarnings(problem.treatments).map(
+    ({ warning, treatmentNames }) =>
+      t(`ai.diagnosis.warnings.${warning}`, {
+        treatments: treatmentNames.join(', '),
+      })
+  );
+
   return (
     <Column gap="md">
       {TEXT_FIELDS.filter(field => problem[field]).map(field => (
@@ -29,20 +38,14 @@ export function ProblemDetails({ problem, region }: ProblemDetailsProps) {
           <AppText variant="overline" color="muted">
             {joinDetails(
               t('ai.diagnosis.treatments'),
-              t(`settings.region.labels.${region}`)
+              t(`settings.region.labels.${diagnosis.region}`)
             )}
           </AppText>
           {problem.treatments.map((treatment, index) => (
             <TreatmentRow key={index} treatment={treatment} />
           ))}
-          {groupStageWarnings(problem.treatments).map(
-            ({ warning, treatmentNames }) => (
-              <Notice
-                key={warning}
-                title={joinDetails(...treatmentNames)}
-                message={t(`ai.diagnosis.warnings.${warning}`)}
-              />
-            )
+          {warnings.length > 0 && (
+            <Notice title={stageWeek} message={warnings.join('\n')} />
           )}
         </Column>
       )}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AiRequestForm } from '@/components/ai/AiRequestForm';
@@ -30,11 +30,14 @@ export function RecipeImportForm() {
   const kind = useController({ control, name: 'kind' });
   const photo = useController({ control, name: 'photo' });
   const pdf = useController({ control, name: 'pdf' });
+  const text = useWatch({ control, name: 'text' });
 
   useTemporaryFile(photo.field.value?.uri);
   useTemporaryFile(photo.field.value?.thumbnailUri);
   useTemporaryFile(pdf.field.value?.uri);
-  const closeForm = useDiscardGuard(form.formState.isDirty);
+  const closeForm = useDiscardGuard(
+    Boolean(photo.field.value || pdf.field.value || text)
+  );
   const request = useAiRequest(form, importRecipe, chart => {
     closeForm();
     navigation.navigate('RecipeEditor', {

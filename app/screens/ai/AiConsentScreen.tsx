@@ -5,6 +5,7 @@ import {
   AppText,
   FooterBar,
   HeroCard,
+  Icon,
   IconChip,
   ListCard,
   ListRow,
@@ -48,10 +49,13 @@ export function AiConsentScreen({ navigation }: RootScreenProps<'AiConsent'>) {
     <Screen>
       <ScreenHeader isModal title={t('ai.consent.title')} />
       <ScrollBody>
-        <HeroCard hasGlow>
-          <AppText variant="value" color="onHero">
-            {t('ai.consent.headline')}
-          </AppText>
+        <HeroCard>
+          <Row gap="sm">
+            <Icon name="sparkles" size={22} color="accent" />
+            <AppText variant="value" color="onHero">
+              {t('ai.consent.headline')}
+            </AppText>
+          </Row>
           <AppText color="onHeroMuted">{t('ai.consent.introduction')}</AppText>
         </HeroCard>
         <ListCard>

@@ -17,12 +17,14 @@ import {
 } from '@/components/ui';
 import { useCanUseAi } from '@/hooks/ai/useAiConsent';
 import { useDiagnoses } from '@/hooks/ai/useDiagnoses';
+import { useHasPremium } from '@/hooks/billing/useEntitlement';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { SPACING } from '@/theme/metrics';
 
 export function DoctorScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasPremium = useHasPremium();
   const canUseAi = useCanUseAi();
   const padding = useContentPadding({ hasFab: canUseAi });
 
@@ -44,9 +46,8 @@ export function DoctorScreen() {
             )}
             ListHeaderComponent={
               <Column gap="md" style={styles.header}>
-                <AiGuard feature="doctor">
-                  <DoctorIntro />
-                </AiGuard>
+                {hasPremium && <DoctorIntro />}
+                <AiGuard feature="doctor" />
                 <SectionHeader
                   title={t(
                     diagnoses.length > 0

@@ -6,19 +6,25 @@ import { usePhotoDisplayUri } from '@/hooks/photos/usePhotoQueries';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 
-interface DiagnosisThumbnailProps {
+interface DiagnosisPhotoProps {
   diagnosis: Diagnosis;
+  isThumbnail?: boolean;
 }
 
-export function DiagnosisThumbnail({ diagnosis }: DiagnosisThumbnailProps) {
+export function DiagnosisPhoto({
+  diagnosis: { id, path, thumbnailPath, width, height },
+  isThumbnail = false,
+}: DiagnosisPhotoProps) {
   const styles = useStyles(buildStyles);
-  const uri = usePhotoDisplayUri(diagnosis.thumbnailPath);
   return (
     <Image
-      source={uri}
-      recyclingKey={diagnosis.id}
+      source={usePhotoDisplayUri(isThumbnail ? thumbnailPath : path)}
+      recyclingKey={id}
       cachePolicy="memory"
-      style={styles.image}
+      style={[
+        styles.image,
+        isThumbnail ? styles.thumbnail : { aspectRatio: width / height },
+      ]}
     />
   );
 }
@@ -26,9 +32,8 @@ export function DiagnosisThumbnail({ diagnosis }: DiagnosisThumbnailProps) {
 const buildStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     image: {
-      width: 68,
-      height: 68,
       borderRadius: RADIUS.control,
       backgroundColor: colors.neutralTint,
     },
+    thumbnail: { width: 68, height: 68 },
   });
