@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressControl, renderApp } from '../support/renderApp';
+import { fillField, renderApp } from '../support/renderApp';
 import { createSubscribedDevice } from '../support/testDevice';
+import { openTool } from '../support/toolNavigation';
 
 it('shows 0.91 kPa for 25 °C and 60 % with the default leaf offset of 2 °C', async () => {
   await renderApp(await createSubscribedDevice());
-  await pressControl('Tools', 'tab');
-  await pressControl('VPD');
+  await openTool('VPD');
   // The form starts at 25 °C and 60 %, so move away from that result first.
   await fillField('Air temperature', '28');
   await fillField('Humidity', '50');

@@ -5,6 +5,7 @@ import { useSettingsStore } from '@/stores/settings.store';
 import { buildRecipe } from '../support/builders';
 import { fillField, pressControl, renderApp } from '../support/renderApp';
 import { createSubscribedDevice } from '../support/testDevice';
+import { openTool } from '../support/toolNavigation';
 
 const TENT: SampleGrow = {
   name: 'Tent',
@@ -22,8 +23,7 @@ async function openCalculator(
   useSettingsStore.setState({ unitSystem });
   for (const grow of grows) createSampleGrow(device.scope, grow);
   await renderApp(device);
-  await pressControl('Tools', 'tab');
-  await pressControl(title);
+  await openTool(title);
 }
 
 it('takes and shows imperial units', async () => {

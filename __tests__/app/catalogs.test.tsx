@@ -9,6 +9,7 @@ import {
   setEntitlement,
   type TestDevice,
 } from '../support/testDevice';
+import { openTool } from '../support/toolNavigation';
 
 async function searchCatalog(
   device: TestDevice,
@@ -16,8 +17,7 @@ async function searchCatalog(
   query: string
 ) {
   await renderApp(device);
-  await pressControl('Tools', 'tab');
-  await pressControl(catalog);
+  await openTool(catalog);
   await fillField(`Search ${catalog.toLowerCase()}`, query);
 }
 

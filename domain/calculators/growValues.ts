@@ -1,6 +1,7 @@
 import { sumBy } from '../collections';
 import { calculateLampWatts, estimateLampEnergyKwh } from '../costFormulas';
 import { buildDayPlan, type DayPlan, type GrowState } from '../dayPlan';
+import type { Entry } from '../entry';
 import type { Grow } from '../grow';
 import {
   buildLightPlan,
@@ -14,9 +15,10 @@ import { listCurrentPots, type Lamp } from '../room';
 import { isGrowingStage, type GrowingStage, type Stage } from '../stage';
 import { countStageDays } from '../stagePlan';
 import type { CalculatorValues } from './fields';
-import type { ClimatePoint } from './vpdChart';
 
 export type GrowValues = Partial<CalculatorValues>;
+
+type ClimateReading = Pick<Entry, 'tempC' | 'rh'>;
 
 function getNearestGrowingStage(stage: Stage): GrowingStage {
   if (isGrowingStage(stage)) return stage;
@@ -110,10 +112,23 @@ function readFeedValues({ watering }: DayPlan): GrowValues {
   };
 }
 
-/** Returns the fields that the grow has a value for. Without `reading`, the climate is the stage's set point. */
+/** The stage's set point supplies what `reading` lacks. */
+function readClimateValues(
+  { climate }: DayPlan,
+  reading: ClimateReading | null
+): GrowValues {
+  const { tempC = null, rh = null } = reading ?? {};
+  return {
+    ...climate?.setPoint,
+    ...(tempC !== null && { tempC }),
+    ...(rh !== null && { rh }),
+  };
+}
+
+/** Returns the fields that the grow has a value for. */
 export function readGrowValues(
   state: GrowState,
-  reading: ClimatePoint | null,
+  reading: ClimateReading | null,
   today: LocalDate
 ): GrowValues {
   const { grow } = state;
@@ -125,7 +140,7 @@ export function readGrowValues(
     photoperiod: grow.photoperiod,
     medium: grow.medium,
     heightClass: grow.strain?.heightClass ?? 'medium',
-    ...(reading ?? dayPlan.climate?.setPoint),
+    ...readClimateValues(dayPlan, reading),
     ...(grow.setting === 'indoor' && readIndoorValues(currentState, stage)),
     ...readPotValues(currentState),
     ...readFeedValues(dayPlan),

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { findLatestClimateReading } from '@/database/climateReading.repository';
 import { listGrowStates } from '@/database/growState.repository';
+import { findLatestClimate } from '@/database/reading.repository';
 import {
   readGrowValues,
   type GrowValues,
@@ -23,10 +23,11 @@ export function useGrowPresets(): UseQueryResult<GrowPreset[]> {
   const sinceDate = addDays(today, -MAX_READING_AGE_DAYS);
   return useLocalQuery(['growPresets', today], database =>
     listGrowStates(database, 'active', today).map(state => {
-      const reading = findLatestClimateReading(
+      const reading = findLatestClimate(
         database,
         state.grow.id,
-        sinceDate
+        sinceDate,
+        today
       );
       return {
         grow: state.grow,

@@ -104,3 +104,11 @@ it('prefers a climate reading to the set point', () => {
     readGrowValues(buildGrowState(), reading, getDateOfDay(10))
   ).toMatchObject({ tempC: 29, rh: 44 });
 });
+
+it('completes a partial climate reading from the set point', () => {
+  const reading = { tempC: 29, rh: null };
+
+  expect(
+    readGrowValues(buildGrowState(), reading, getDateOfDay(10))
+  ).toMatchObject({ tempC: 29, rh: 70 });
+});
