@@ -159,6 +159,5 @@ export const ROW_SCHEMAS: {
     week: z.int(),
     region: z.enum(REGIONS),
     result: diagnosisResultSchema,
-    entryBatchId: idSchema.nullable(),
   }),
 };
