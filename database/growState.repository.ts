@@ -2,6 +2,7 @@ import type { GrowState } from '@/domain/dayPlan';
 import type { LocalDate } from '@/domain/localDate';
 import { isGrowFinished } from '@/domain/progress';
 import type { Database } from './connection';
+import { listCustomTasks } from './customTask.repository';
 import { findGrow, listGrowSummaries } from './grow.repository';
 import { listLamps } from './room.repository';
 import { listTaskRecords } from './task.repository';
@@ -22,6 +23,7 @@ export function findGrowState(
     // An outdoor grow keeps its lamp rows, in case it moves indoors again.
     lamps: grow.setting === 'indoor' ? listLamps(database, growId) : [],
     taskRecords: listTaskRecords(database, growId),
+    customTasks: listCustomTasks(database, growId),
   };
 }
 

@@ -1,4 +1,9 @@
 import { CLIMATE_TARGETS, type ClimateTargets } from './climate';
+import {
+  listCustomTaskOccurrences,
+  type CustomTask,
+  type CustomTaskOccurrence,
+} from './customTask';
 import type { Grow } from './grow';
 import { buildLightPlan, type LightPlan } from './light';
 import type { LocalDate } from './localDate';
@@ -26,6 +31,7 @@ export interface GrowState {
   pots: PotState[];
   lamps: Lamp[];
   taskRecords: TaskRecord[];
+  customTasks: CustomTask[];
 }
 
 export interface DayPlan {
@@ -35,6 +41,7 @@ export interface DayPlan {
   progress: GrowProgress;
   stageChange: StageChange | null;
   tasks: PlanTask[];
+  customTasks: CustomTaskOccurrence[];
   watering: WateringPlan | null;
   climate: ClimateTargets | null;
   light: LightPlan | null;
@@ -67,6 +74,10 @@ export function buildDayPlan(
     progress,
     stageChange: findStageChange(grow, date, today),
     tasks: listPlanTasks(grow, stagePlan, taskRecords, date, today),
+    customTasks:
+      stage === 'finished'
+        ? []
+        : listCustomTaskOccurrences(state.customTasks, pots, date, today),
     watering: buildWateringPlan(grow, stagePlan, pots, date, today),
     climate: getClimateTargets(grow, stage),
     light:
@@ -79,18 +90,26 @@ export function buildDayPlan(
 export function countOpenTasks({
   stageChange,
   tasks,
+  customTasks,
   watering,
 }: DayPlan): number {
   const openTasks = tasks.filter(task => task.status === 'open');
   return (
     openTasks.length +
+    customTasks.filter(({ isDone }) => !isDone).length +
     (stageChange ? 1 : 0) +
     (watering?.status === 'due' ? 1 : 0)
   );
 }
 
-export function hasAnsweredTask({ tasks, watering }: DayPlan): boolean {
+export function hasAnsweredTask({
+  tasks,
+  customTasks,
+  watering,
+}: DayPlan): boolean {
   return (
-    watering?.status === 'done' || tasks.some(task => task.status !== 'open')
+    watering?.status === 'done' ||
+    tasks.some(task => task.status !== 'open') ||
+    customTasks.some(({ isDone }) => isDone)
   );
 }

@@ -1,5 +1,7 @@
 import { insertChatMessage } from '@/database/chat.repository';
+import { insertCustomTask } from '@/database/customTask.repository';
 import { insertDiagnosis } from '@/database/diagnosis.repository';
+import { growCosts, harvestWeights } from '@/database/schema/harvest';
 import { recipes } from '@/database/schema/recipes';
 import { listPotStates } from '@/database/watering.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
@@ -14,7 +16,7 @@ import {
 import { writeWithPhotoFiles } from '@/services/photoFile.service';
 import { setTaskStatus } from '@/services/task.service';
 import { logDueWatering, postponeWatering } from '@/services/watering.service';
-import { buildRecipe, TODAY } from './builders';
+import { buildCustomTask, buildRecipe, TODAY } from './builders';
 
 const DIAGNOSIS_RESULT: Diagnosis['result'] = {
   outcome: 'problems',
@@ -54,8 +56,20 @@ export async function fillEveryTable(scope: AccountScope) {
   database.insert(recipes).values(recipe).run();
   saveSampleItem(scope, { product: { brand: '', name: 'Grow' } });
   logDueWatering(scope, growId);
-  postponeWatering(scope, [listPotStates(database, growId, TODAY)[0]!.id]);
+  const potId = listPotStates(database, growId, TODAY)[0]!.id;
+  postponeWatering(scope, [potId]);
   setTaskStatus(scope, growId, 'checkLeaves', 'done');
+  insertCustomTask(
+    database,
+    buildCustomTask({
+      growId,
+      potId,
+      intervalDays: 7,
+      completionDates: [TODAY],
+    })
+  );
+  database.insert(harvestWeights).values({ potId, dryWeightG: 62.5 }).run();
+  database.insert(growCosts).values({ growId, pricePerKwh: 0.35 }).run();
 
   // The ids sort against the thread's order.
   insertChatMessage(database, {

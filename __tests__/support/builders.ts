@@ -1,3 +1,4 @@
+import type { CustomTask } from '@/domain/customTask';
 import { buildDayPlan, type GrowState } from '@/domain/dayPlan';
 import type { Grow } from '@/domain/grow';
 import { addDays } from '@/domain/localDate';
@@ -112,12 +113,27 @@ export function buildLamp(fields: Partial<Lamp> = {}): Lamp {
   };
 }
 
+export function buildCustomTask(fields: Partial<CustomTask> = {}): CustomTask {
+  return {
+    id: 'task',
+    growId: 'grow',
+    potId: null,
+    title: 'Clean the filter',
+    note: '',
+    scheduledOn: START_DATE,
+    intervalDays: null,
+    completionDates: [],
+    ...fields,
+  };
+}
+
 export function buildGrowState(fields: Partial<GrowState> = {}): GrowState {
   return {
     grow: buildGrow(),
     pots: [buildPot()],
     lamps: [buildLamp()],
     taskRecords: [],
+    customTasks: [],
     ...fields,
   };
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { AI_ERROR_CODES } from '@/domain/aiFailure';
+import { MAX_TASK_INTERVAL_DAYS } from '@/domain/customTask';
 import { ENTRY_TYPES } from '@/domain/entry';
 import { GROW_SETTINGS, HEIGHT_CLASSES, PHOTOPERIODS } from '@/domain/grow';
 import { STOCK_UNITS } from '@/domain/inventory';
@@ -159,5 +160,23 @@ export const ROW_SCHEMAS: {
     week: z.int(),
     region: z.enum(REGIONS),
     result: diagnosisResultSchema,
+  }),
+  customTasks: growChildSchema.extend({
+    potId: idSchema.nullable(),
+    title: z.string(),
+    note: z.string(),
+    scheduledOn: dateSchema,
+    intervalDays: z.int().positive().max(MAX_TASK_INTERVAL_DAYS).nullable(),
+    completionDates: z.array(dateSchema),
+  }),
+  harvestWeights: z.object({
+    potId: idSchema,
+    wetWeightG: readingSchema,
+    dryWeightG: readingSchema,
+  }),
+  growCosts: z.object({
+    growId: idSchema,
+    pricePerKwh: readingSchema,
+    otherCost: readingSchema,
   }),
 };

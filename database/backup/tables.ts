@@ -1,5 +1,6 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chatMessages, diagnoses } from '../schema/ai';
+import { customTasks } from '../schema/customTasks';
 import { entries } from '../schema/entries';
 import {
   grows,
@@ -8,6 +9,7 @@ import {
   taskRecords,
   wateringPostponements,
 } from '../schema/grows';
+import { growCosts, harvestWeights } from '../schema/harvest';
 import { inventoryItems, stockDeductions } from '../schema/inventory';
 import { photos } from '../schema/photos';
 import { recipes } from '../schema/recipes';
@@ -26,6 +28,9 @@ export const BACKUP_TABLES = {
   stockDeductions,
   chatMessages,
   diagnoses,
+  customTasks,
+  harvestWeights,
+  growCosts,
 } satisfies Record<string, SQLiteTable>;
 
 export type BackupTableName = keyof typeof BACKUP_TABLES;

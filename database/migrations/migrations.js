@@ -7,6 +7,7 @@ import m0002 from './0002_recipes_and_inventory.sql';
 import m0003 from './0003_photos.sql';
 import m0004 from './0004_add_diagnosis_photo.sql';
 import m0005 from './0005_drop_diagnosis_entry_link.sql';
+import m0006 from './0006_custom_tasks_and_harvest.sql';
 
   export default {
     journal,
@@ -16,7 +17,8 @@ m0001,
 m0002,
 m0003,
 m0004,
-m0005
+m0005,
+m0006
     }
   }
   
