@@ -28,7 +28,7 @@ export async function notifyLowStock(
       // Set before the first await, so that a concurrent call skips this item.
       updateInventoryItem(database, item.id, { isLowNotified: true });
       try {
-        await notifier.notifyNow(buildContent(item));
+        await notifier.notifyNow(buildContent(item), 'inventory');
       } catch (error) {
         updateInventoryItem(database, item.id, { isLowNotified: false });
         throw error;

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { TODAY } from '../support/builders';
 import {
@@ -75,7 +75,7 @@ it('opens Today when a reminder is tapped on another screen', async () => {
   await pressControl('Settings', 'tab');
   await pressControl('About Canoplan');
 
-  await act(async () => notifier.tapNotification());
+  await act(async () => notifier.tapNotification('today'));
 
   expect(
     await screen.findByRole('tab', { name: 'Today', selected: true })
@@ -85,7 +85,7 @@ it('opens Today when a reminder is tapped on another screen', async () => {
 it('opens Today when a reminder launches the app', async () => {
   const { device, notifier } = await createDeviceWithGrow();
   jest.spyOn(notifier, 'addTapListener').mockImplementationOnce(listener => {
-    listener();
+    listener('today');
     return () => undefined;
   });
 
@@ -94,4 +94,32 @@ it('opens Today when a reminder launches the app', async () => {
   expect(
     await screen.findByRole('button', { name: 'Log water for all 4' })
   ).toBeOnTheScreen();
+});
+
+it('opens the inventory when a low-stock notification is tapped', async () => {
+  const { device, notifier } = await createDeviceWithGrow();
+  await renderApp(device);
+
+  await act(async () => notifier.tapNotification('inventory'));
+
+  expect(
+    await screen.findByRole('heading', { name: 'Inventory' })
+  ).toBeOnTheScreen();
+});
+
+it('moves the reminder to the time picked in Settings', async () => {
+  const { device, notifier } = await createDeviceWithGrow();
+  await renderApp(device);
+  await pressControl('Settings', 'tab');
+  await pressControl('Reminder time');
+  await pressControl('toggle keyboard');
+
+  fireEvent.changeText(screen.getByDisplayValue('08'), '19');
+  await pressControl('Done');
+
+  await waitFor(() =>
+    expect([...notifier.scheduled.values()][0]?.time).toEqual(
+      new Date(`${TODAY}T19:00`)
+    )
+  );
 });

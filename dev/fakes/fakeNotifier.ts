@@ -1,8 +1,10 @@
-import { ListenerSet, type Unsubscribe } from '@/services/adapters/listenerSet';
+import type { Unsubscribe } from '@/services/adapters/listenerSet';
 import type {
   NotificationContent,
   NotificationPermission,
+  NotificationTarget,
   Notifier,
+  TapListener,
 } from '@/services/adapters/notifier';
 import { randomUUID } from 'expo-crypto';
 
@@ -14,7 +16,7 @@ export class FakeNotifier implements Notifier {
   readonly scheduled = new Map<string, NotificationContent & { time: Date }>();
   readonly delivered: NotificationContent[] = [];
   settingsOpenCount = 0;
-  private readonly tapListeners = new ListenerSet();
+  private readonly tapListeners = new Set<TapListener>();
 
   async schedule(time: Date, content: NotificationContent): Promise<string> {
     const id = randomUUID();
@@ -47,8 +49,9 @@ export class FakeNotifier implements Notifier {
     this.settingsOpenCount += 1;
   }
 
-  addTapListener(listener: () => void): Unsubscribe {
-    return this.tapListeners.add(listener);
+  addTapListener(listener: TapListener): Unsubscribe {
+    this.tapListeners.add(listener);
+    return () => this.tapListeners.delete(listener);
   }
 
   /** Delivers what the system would have shown by `now`. */
@@ -60,7 +63,7 @@ export class FakeNotifier implements Notifier {
     }
   }
 
-  tapNotification(): void {
-    this.tapListeners.notify();
+  tapNotification(target: NotificationTarget): void {
+    this.tapListeners.forEach(listener => listener(target));
   }
 }

@@ -10,20 +10,27 @@ export interface NotificationContent {
   body: string;
 }
 
+/** The screen that a tap opens. A scheduled notification opens Today. */
+export type NotificationTarget = 'today' | 'inventory';
+export type TapListener = (target: NotificationTarget) => void;
+
 /** Local notifications. */
 export interface Notifier {
   /** Returns the id to pass to `cancel`. */
   schedule(time: Date, content: NotificationContent): Promise<string>;
   cancel(id: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
-  notifyNow(content: NotificationContent): Promise<void>;
+  notifyNow(
+    content: NotificationContent,
+    target: NotificationTarget
+  ): Promise<void>;
   /** Never prompts the user. Android reports `denied` before the first prompt too. */
   getPermissionStatus(): Promise<NotificationPermission>;
   /** Prompts only if the system still allows it. */
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
   /** Also reports the tap that launched the app. */
-  addTapListener(listener: () => void): Unsubscribe;
+  addTapListener(listener: TapListener): Unsubscribe;
 }
 
 const CHANNEL_ID = 'reminders';
@@ -61,10 +68,13 @@ export class ExpoNotifier implements Notifier {
     return requests.map(request => request.identifier);
   }
 
-  async notifyNow(content: NotificationContent): Promise<void> {
+  async notifyNow(
+    content: NotificationContent,
+    target: NotificationTarget
+  ): Promise<void> {
     await this.createChannel();
     await Notifications.scheduleNotificationAsync({
-      content,
+      content: { ...content, data: { target } },
       trigger: { channelId: CHANNEL_ID },
     });
   }
@@ -83,12 +93,16 @@ export class ExpoNotifier implements Notifier {
     return Linking.openSettings();
   }
 
-  addTapListener(listener: () => void): Unsubscribe {
-    const handleTap = () => {
+  addTapListener(listener: TapListener): Unsubscribe {
+    const handleTap = ({
+      notification,
+    }: Notifications.NotificationResponse) => {
       Notifications.clearLastNotificationResponse();
-      listener();
+      const target = notification.request.content.data?.['target'];
+      listener(target === 'inventory' ? target : 'today');
     };
-    if (Notifications.getLastNotificationResponse()) handleTap();
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleTap(launchResponse);
     const subscription =
       Notifications.addNotificationResponseReceivedListener(handleTap);
     return () => subscription.remove();

@@ -10,7 +10,9 @@ jest.mock('expo-notifications', () => ({
     { identifier: 'first' },
     { identifier: 'second' },
   ],
-  getLastNotificationResponse: jest.fn(() => ({ actionIdentifier: 'default' })),
+  getLastNotificationResponse: jest.fn(() => ({
+    notification: { request: { content: { data: { target: 'inventory' } } } },
+  })),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -55,7 +57,7 @@ it('reports and clears the tap that launched the app', () => {
 
   new ExpoNotifier().addTapListener(listener);
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(listener.mock.calls).toEqual([['inventory']]);
   expect(notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });
 

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
+import { LegalLinks } from '@/components/billing/LegalLinks';
 import { StageIllustration } from '@/components/illustrations/StageIllustration';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import {
@@ -58,6 +59,7 @@ export function AboutScreen() {
             />
           ))}
         </SettingsGroup>
+        <LegalLinks />
       </ScrollBody>
     </Screen>
   );

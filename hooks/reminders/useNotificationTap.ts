@@ -3,16 +3,17 @@ import { useEffect } from 'react';
 import { useAppScope } from '@/contexts/ScopeContext';
 import { useEntitlement } from '../billing/useEntitlement';
 
-/** Opens Today when the user taps a reminder. */
-export function useReminderTap(): void {
+/** Opens the screen of the notification that the user taps. */
+export function useNotificationTap(): void {
   const { notifier } = useAppScope().adapters;
   const navigation = useNavigation();
   const hasSubscribed = useEntitlement().tier !== 'none';
 
   useEffect(() => {
     if (!hasSubscribed) return;
-    return notifier.addTapListener(() =>
-      navigation.navigate('Tabs', { screen: 'Today' }, { pop: true })
-    );
+    return notifier.addTapListener(target => {
+      if (target === 'inventory') navigation.navigate('Inventory');
+      else navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+    });
   }, [notifier, navigation, hasSubscribed]);
 }
