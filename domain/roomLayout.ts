@@ -219,6 +219,15 @@ export function listLayoutItems(
   );
 }
 
+/** True when an item after `item` in `items` is drawn over its central half. */
+export function isItemCovered(item: LayoutItem, items: LayoutItem[]): boolean {
+  const center = toBounds(item, {
+    widthCm: item.widthCm / 2,
+    depthCm: item.depthCm / 2,
+  });
+  return calculateClearanceCm(center, items.slice(items.indexOf(item) + 1)) < 0;
+}
+
 /** The size of the result is negative on an axis where `rectangles` do not intersect. */
 function intersectBounds(rectangles: Bounds[]): Bounds {
   const left = Math.max(

@@ -4,6 +4,7 @@ import {
   findLampPosition,
   findPotPosition,
   fitItemsToRoom,
+  isItemCovered,
   listLampOverlaps,
   listLayoutItems,
   toPotItem,
@@ -157,3 +158,18 @@ it('orders a small pot above a lamp and a large pot below it', () => {
     listLayoutItems(ROOM, pots, [buildLamp()]).map(item => item.id)
   ).toEqual(['pot-B', 'lamp', 'pot-A']);
 });
+
+it.each([
+  [50, true],
+  [80, false],
+])(
+  'with a small pot at %d cm, reports the lamp at 50 cm as covered: %s',
+  (xCm, expected) => {
+    const items = listLayoutItems(
+      ROOM,
+      [buildPot({ xCm, sizeCm: 10 })],
+      [buildLamp()]
+    );
+    expect(isItemCovered(items[0]!, items)).toBe(expected);
+  }
+);

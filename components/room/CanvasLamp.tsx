@@ -54,9 +54,16 @@ export function LampFootprint({ canvas, lamp }: LampFootprintProps) {
 
 interface LampHousingProps extends LampFootprintProps {
   size: Size;
+  /** Omits the label, of which only fragments would show. */
+  isCovered: boolean;
 }
 
-export function LampHousing({ canvas, lamp, size }: LampHousingProps) {
+export function LampHousing({
+  canvas,
+  lamp,
+  size,
+  isCovered,
+}: LampHousingProps) {
   const { colors } = useAppTheme();
   const { formatQuantity } = useFormatter();
   return (
@@ -77,26 +84,30 @@ export function LampHousing({ canvas, lamp, size }: LampHousingProps) {
           fill={colors.hero}
           stroke={colors.heroTrack}
         />
-        <Text
-          x={42}
-          y={28}
-          textAnchor="middle"
-          fontFamily={FONTS.bold}
-          fontSize={16}
-          fill={colors.onHero}
-        >
-          {formatQuantity(lamp.watts, 'power')}
-        </Text>
-        <Text
-          x={42}
-          y={46}
-          textAnchor="middle"
-          fontFamily={FONTS.semibold}
-          fontSize={14}
-          fill={colors.accent}
-        >
-          {formatQuantity(lamp.dimmerPct, 'percent')}
-        </Text>
+        {!isCovered && (
+          <>
+            <Text
+              x={42}
+              y={28}
+              textAnchor="middle"
+              fontFamily={FONTS.bold}
+              fontSize={16}
+              fill={colors.onHero}
+            >
+              {formatQuantity(lamp.watts, 'power')}
+            </Text>
+            <Text
+              x={42}
+              y={46}
+              textAnchor="middle"
+              fontFamily={FONTS.semibold}
+              fontSize={14}
+              fill={colors.accent}
+            >
+              {formatQuantity(lamp.dimmerPct, 'percent')}
+            </Text>
+          </>
+        )}
       </ZoomableSvg>
     </CanvasItem>
   );

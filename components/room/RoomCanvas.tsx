@@ -10,6 +10,7 @@ import type { GrowState } from '@/domain/dayPlan';
 import { listCurrentPots } from '@/domain/room';
 import { buildCanvasLayout, getGridStepCm } from '@/domain/roomCanvas';
 import {
+  isItemCovered,
   listLayoutItems,
   type Bounds,
   type LayoutItem,
@@ -91,7 +92,13 @@ export function RoomCanvas({
     const lamp = lamps.find(({ id }) => id === item.id);
     return (
       lamp && (
-        <LampHousing key={lamp.id} canvas={canvas} lamp={lamp} size={item} />
+        <LampHousing
+          key={lamp.id}
+          canvas={canvas}
+          lamp={lamp}
+          size={item}
+          isCovered={isItemCovered(item, items)}
+        />
       )
     );
   }

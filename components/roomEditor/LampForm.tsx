@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { LampField } from '@/components/catalog/LampField';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
-import { AppButton, Card, FormBody } from '@/components/ui';
+import { AppButton, Card } from '@/components/ui';
 import { buildDayPlan } from '@/domain/dayPlan';
 import type { LampSpecification } from '@/domain/room';
 import {
@@ -19,8 +19,8 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import { EditorForm } from './EditorForm';
 import { PositionFields } from './PositionFields';
-import { SaveButton } from './SaveButton';
 
 export function LampForm({ state, lamp }: LampDetail) {
   const { t } = useTranslation();
@@ -51,56 +51,51 @@ export function LampForm({ state, lamp }: LampDetail) {
   const { light } = buildDayPlan({ ...state, lamps }, today, today);
 
   return (
-    <FormProvider {...form}>
-      <FormBody
-        footer={
-          <SaveButton
-            label={t('room.lamp.save')}
-            isSaved={isSaved}
-            onPress={form.handleSubmit(editLamp.mutate)}
-          />
-        }
-      >
-        <Card>
-          <LampField lamp={specification} onChange={setSpecification} />
-          <ControlledNumberField
-            control={form.control}
-            name="heightCm"
-            rule={getLampHeightRule(room)}
-            label={t('room.lamp.height')}
-            hint={
-              light
-                ? t('room.lamp.suggestion', {
-                    value: formatQuantity(light.heightCm, 'roundedLength'),
-                  })
-                : undefined
-            }
-          />
-          <ControlledNumberField
-            control={form.control}
-            name="dimmerPct"
-            rule={getDimmerRule(specification)}
-            label={t('room.lamp.dimmer')}
-            hint={
-              light?.dimmer
-                ? t('room.lamp.suggestion', {
-                    value: formatQuantity(light.dimmer.dimmerPct, 'percent'),
-                  })
-                : undefined
-            }
-          />
-        </Card>
-        <PositionFields room={room} />
-        <WriteGuard>
-          <AppButton
-            variant="destructive"
-            icon="trash-outline"
-            label={t('room.lamp.remove')}
-            isDisabled={isSaved}
-            onPress={removeLamp.mutate}
-          />
-        </WriteGuard>
-      </FormBody>
-    </FormProvider>
+    <EditorForm
+      form={form}
+      saveLabel={t('room.lamp.save')}
+      isSaved={isSaved}
+      onSave={editLamp.mutate}
+    >
+      <Card>
+        <LampField lamp={specification} onChange={setSpecification} />
+        <ControlledNumberField
+          control={form.control}
+          name="heightCm"
+          rule={getLampHeightRule(room)}
+          label={t('room.lamp.height')}
+          hint={
+            light
+              ? t('room.lamp.suggestion', {
+                  value: formatQuantity(light.heightCm, 'roundedLength'),
+                })
+              : undefined
+          }
+        />
+        <ControlledNumberField
+          control={form.control}
+          name="dimmerPct"
+          rule={getDimmerRule(specification)}
+          label={t('room.lamp.dimmer')}
+          hint={
+            light?.dimmer
+              ? t('room.lamp.suggestion', {
+                  value: formatQuantity(light.dimmer.dimmerPct, 'percent'),
+                })
+              : undefined
+          }
+        />
+      </Card>
+      <PositionFields room={room} />
+      <WriteGuard>
+        <AppButton
+          variant="destructive"
+          icon="trash-outline"
+          label={t('room.lamp.remove')}
+          isDisabled={isSaved}
+          onPress={removeLamp.mutate}
+        />
+      </WriteGuard>
+    </EditorForm>
   );
 }

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
-import { Card, FormBody } from '@/components/ui';
+import { Card } from '@/components/ui';
 import type { GrowState } from '@/domain/dayPlan';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import type { Pot } from '@/domain/room';
@@ -11,8 +11,8 @@ import { useSavePot } from '@/hooks/room/useRoomMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { ContainerFields } from './ContainerFields';
+import { EditorForm } from './EditorForm';
 import { PositionFields } from './PositionFields';
-import { SaveButton } from './SaveButton';
 
 interface PotFormProps {
   state: GrowState;
@@ -38,31 +38,26 @@ export function PotForm({ state: { grow, pots }, pot }: PotFormProps) {
   );
 
   return (
-    <FormProvider {...form}>
-      <FormBody
-        footer={
-          <SaveButton
-            label={t('room.pot.save')}
-            isSaved={savePot.isSuccess}
-            onPress={form.handleSubmit(savePot.mutate)}
-          />
-        }
-      >
-        <Card>
-          <ControlledTextField
-            control={form.control}
-            name="plantName"
-            characterLimit={MAX_NAME_LENGTH}
-            label={t('room.pot.plantName')}
-            placeholder={t('common.optional')}
-          />
-          <ContainerFields
-            volumeLabel={t('room.pot.volume')}
-            volumeHint={pot && t('room.pot.volumeHint')}
-          />
-        </Card>
-        {pot && <PositionFields room={grow.room} />}
-      </FormBody>
-    </FormProvider>
+    <EditorForm
+      form={form}
+      saveLabel={t('room.pot.save')}
+      isSaved={savePot.isSuccess}
+      onSave={savePot.mutate}
+    >
+      <Card>
+        <ControlledTextField
+          control={form.control}
+          name="plantName"
+          characterLimit={MAX_NAME_LENGTH}
+          label={t('room.pot.plantName')}
+          placeholder={t('common.optional')}
+        />
+        <ContainerFields
+          volumeLabel={t('room.pot.volume')}
+          volumeHint={pot && t('room.pot.volumeHint')}
+        />
+      </Card>
+      {pot && <PositionFields room={grow.room} />}
+    </EditorForm>
   );
 }

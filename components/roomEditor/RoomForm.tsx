@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, FormBody } from '@/components/ui';
+import { AppText, Card } from '@/components/ui';
 import type { Grow } from '@/domain/grow';
 import { buildRoomFormSchema } from '@/domain/roomForms';
 import { useResizeRoom } from '@/hooks/room/useRoomMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import { EditorForm } from './EditorForm';
 import { RoomSizeFields } from './RoomSizeFields';
-import { SaveButton } from './SaveButton';
 
 interface RoomFormProps {
   grow: Grow;
@@ -27,23 +27,18 @@ export function RoomForm({ grow }: RoomFormProps) {
   );
 
   return (
-    <FormProvider {...form}>
-      <FormBody
-        footer={
-          <SaveButton
-            label={t('room.size.save')}
-            isSaved={resizeRoom.isSuccess}
-            onPress={form.handleSubmit(({ room }) => resizeRoom.mutate(room))}
-          />
-        }
-      >
-        <Card>
-          <RoomSizeFields setting={grow.setting} />
-          <AppText variant="caption" color="muted">
-            {t('room.size.hint')}
-          </AppText>
-        </Card>
-      </FormBody>
-    </FormProvider>
+    <EditorForm
+      form={form}
+      saveLabel={t('room.size.save')}
+      isSaved={resizeRoom.isSuccess}
+      onSave={({ room }) => resizeRoom.mutate(room)}
+    >
+      <Card>
+        <RoomSizeFields setting={grow.setting} />
+        <AppText variant="caption" color="muted">
+          {t('room.size.hint')}
+        </AppText>
+      </Card>
+    </EditorForm>
   );
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, DateField, FormBody, Notice } from '@/components/ui';
+import { Card, DateField, Notice } from '@/components/ui';
 import { getLaterDate } from '@/domain/localDate';
 import type { Pot } from '@/domain/room';
 import { buildTransplantFormSchema } from '@/domain/roomForms';
@@ -11,7 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { ContainerFields } from './ContainerFields';
-import { SaveButton } from './SaveButton';
+import { EditorForm } from './EditorForm';
 
 interface TransplantFormProps {
   pot: Pot;
@@ -42,34 +42,29 @@ export function TransplantForm({ pot }: TransplantFormProps) {
   );
 
   return (
-    <FormProvider {...form}>
-      <FormBody
-        footer={
-          <SaveButton
-            label={t('room.transplant.save')}
-            isSaved={transplantPot.isSuccess}
-            onPress={form.handleSubmit(transplantPot.mutate)}
-          />
-        }
-      >
-        <Card>
-          <ContainerFields
-            volumeLabel={t('room.transplant.volume')}
-            volumeHint={t('room.transplant.volumeHint', {
-              label: pot.label,
-              volume: formatQuantity(pot.volumeL, 'volume'),
-            })}
-          />
-          <DateField
-            label={t('room.transplant.date')}
-            value={date.value}
-            minDate={minDate}
-            maxDate={maxDate}
-            onChange={date.onChange}
-          />
-        </Card>
-        <Notice tone="primary" message={t('room.transplant.note')} />
-      </FormBody>
-    </FormProvider>
+    <EditorForm
+      form={form}
+      saveLabel={t('room.transplant.save')}
+      isSaved={transplantPot.isSuccess}
+      onSave={transplantPot.mutate}
+    >
+      <Card>
+        <ContainerFields
+          volumeLabel={t('room.transplant.volume')}
+          volumeHint={t('room.transplant.volumeHint', {
+            label: pot.label,
+            volume: formatQuantity(pot.volumeL, 'volume'),
+          })}
+        />
+        <DateField
+          label={t('room.transplant.date')}
+          value={date.value}
+          minDate={minDate}
+          maxDate={maxDate}
+          onChange={date.onChange}
+        />
+      </Card>
+      <Notice tone="primary" message={t('room.transplant.note')} />
+    </EditorForm>
   );
 }

@@ -66,3 +66,17 @@ test('outdoor plot', async ({ app }) => {
   await app.pressControl('Save pot');
   await captureScreen(app, 'room-outdoor');
 });
+
+test('crowded room', async ({ app }) => {
+  await app.startTrial();
+  await app.pressControl('Create your first grow');
+  await app.fillField('Name', 'Cuttings');
+  await app.fillField('Pots', '50');
+  await app.fillField('Pot volume', '0.5');
+  await app.pressControl('Seedling', 'radio');
+  await app.pressControl('Create grow');
+  await app.pressControl('Room', 'tab');
+  await captureScreen(app, 'room-crowded');
+  await pinchOpen(app, await getPotCenter(app, 'K'));
+  await captureScreen(app, 'room-crowded-zoomed');
+});
