@@ -1,6 +1,7 @@
 import { insertChatMessage } from '@/database/chat.repository';
 import { insertCustomTask } from '@/database/customTask.repository';
 import { insertDiagnosis } from '@/database/diagnosis.repository';
+import { adviceDismissals } from '@/database/schema/advice';
 import { growCosts, harvestWeights } from '@/database/schema/harvest';
 import { recipes } from '@/database/schema/recipes';
 import { listPotStates } from '@/database/watering.repository';
@@ -70,6 +71,10 @@ export async function fillEveryTable(scope: AccountScope) {
   );
   database.insert(harvestWeights).values({ potId, dryWeightG: 62.5 }).run();
   database.insert(growCosts).values({ growId, pricePerKwh: 0.35 }).run();
+  database
+    .insert(adviceDismissals)
+    .values({ growId, kind: 'ph', dismissedOn: TODAY })
+    .run();
 
   // The ids sort against the thread's order.
   insertChatMessage(database, {

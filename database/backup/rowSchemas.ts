@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ADVICE_KINDS } from '@/domain/advice/dismissal';
 import { AI_ERROR_CODES } from '@/domain/aiFailure';
 import { MAX_TASK_INTERVAL_DAYS } from '@/domain/customTask';
 import { ENTRY_TYPES } from '@/domain/entry';
@@ -178,5 +179,10 @@ export const ROW_SCHEMAS: {
     growId: idSchema,
     pricePerKwh: readingSchema,
     otherCost: readingSchema,
+  }),
+  adviceDismissals: z.object({
+    growId: idSchema,
+    kind: z.enum(ADVICE_KINDS),
+    dismissedOn: dateSchema,
   }),
 };

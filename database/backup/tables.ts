@@ -1,4 +1,5 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { adviceDismissals } from '../schema/advice';
 import { chatMessages, diagnoses } from '../schema/ai';
 import { customTasks } from '../schema/customTasks';
 import { entries } from '../schema/entries';
@@ -31,6 +32,7 @@ export const BACKUP_TABLES = {
   customTasks,
   harvestWeights,
   growCosts,
+  adviceDismissals,
 } satisfies Record<string, SQLiteTable>;
 
 export type BackupTableName = keyof typeof BACKUP_TABLES;

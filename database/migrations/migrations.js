@@ -8,6 +8,7 @@ import m0003 from './0003_photos.sql';
 import m0004 from './0004_add_diagnosis_photo.sql';
 import m0005 from './0005_drop_diagnosis_entry_link.sql';
 import m0006 from './0006_custom_tasks_and_harvest.sql';
+import m0007 from './0007_advice_dismissals.sql';
 
   export default {
     journal,
@@ -18,7 +19,8 @@ m0002,
 m0003,
 m0004,
 m0005,
-m0006
+m0006,
+m0007
     }
   }
   
