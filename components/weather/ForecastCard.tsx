@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, ListCard, Row, Touchable } from '@/components/ui';
 import type { GrowLocation } from '@/domain/grow';
 import type { StagePlan } from '@/domain/stagePlan';
 import { listWeatherAdvice } from '@/domain/weather';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useForecast } from '@/hooks/weather/useWeatherQueries';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { ForecastDay } from './ForecastDay';
@@ -19,6 +20,7 @@ interface ForecastCardProps {
 /** Renders nothing until there is a forecast, so a failure leaves the rest of the day's card as it is. */
 export function ForecastCard({ location, stagePlan }: ForecastCardProps) {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const { data: days = [] } = useForecast(location);
   if (days.length === 0) return null;
   return (
@@ -33,7 +35,7 @@ export function ForecastCard({ location, stagePlan }: ForecastCardProps) {
       ))}
       <Touchable
         role="link"
-        onPress={() => Linking.openURL(ATTRIBUTION_URL)}
+        onPress={() => openUrl(ATTRIBUTION_URL)}
         style={styles.credit}
       >
         <AppText variant="caption" color="muted" align="center">
