@@ -1,11 +1,11 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import type { Entry, EntryType } from '@/domain/entry';
 import type { EntryBatch } from '@/domain/entryBatch';
 import type { Database } from './connection';
 import { listBatchPhotos } from './photo.repository';
 import { entries } from './schema/entries';
 
-export const JOURNAL_PAGE_SIZE = 30;
+const JOURNAL_PAGE_SIZE = 30;
 
 export interface JournalFilter {
   growId: string;
@@ -26,6 +26,31 @@ export function matchEntryOwner({ growId, potId }: JournalFilter) {
   return potId ? eq(entries.potId, potId) : eq(entries.growId, growId);
 }
 
+function findPreviousHeight(
+  database: Database,
+  [entry, ...otherEntries]: Entry[]
+): EntryBatch['previousHeight'] {
+  if (entry?.type !== 'height' || otherEntries.length > 0) return null;
+  const isSameOwner = entry.potId
+    ? eq(entries.potId, entry.potId)
+    : and(eq(entries.growId, entry.growId), isNull(entries.potId));
+  return (
+    database
+      .select({ date: entries.date, heightCm: entries.heightCm })
+      .from(entries)
+      .where(
+        and(
+          isSameOwner,
+          eq(entries.type, 'height'),
+          lt(entries.date, entry.date)
+        )
+      )
+      .orderBy(desc(entries.date), desc(entries.loggedAt))
+      .limit(1)
+      .get() ?? null
+  );
+}
+
 function listBatches(database: Database, batchIds: string[]): EntryBatch[] {
   const rows = database
     .select()
@@ -42,6 +67,7 @@ function listBatches(database: Database, batchIds: string[]): EntryBatch[] {
     return {
       ...fields,
       entries: batchEntries,
+      previousHeight: findPreviousHeight(database, batchEntries),
       photos: photos.filter(photo => photo.batchId === batchId),
     };
   });

@@ -14,6 +14,8 @@ export type BatchFields = Omit<Entry, 'id' | 'potId' | 'volumeL'>;
 export interface EntryBatch extends BatchFields {
   entries: Entry[];
   photos: Photo[];
+  /** The measurement before it, when the batch is the height of one plant or of the whole grow. */
+  previousHeight: Pick<Entry, 'date' | 'heightCm'> | null;
 }
 
 export type EntryTime = Pick<Entry, 'loggedAt' | 'date'>;

@@ -15,7 +15,7 @@ import { runNextTransfer } from './photoTransfer.service';
 const UNDO_WINDOW_MS = 30_000;
 
 /** Deletes the files queued up to `maxQueuedAt`, and queues the deletion of their cloud copies. */
-async function sweepDeletedPhotos(
+export async function sweepDeletedPhotos(
   scope: AccountScope,
   maxQueuedAt: number
 ): Promise<void> {

@@ -69,6 +69,18 @@ it('compares two photos, the older one first, with the days between', async () =
   ).toEqual(['Day 13', 'Day 27']);
 });
 
+it('shows the newest photo as the cover of the grow', async () => {
+  const newest = await device.addPhoto();
+  await device.addPhoto({ time: getTimeDaysAgo(3) });
+  await renderApp(device);
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(Image).props['source']).toContain(
+      newest.thumbnailPath
+    )
+  );
+});
+
 it('says so in the viewer when the file of a photo is missing', async () => {
   await device.addPhoto();
   await device.adapters.fileStorage.deleteDirectory('file:///documents/');

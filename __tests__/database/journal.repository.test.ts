@@ -78,6 +78,30 @@ it('filters by pot and type together', async () => {
   ).toMatchObject([{ heightCm: 20 }]);
 });
 
+it('pairs a height with the previous height of the same pot', async () => {
+  await device.addEntry({
+    type: 'height',
+    potIds: [device.potA],
+    heightCm: 18,
+    time: getTimeDaysAgo(7),
+  });
+  await device.addEntry({
+    type: 'height',
+    potIds: [device.potB],
+    heightCm: 30,
+    time: getTimeDaysAgo(2),
+  });
+  await device.addEntry({
+    type: 'height',
+    potIds: [device.potA],
+    heightCm: 24,
+  });
+  expect(device.listBatches()[0]?.previousHeight).toEqual({
+    date: '2027-06-05',
+    heightCm: 18,
+  });
+});
+
 it.each([
   [{}, 'entries_by_grow_date'],
   [{ type: 'note' }, 'entries_by_grow_type_date'],

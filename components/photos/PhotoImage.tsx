@@ -46,6 +46,7 @@ export function PhotoImage({
         cachePolicy="memory"
         // Zooming needs every pixel.
         allowDownscaling={!isFullSize}
+        pointerEvents="none"
         onError={() => setMissingPhotoId(photo.id)}
         style={StyleSheet.absoluteFill}
       />

@@ -1,4 +1,4 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createGeotaggedJpeg, pickPhoto } from '../support/photoFiles';
 import { captureScreen } from '../support/screenCapture';
 
@@ -12,6 +12,10 @@ test('journal and entry editor', async ({ app, page }) => {
   await captureScreen(app, 'journal');
   await app.getText('pH high').scrollIntoViewIfNeeded();
   await captureScreen(app, 'journal-amber');
+  await app.pressControl(/pH high/);
+  await app.getControl('Delete entry').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'journal-editor-edit');
+  await app.pressControl('Close');
   await app.pressControl('Log');
   await app.fillField('pH', '15');
   await app.fillField('EC', '2,7');
@@ -24,12 +28,22 @@ test('journal and entry editor', async ({ app, page }) => {
   await captureScreen(app, 'journal-editor-problem');
 });
 
-test('trends and gallery', async ({ app }) => {
+test('trends and gallery', async ({ app, page }) => {
   await app.startWithSampleGrows();
   await app.openGrow('Cabinet', 'Journal');
   await app.pressControl(/^Chart:/);
   await app.pressControl('Humidity', 'radio');
+  await page
+    .getByLabel(/^Chart of/)
+    .first()
+    .click();
   await captureScreen(app, 'journal-trend-humidity');
+  await page.mouse.move(200, 600);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(app.getText('All sprouted')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+  await captureScreen(app, 'journal-last-page');
   await app.pressControl('Photos', 'tab');
   await captureScreen(app, 'photos');
   await app
@@ -37,6 +51,13 @@ test('trends and gallery', async ({ app }) => {
     .first()
     .click();
   await captureScreen(app, 'photos-viewer');
+  await page.mouse.move(320, 400);
+  await page.mouse.down();
+  await page.mouse.move(60, 400, { steps: 10 });
+  await page.mouse.up();
+  await expect(app.getText(/^2 of/)).toBeVisible();
+  await page.mouse.dblclick(195, 260, { delay: 40 });
+  await captureScreen(app, 'photos-viewer-zoomed');
   await app.pressControl('Back');
   await app.pressControl('Compare');
   await app

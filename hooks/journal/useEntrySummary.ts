@@ -20,8 +20,9 @@ export function useEntrySummary(
   potId: string | undefined
 ): EntrySummary {
   const { t } = useTranslation();
-  const { formatPotName, formatQuantity, formatReading } = useFormatter();
-  const { tempC, rh, heightCm } = batch;
+  const { formatDate, formatPotName, formatQuantity, formatReading } =
+    useFormatter();
+  const { tempC, rh, heightCm, previousHeight } = batch;
 
   function formatPots(): string | null {
     const potIds = listBatchPotIds(batch);
@@ -46,6 +47,18 @@ export function useEntrySummary(
       : t('journal.condensationRisk');
   }
 
+  function formatHeight(): string | null {
+    if (heightCm === null) return null;
+    const height = formatQuantity(heightCm, 'length');
+    const gainCm = heightCm - (previousHeight?.heightCm ?? heightCm);
+    if (!previousHeight || gainCm <= 0) return height;
+    return t('journal.heightGain', {
+      height,
+      gain: formatQuantity(gainCm, 'length'),
+      date: formatDate(previousHeight.date, 'short'),
+    });
+  }
+
   const volumesL = batch.entries
     .filter(entry => !potId || entry.potId === potId)
     .flatMap(entry => entry.volumeL ?? []);
@@ -59,7 +72,7 @@ export function useEntrySummary(
     tempC !== null && formatQuantity(tempC, 'temperature'),
     rh !== null && formatQuantity(rh, 'percent'),
     formatVpd(),
-    heightCm !== null && formatQuantity(heightCm, 'length'),
+    formatHeight(),
     batch.type === 'photo' && t('photos.count', { count: batch.photos.length })
   );
   const runoff = formatWaterReadings(batch.runoffPh, batch.runoffEc);
