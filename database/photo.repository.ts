@@ -67,3 +67,18 @@ export function findNewestPhoto(
 ): Photo | null {
   return selectNewestFirst(database, { growId }).limit(1).get() ?? null;
 }
+
+export function findOldestPhoto(
+  database: Database,
+  growId: string
+): Photo | null {
+  return (
+    database
+      .select()
+      .from(photos)
+      .where(eq(photos.growId, growId))
+      .orderBy(photos.date, photos.takenAt, sql`rowid`)
+      .limit(1)
+      .get() ?? null
+  );
+}

@@ -1,3 +1,4 @@
+import { listCustomTaskOccurrences } from './customTask';
 import type { GrowState } from './dayPlan';
 import type { LocalDate } from './localDate';
 import { resolveStagePlan } from './progress';
@@ -6,7 +7,13 @@ import { STAGES } from './stage';
 import { listPlanTasks } from './tasks';
 import { listWateringDates } from './watering';
 
-export const CALENDAR_MARKS = ['water', 'check', 'train', 'stage'] as const;
+export const CALENDAR_MARKS = [
+  'water',
+  'check',
+  'train',
+  'stage',
+  'custom',
+] as const;
 export type CalendarMark = (typeof CALENDAR_MARKS)[number];
 
 /**
@@ -27,8 +34,13 @@ export function buildCalendarMarks(
       listWateringDates(grow, plan, pot, today, dates.at(-1) ?? today)
     );
   const wateringDates = new Set([...wateredDates, ...plannedDates]);
+  const hasCustomTask = (date: LocalDate) =>
+    date < plan.finished &&
+    listCustomTaskOccurrences(state.customTasks, state.pots, date, today)
+      .length > 0;
   const growDates = dates.filter(
-    date => date >= plan.germination && date <= plan.finished
+    date =>
+      (date >= plan.germination && date <= plan.finished) || hasCustomTask(date)
   );
 
   return new Map(
@@ -39,6 +51,7 @@ export function buildCalendarMarks(
         check: tasks.some(task => task.kind === 'check'),
         train: tasks.some(task => task.kind !== 'check'),
         stage: STAGES.some(stage => plan[stage] === date),
+        custom: hasCustomTask(date),
       };
       return [date, CALENDAR_MARKS.filter(mark => hasMark[mark])];
     })

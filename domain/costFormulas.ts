@@ -1,7 +1,7 @@
 import { sumBy } from './collections';
 import type { Grow } from './grow';
-import { getLightTargets } from './light';
-import type { Lamp } from './room';
+import { buildLightPlan } from './light';
+import type { Lamp, Position } from './room';
 import { GROWING_STAGES } from './stage';
 import { countStageDays } from './stagePlan';
 
@@ -20,18 +20,27 @@ export function calculateLampWatts(lamps: Lamp[]): number {
   return sumBy(lamps, lamp => (lamp.watts * lamp.dimmerPct) / 100);
 }
 
-/** The energy that `lamps` use from the seedling stage to the harvest, at their present dimmer settings. */
+/**
+ * The energy that `lamps` use from the seedling stage to the harvest. A stored dimmer setting
+ * describes one stage only, so each stage uses its suggested setting wherever a pot is lit.
+ */
 export function estimateLampEnergyKwh(
   { stagePlan, photoperiod }: Pick<Grow, 'stagePlan' | 'photoperiod'>,
+  pots: Position[],
   lamps: Lamp[]
 ): number {
-  return sumBy(GROWING_STAGES, stage =>
-    calculateEnergyKwh(
-      calculateLampWatts(lamps),
-      getLightTargets(stage, photoperiod).hours.min,
+  return sumBy(GROWING_STAGES, stage => {
+    const { hours, dimmer } = buildLightPlan(stage, photoperiod, pots, lamps);
+    const dimmedLamps = lamps.map(lamp => ({
+      ...lamp,
+      dimmerPct: dimmer?.dimmerPct ?? lamp.dimmerPct,
+    }));
+    return calculateEnergyKwh(
+      calculateLampWatts(dimmedLamps),
+      hours.min,
       countStageDays(stagePlan, stage)
-    )
-  );
+    );
+  });
 }
 
 /** `dryWeightG` must be > 0. */

@@ -1,12 +1,14 @@
+import type { Grow } from './grow';
 import {
   addDays,
   countDaysBetween,
   getLaterDate,
   type LocalDate,
 } from './localDate';
+import { resolveStagePlan } from './progress';
 import { isPotPresent, type Pot } from './room';
 
-export const MAX_CUSTOM_TASKS_PER_GROW = 100;
+export const MAX_PENDING_TASKS_PER_GROW = 100;
 export const MAX_TASK_INTERVAL_DAYS = 90;
 
 /** A task that the grower adds to a grow's plan. */
@@ -43,6 +45,16 @@ export function getNextDueDate({
   const completedOn = completionDates.at(-1);
   if (!completedOn || completedOn < scheduledOn) return scheduledOn;
   return intervalDays === null ? null : addDays(completedOn, intervalDays);
+}
+
+/** Omits completed one-off tasks. */
+export function listPendingTasks(tasks: CustomTask[]): CustomTask[] {
+  return tasks.filter(task => getNextDueDate(task) !== null);
+}
+
+/** Returns the last date whose day plan lists tasks. */
+export function getLastTaskDate(grow: Grow, today: LocalDate): LocalDate {
+  return addDays(resolveStagePlan(grow, today).finished, -1);
 }
 
 function findOccurrence(

@@ -16,7 +16,7 @@ import { MAX_NAME_LENGTH, NUMBER_RULES } from './limits';
 import type { LocalDate } from './localDate';
 import { MEDIUMS } from './medium';
 import type { Recipe } from './recipe';
-import type { LampSpecification } from './room';
+import type { Lamp, LampSpecification, Pot, Room } from './room';
 import { buildRoomSchema, DEFAULT_POT_VOLUME_L } from './roomForms';
 import { ACTIVE_STAGES } from './stage';
 import {
@@ -27,6 +27,13 @@ import {
   type StageSchedule,
 } from './stagePlan';
 import type { UnitPreferences } from './units';
+
+/** The room, pots and lamps that a new grow copies from an earlier one. */
+export interface SourceLayout {
+  room: Room;
+  pots: Pot[];
+  lamps: Lamp[];
+}
 
 export function buildGrowFormSchema(preferences: UnitPreferences) {
   const interval = buildOptionalNumberSchema(
@@ -56,6 +63,8 @@ export function buildGrowFormSchema(preferences: UnitPreferences) {
     potCount: buildNumberSchema(NUMBER_RULES.potCount, preferences),
     potVolumeL: buildNumberSchema(NUMBER_RULES.potVolume, preferences),
     lamp: z.custom<LampSpecification>(),
+    /** When set, it replaces the four fields above. */
+    sourceLayout: z.custom<SourceLayout | null>(),
   });
 }
 
@@ -83,6 +92,7 @@ export function buildNewGrowInput(today: LocalDate): GrowFormInput {
     potCount: 3,
     potVolumeL: DEFAULT_POT_VOLUME_L,
     lamp: DEFAULT_LAMP,
+    sourceLayout: null,
   };
 }
 

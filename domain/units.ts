@@ -77,6 +77,8 @@ const METRIC_UNITS = {
   gasWeight: { symbol: 'g', decimals: 2 },
   reservoirVolume: { symbol: 'L', decimals: 2, hasThousands: true },
   roundedWeight: { symbol: 'g', decimals: 0 },
+  weightPerWatt: { symbol: 'g/W', decimals: 2, minDecimals: 2 },
+  totalVolume: { symbol: 'L', decimals: 1 },
   efficacy: { symbol: 'µmol/J', decimals: 2 },
   co2: { symbol: 'ppm', decimals: 0, hasThousands: true },
   energy: { symbol: 'kWh', decimals: 1, hasThousands: true },
@@ -97,6 +99,7 @@ const US_GALLONS: Unit = {
 const IMPERIAL_UNITS: Partial<Record<Quantity, Unit>> = {
   volume: US_GALLONS,
   reservoirVolume: US_GALLONS,
+  totalVolume: { ...US_GALLONS, decimals: 1 },
   doseRate: { symbol: 'ml/US gal', decimals: 2, factor: LITRES_PER_US_GALLON },
   length: { symbol: 'in', decimals: 1, factor: 1 / CM_PER_INCH },
   roundedLength: { symbol: 'in', decimals: 0, factor: 1 / CM_PER_INCH },

@@ -18,6 +18,7 @@ export type AppErrorCode =
   | 'too_many_photos'
   | 'too_many_pots'
   | 'too_many_lamps'
+  | 'too_many_tasks'
   | 'lamp_outdoors'
   | 'purchase_failed'
   | 'subscribed_elsewhere'

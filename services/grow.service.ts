@@ -10,9 +10,9 @@ import type { Stage } from '@/domain/stage';
 import { confirmPastStages, moveStageStart } from '@/domain/stagePlan';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
 import { queuePhotoDeletions } from './cloudPhoto.service';
-import { buildLamp } from './lamp.service';
+import { buildLamp, buildLampCopies } from './lamp.service';
 import { queueFileDeletions } from './photoFile.service';
-import { buildInitialPots } from './pot.service';
+import { buildInitialPots, buildPotCopies } from './pot.service';
 import type { UndoAction } from './undo';
 
 /** Returns the id of the new grow. */
@@ -20,26 +20,30 @@ export function createGrow(
   scope: AccountScope,
   values: GrowFormValues
 ): string {
-  const { schedule, potCount, potVolumeL, lamp, ...fields } = values;
+  const { schedule, potCount, potVolumeL, lamp, sourceLayout, ...fields } =
+    values;
   const createdOn = getToday(scope);
   const grow: Grow = {
     ...fields,
     id: randomUUID(),
+    room: sourceLayout?.room ?? fields.room,
     stagePlan: schedule.stagePlan,
     confirmedStages: confirmPastStages(schedule, createdOn),
     createdOn,
     finishedOn: null,
   };
-  const pots = buildInitialPots(grow, potCount, potVolumeL);
+  const pots = sourceLayout
+    ? buildPotCopies(grow, sourceLayout.pots)
+    : buildInitialPots(grow, potCount, potVolumeL);
+  const lamps = sourceLayout
+    ? buildLampCopies({ grow, pots, lamps: sourceLayout.lamps }, createdOn)
+    : [buildLamp({ grow, pots, lamps: [] }, lamp, createdOn)];
 
   runGuardedWrite(scope, transaction => {
     insertGrow(transaction, grow);
     insertPots(transaction, pots);
     if (grow.setting === 'indoor')
-      insertLamp(
-        transaction,
-        buildLamp({ grow, pots, lamps: [] }, lamp, createdOn)
-      );
+      for (const newLamp of lamps) insertLamp(transaction, newLamp);
   });
   return grow.id;
 }
@@ -66,7 +70,15 @@ export function editGrow(
   grow: Grow,
   values: GrowFormValues
 ): void {
-  const { schedule, room, potCount, potVolumeL, lamp, ...fields } = values;
+  const {
+    schedule,
+    room,
+    potCount,
+    potVolumeL,
+    lamp,
+    sourceLayout,
+    ...fields
+  } = values;
   changeGrow(scope, grow, { ...fields, ...schedule });
 }
 

@@ -28,9 +28,30 @@ import { AppError } from './errors';
 import { runRoomWrite } from './room.service';
 import type { UndoAction } from './undo';
 
-/** Builds a lamp in free space, at the height and dimmer setting that the stage calls for. */
+type GrowLayout = Pick<GrowState, 'grow' | 'lamps'> & { pots: Pot[] };
+
+/** Returns `lamp`, one of `lamps`, at the height and dimmer setting that the stage calls for. */
+function applyStageSettings(
+  { grow, pots, lamps }: GrowLayout,
+  lamp: Lamp,
+  today: LocalDate
+): Lamp {
+  const stage = getStageAtDate(resolveStagePlan(grow, today), today);
+  const targets = getLightTargets(
+    isGrowingStage(stage) ? stage : 'seedling',
+    grow.photoperiod
+  );
+  const dimmer = suggestDimmer(targets.ppfd, listCurrentPots(pots), lamps);
+  return {
+    ...lamp,
+    heightCm: calculateHangingHeightCm(targets.heightCm, [lamp]).min,
+    dimmerPct: dimmer?.dimmerPct ?? lamp.dimmerPct,
+  };
+}
+
+/** Builds a lamp in free space, with the settings of the grow's stage. */
 export function buildLamp(
-  { grow, pots, lamps }: Pick<GrowState, 'grow' | 'lamps'> & { pots: Pot[] },
+  { grow, pots, lamps }: GrowLayout,
   specification: LampSpecification,
   today: LocalDate
 ): Lamp {
@@ -42,20 +63,20 @@ export function buildLamp(
     heightCm: 0,
     dimmerPct: 100,
   };
-  const stage = getStageAtDate(resolveStagePlan(grow, today), today);
-  const targets = getLightTargets(
-    isGrowingStage(stage) ? stage : 'seedling',
-    grow.photoperiod
-  );
-  const dimmer = suggestDimmer(targets.ppfd, listCurrentPots(pots), [
-    ...lamps,
+  return applyStageSettings(
+    { grow, pots, lamps: [...lamps, lamp] },
     lamp,
-  ]);
-  return {
-    ...lamp,
-    heightCm: calculateHangingHeightCm(targets.heightCm, [lamp]).min,
-    dimmerPct: dimmer?.dimmerPct ?? lamp.dimmerPct,
-  };
+    today
+  );
+}
+
+/** Copies another grow's lamps to the same positions, with the settings of this grow's stage. */
+export function buildLampCopies(layout: GrowLayout, today: LocalDate): Lamp[] {
+  return layout.lamps.map(lamp => ({
+    ...applyStageSettings(layout, lamp, today),
+    id: randomUUID(),
+    growId: layout.grow.id,
+  }));
 }
 
 export function addLamp(

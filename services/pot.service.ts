@@ -49,6 +49,13 @@ export function buildInitialPots(
   );
 }
 
+/** Copies the containers and positions of `pots`, without their plants' names and history. */
+export function buildPotCopies(grow: Grow, pots: Pot[]): Pot[] {
+  return pots.map(({ volumeL, shape, sizeCm, xCm, yCm }, index) =>
+    buildPot(grow, index, { plantName: '', volumeL, shape, sizeCm, xCm, yCm })
+  );
+}
+
 function assertPotCapacity(pots: Pot[]): void {
   if (listCurrentPots(pots).length >= MAX_POTS_PER_ROOM)
     throw new AppError('too_many_pots');

@@ -41,6 +41,13 @@ function listPlanTaskLines(plans: DayPlan[]): string[] {
   );
 }
 
+function listCustomTaskLines(plans: DayPlan[]): string[] {
+  const count = plans
+    .flatMap(plan => plan.customTasks)
+    .filter(({ isDone }) => !isDone).length;
+  return count > 0 ? [i18n.t('customTasks.reminderLine', { count })] : [];
+}
+
 /**
  * Returns null when `plans` have no open task. The content shows on the lock
  * screen, so it holds no text that the user typed: a name is often a strain.
@@ -52,6 +59,10 @@ export function buildReminderContent(
   if (count === 0) return null;
   return {
     title: i18n.t('reminders.title', { count }),
-    body: [...listWateringLines(plans), ...listPlanTaskLines(plans)].join('\n'),
+    body: [
+      ...listWateringLines(plans),
+      ...listPlanTaskLines(plans),
+      ...listCustomTaskLines(plans),
+    ].join('\n'),
   };
 }

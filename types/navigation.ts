@@ -4,6 +4,7 @@ import type { CalculatorId } from '@/domain/calculators/registry';
 import type { CatalogLamp, CatalogStrain } from '@/domain/catalog';
 import type { EntryType } from '@/domain/entry';
 import type { GrowFormInput } from '@/domain/growForm';
+import type { WeightField } from '@/domain/harvest';
 import type { LocalDate } from '@/domain/localDate';
 import type { RecipeDraft } from '@/domain/recipeDraft';
 
@@ -55,6 +56,18 @@ export type RootStackParamList = {
   Inventory: undefined;
   /** Without `itemId` it creates an item. */
   InventoryItemEditor: { itemId?: string };
+  /** With `taskId` it edits that task; `potId` and `date` preset a new one. */
+  CustomTaskEditor: {
+    growId: string;
+    taskId?: string;
+    potId?: string;
+    date?: LocalDate;
+  };
+  /** `requestedField` is the weight that a harvest or jar task asks for. */
+  WeightEditor: { growId: string; requestedField?: WeightField };
+  CostEditor: { growId: string };
+  GrowReport: { growId: string };
+  GrowComparison: { growIds: string[] };
   PlanDay: { growId: string; date: LocalDate };
   /** With `batchId` it edits that entry; `type` and `potId` preset a new one. */
   EntryEditor: {

@@ -11,9 +11,14 @@ import { DiagnosisScreen } from '../screens/ai/DiagnosisScreen';
 import { NewDiagnosisScreen } from '../screens/ai/NewDiagnosisScreen';
 import { RecipeImportScreen } from '../screens/ai/RecipeImportScreen';
 import { PaywallScreen } from '../screens/billing/PaywallScreen';
+import { CustomTaskEditorScreen } from '../screens/customTasks/CustomTaskEditorScreen';
 import { GrowEditorScreen } from '../screens/grows/GrowEditorScreen';
 import { GrowScreen } from '../screens/grows/GrowScreen';
 import { PlanDayScreen } from '../screens/grows/PlanDayScreen';
+import { CostEditorScreen } from '../screens/harvest/CostEditorScreen';
+import { GrowComparisonScreen } from '../screens/harvest/GrowComparisonScreen';
+import { GrowReportScreen } from '../screens/harvest/GrowReportScreen';
+import { WeightEditorScreen } from '../screens/harvest/WeightEditorScreen';
 import { InventoryItemEditorScreen } from '../screens/inventory/InventoryItemEditorScreen';
 import { InventoryScreen } from '../screens/inventory/InventoryScreen';
 import { EntryEditorScreen } from '../screens/journal/EntryEditorScreen';
@@ -45,6 +50,8 @@ const SUBSCRIBER_SCREENS = (
     <Stack.Screen name="Grow" component={GrowScreen} />
     <Stack.Screen name="PotDetail" component={PotDetailScreen} />
     <Stack.Screen name="PlanDay" component={PlanDayScreen} />
+    <Stack.Screen name="GrowReport" component={GrowReportScreen} />
+    <Stack.Screen name="GrowComparison" component={GrowComparisonScreen} />
     <Stack.Screen name="Gallery" component={GalleryScreen} />
     <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
     <Stack.Screen name="PhotoCompare" component={PhotoCompareScreen} />
@@ -66,6 +73,12 @@ const SUBSCRIBER_SCREENS = (
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="GrowEditor" component={GrowEditorScreen} />
       <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+      <Stack.Screen
+        name="CustomTaskEditor"
+        component={CustomTaskEditorScreen}
+      />
+      <Stack.Screen name="WeightEditor" component={WeightEditorScreen} />
+      <Stack.Screen name="CostEditor" component={CostEditorScreen} />
       <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />
       <Stack.Screen name="LampEditor" component={LampEditorScreen} />
       <Stack.Screen name="Transplant" component={TransplantScreen} />

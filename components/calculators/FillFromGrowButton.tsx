@@ -20,13 +20,19 @@ interface FillFromGrowButtonProps {
   onFill: (preset: GrowPreset) => void;
 }
 
-/** Offers the active grows that have a number for one of `fieldNames`, and is hidden without any. */
+/** Offers the grows that have a number for one of `fieldNames`, and is hidden without any. */
 export function FillFromGrowButton({
   fieldNames,
   onFill,
 }: FillFromGrowButtonProps) {
   const { t } = useTranslation();
-  const { data = [], error, refetch } = useGrowPresets();
+  const {
+    data = [],
+    error,
+    refetch,
+  } = useGrowPresets(
+    fieldNames.includes('dryWeightG') ? ['active', 'finished'] : ['active']
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const presets = data.filter(({ values }) =>
     fieldNames.some(name => isNumberField(name) && name in values)

@@ -18,7 +18,7 @@ export function GrowHeader({ state }: GrowHeaderProps) {
       subtitle={joinDetails(labels.day, labels.stage)}
     >
       <ChatButton growId={state.grow.id} />
-      <GrowMenu grow={state.grow} />
+      <GrowMenu state={state} />
     </ScreenHeader>
   );
 }

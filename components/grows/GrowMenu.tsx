@@ -10,25 +10,28 @@ import {
   Sheet,
 } from '@/components/ui';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
-import type { Grow } from '@/domain/grow';
+import type { GrowState } from '@/domain/dayPlan';
 import { isGrowFinished } from '@/domain/progress';
 import {
   useDeleteGrow,
   useSetGrowFinished,
 } from '@/hooks/grows/useGrowMutations';
+import { useRepeatGrow } from '@/hooks/harvest/useRepeatGrow';
 import { useToday } from '@/hooks/useToday';
 
 interface GrowMenuProps {
-  grow: Grow;
+  state: GrowState;
 }
 
-export function GrowMenu({ grow }: GrowMenuProps) {
+export function GrowMenu({ state }: GrowMenuProps) {
+  const { grow } = state;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmDialog();
   const isFinished = isGrowFinished(grow, useToday());
   const setFinished = useSetGrowFinished(grow);
   const deleteGrow = useDeleteGrow(grow.id, navigation.goBack);
+  const repeatGrow = useRepeatGrow(state);
   const [isOpen, setIsOpen] = useState(false);
 
   function closeAndRun(action: () => void): void {
@@ -55,6 +58,26 @@ export function GrowMenu({ grow }: GrowMenuProps) {
       />
       {isOpen && (
         <Sheet title={grow.name} onClose={() => setIsOpen(false)}>
+          <ListCard>
+            <ListRow
+              title={t('harvest.report.title')}
+              subtitle={t('harvest.report.summary')}
+              leading={<IconChip icon="stats-chart-outline" tone="violet" />}
+              onPress={() =>
+                closeAndRun(() =>
+                  navigation.navigate('GrowReport', { growId: grow.id })
+                )
+              }
+            />
+            <WriteGuard>
+              <ListRow
+                title={t('harvest.repeat.action')}
+                subtitle={t('harvest.repeat.hint')}
+                leading={<IconChip icon="repeat-outline" tone="blue" />}
+                onPress={() => closeAndRun(repeatGrow)}
+              />
+            </WriteGuard>
+          </ListCard>
           <WriteGuard>
             <ListCard>
               <ListRow

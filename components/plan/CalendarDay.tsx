@@ -21,6 +21,7 @@ export const MARK_APPEARANCE: Record<CalendarMark, IconChipProps> = {
   check: { icon: 'eye', tone: 'green' },
   train: { icon: 'cut', tone: 'violet' },
   stage: { icon: 'flag', tone: 'amber' },
+  custom: { icon: 'bookmark', tone: 'primary' },
 };
 
 interface CalendarState {

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
-import { AppButton, ScrollBody, SectionHeader } from '@/components/ui';
+import { CustomTaskList } from '@/components/customTasks/CustomTaskList';
+import { ScrollBody, SectionHeader } from '@/components/ui';
 import type { GrowState } from '@/domain/dayPlan';
 import { NEXT_STAGE } from '@/domain/stage';
 import { useMoveStage } from '@/hooks/grows/useGrowMutations';
 import { useDayPlan } from '@/hooks/today/useDayPlan';
 import { PlanCalendar } from './PlanCalendar';
 import { StageDateList } from './StageDateList';
+import { StartStageButton } from './StartStageButton';
 
 interface PlanSectionProps {
   state: GrowState;
@@ -17,7 +19,7 @@ export function PlanSection({ state }: PlanSectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { grow } = state;
-  const { date: today, progress } = useDayPlan(state);
+  const { progress } = useDayPlan(state);
   const moveStage = useMoveStage(grow);
   // A stage lasts at least one day.
   const nextStage =
@@ -33,6 +35,7 @@ export function PlanSection({ state }: PlanSectionProps) {
           navigation.navigate('PlanDay', { growId: grow.id, date })
         }
       />
+      {progress.stage !== 'finished' && <CustomTaskList state={state} />}
       <SectionHeader title={t('plan.stages')} />
       <WriteGuard>
         <StageDateList
@@ -40,14 +43,7 @@ export function PlanSection({ state }: PlanSectionProps) {
           finishedOn={grow.finishedOn}
           onMove={(stage, date) => moveStage.mutate({ stage, date })}
         />
-        {nextStage && (
-          <AppButton
-            variant="tonal"
-            icon="play-skip-forward-outline"
-            label={t(`plan.startToday.${nextStage}`)}
-            onPress={() => moveStage.mutate({ stage: nextStage, date: today })}
-          />
-        )}
+        {nextStage && <StartStageButton grow={grow} stage={nextStage} />}
       </WriteGuard>
     </ScrollBody>
   );

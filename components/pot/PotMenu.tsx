@@ -14,16 +14,19 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 interface PotMenuProps {
   pot: Pot;
+  canAddTask: boolean;
   onRemove: () => void;
 }
 
-export function PotMenu({ pot, onRemove }: PotMenuProps) {
+export function PotMenu({ pot, canAddTask, onRemove }: PotMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPotName } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
 
-  function openEditor(routeName: 'PotEditor' | 'Transplant'): void {
+  function openEditor(
+    routeName: 'PotEditor' | 'Transplant' | 'CustomTaskEditor'
+  ): void {
     setIsOpen(false);
     navigation.navigate(routeName, { growId: pot.growId, potId: pot.id });
   }
@@ -53,6 +56,14 @@ export function PotMenu({ pot, onRemove }: PotMenuProps) {
                 }
                 onPress={() => openEditor('Transplant')}
               />
+              {canAddTask && (
+                <ListRow
+                  title={t('customTasks.add')}
+                  subtitle={t('customTasks.addForPot')}
+                  leading={<IconChip icon="bookmark-outline" tone="primary" />}
+                  onPress={() => openEditor('CustomTaskEditor')}
+                />
+              )}
               <ListRow
                 title={t('room.pot.remove')}
                 subtitle={t('room.pot.removeHint')}

@@ -1,4 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { AddTaskButton } from '@/components/customTasks/AddTaskButton';
+import { CustomTaskRow } from '@/components/customTasks/CustomTaskRow';
+import { HarvestCard } from '@/components/harvest/HarvestCard';
 import { LogButton } from '@/components/journal/LogButton';
 import { Column, ListCard, Notice } from '@/components/ui';
 import { OutdoorSection } from '@/components/weather/OutdoorSection';
@@ -28,7 +31,7 @@ export function DayCard({
   const { t } = useTranslation();
   const { grow } = state;
   const dayPlan = useDayPlan(state, requestedDate);
-  const { date, stageChange, tasks, watering } = dayPlan;
+  const { date, stageChange, tasks, customTasks, watering } = dayPlan;
   const { stage, daysUntilStart } = dayPlan.progress;
   const stageNote = isGrowingStage(stage) ? 'noPots' : stage;
 
@@ -38,7 +41,7 @@ export function DayCard({
       {stageChange && (
         <StageChangeCard grow={grow} stageChange={stageChange} date={date} />
       )}
-      {tasks.length > 0 && (
+      {tasks.length + customTasks.length > 0 && (
         <ListCard>
           {tasks.map(task => (
             <PlanTaskRow
@@ -48,7 +51,18 @@ export function DayCard({
               date={date}
             />
           ))}
+          {customTasks.map(occurrence => (
+            <CustomTaskRow
+              key={occurrence.task.id}
+              state={state}
+              occurrence={occurrence}
+              date={date}
+            />
+          ))}
         </ListCard>
+      )}
+      {(stage === 'drying' || stage === 'curing') && (
+        <HarvestCard growId={grow.id} />
       )}
       {watering ? (
         <WateringCard
@@ -68,6 +82,7 @@ export function DayCard({
       <OutdoorSection grow={grow} dayPlan={dayPlan} />
       <TargetSection growId={grow.id} dayPlan={dayPlan} />
       <LogButton growId={grow.id} date={date} />
+      <AddTaskButton grow={grow} date={date} />
     </Column>
   );
 }

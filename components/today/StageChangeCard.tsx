@@ -17,6 +17,7 @@ import { addDays, type LocalDate } from '@/domain/localDate';
 import type { StageChange } from '@/domain/progress';
 import { STAGE_POSTPONEMENT_DAYS } from '@/domain/stagePlan';
 import { useMoveStage } from '@/hooks/grows/useGrowMutations';
+import { useStartStage } from '@/hooks/harvest/useHarvestMutations';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import type { ThemeColors } from '@/theme/colors';
@@ -41,13 +42,14 @@ export function StageChangeCard({
   const moveStage = useMoveStage(grow);
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const { stage, kind, dueDate } = stageChange;
+  const startStage = useStartStage(grow, stage);
   const title = t(`tasks.stageChanges.${kind}.title`);
   const isToday = date === today;
   const isOverdue = dueDate < date;
 
   function startStageOn(startDate: LocalDate): void {
     setIsDateSheetOpen(false);
-    moveStage.mutate({ stage, date: startDate });
+    startStage(startDate);
   }
 
   function confirmChange(): void {
@@ -90,7 +92,10 @@ export function StageChangeCard({
               variant="tonal"
               label={t('today.stageChange.notYet')}
               onPress={() =>
-                startStageOn(addDays(today, STAGE_POSTPONEMENT_DAYS))
+                moveStage.mutate({
+                  stage,
+                  date: addDays(today, STAGE_POSTPONEMENT_DAYS),
+                })
               }
             />
             <AppButton

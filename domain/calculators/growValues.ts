@@ -3,6 +3,7 @@ import { calculateLampWatts, estimateLampEnergyKwh } from '../costFormulas';
 import { buildDayPlan, type DayPlan, type GrowState } from '../dayPlan';
 import type { Entry } from '../entry';
 import type { Grow } from '../grow';
+import { sumWeightsG, type GrowCosts, type HarvestWeight } from '../harvest';
 import {
   buildLightPlan,
   calculateAreaM2,
@@ -10,8 +11,9 @@ import {
   calculatePpfd,
 } from '../light';
 import type { LocalDate } from '../localDate';
+import { resolveStagePlan } from '../progress';
 import { getMidpoint } from '../range';
-import { listCurrentPots, type Lamp } from '../room';
+import { listCurrentPots, type Lamp, type Pot } from '../room';
 import { isGrowingStage, type GrowingStage, type Stage } from '../stage';
 import { countStageDays } from '../stagePlan';
 import type { CalculatorValues } from './fields';
@@ -38,7 +40,7 @@ function measureLitSpanCm(
 }
 
 /** Several lamps count as one, over the rectangle that bounds their footprints. */
-function readLampValues(grow: Grow, lamps: Lamp[]): GrowValues {
+function readLampValues(grow: Grow, pots: Pot[], lamps: Lamp[]): GrowValues {
   if (lamps.length === 0) return {};
   const ppf = sumBy(lamps, lamp => lamp.ppf);
   const dimmerPct = sumBy(lamps, lamp => lamp.ppf * lamp.dimmerPct) / ppf;
@@ -55,7 +57,7 @@ function readLampValues(grow: Grow, lamps: Lamp[]): GrowValues {
       calculateAreaM2(litWidthCm, litDepthCm)
     ),
     lampWatts: calculateLampWatts(lamps),
-    energyKwh: estimateLampEnergyKwh(grow, lamps),
+    energyKwh: estimateLampEnergyKwh(grow, pots, lamps),
     technology:
       lamps.find(lamp => lamp.technology !== 'led')?.technology ?? 'led',
   };
@@ -74,7 +76,7 @@ function readIndoorValues(
   );
   const targetPpfd = getMidpoint(light.ppfd);
   return {
-    ...readLampValues(grow, lamps),
+    ...readLampValues(grow, pots, lamps),
     roomWidthCm: grow.room.widthCm,
     roomDepthCm: grow.room.depthCm,
     roomHeightCm: grow.room.heightCm,
@@ -144,5 +146,27 @@ export function readGrowValues(
     ...(grow.setting === 'indoor' && readIndoorValues(currentState, stage)),
     ...readPotValues(currentState),
     ...readFeedValues(dayPlan),
+  };
+}
+
+/** The fields of the cost calculator, such that it gives the cost per gram of the grow's report. */
+export function readHarvestValues(
+  { grow, pots, lamps }: GrowState,
+  weights: HarvestWeight[],
+  costs: GrowCosts | null,
+  today: LocalDate
+): GrowValues {
+  const { pricePerKwh = null, otherCost = null } = costs ?? {};
+  const dryWeightG = sumWeightsG(weights, 'dryWeightG');
+  const stagePlan = resolveStagePlan(grow, today);
+  return {
+    ...(dryWeightG !== null &&
+      dryWeightG > 0 && {
+        dryWeightG,
+        energyKwh: estimateLampEnergyKwh({ ...grow, stagePlan }, pots, lamps),
+        otherCost: 0,
+      }),
+    ...(pricePerKwh !== null && { pricePerKwh }),
+    ...(otherCost !== null && { otherCost }),
   };
 }

@@ -1,8 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listGrowStates } from '@/database/growState.repository';
+import {
+  listGrowStates,
+  type GrowFilter,
+} from '@/database/growState.repository';
+import {
+  findGrowCosts,
+  listHarvestWeights,
+} from '@/database/harvest.repository';
 import { findLatestClimate } from '@/database/reading.repository';
 import {
   readGrowValues,
+  readHarvestValues,
   type GrowValues,
 } from '@/domain/calculators/growValues';
 import type { Grow } from '@/domain/grow';
@@ -17,22 +25,34 @@ export interface GrowPreset {
   values: GrowValues;
 }
 
-/** The calculator values of each active grow. */
-export function useGrowPresets(): UseQueryResult<GrowPreset[]> {
+/** The calculator values of each grow that matches one of `filters`. */
+export function useGrowPresets(
+  filters: GrowFilter[]
+): UseQueryResult<GrowPreset[]> {
   const today = useToday();
   const sinceDate = addDays(today, -MAX_READING_AGE_DAYS);
-  return useLocalQuery(['growPresets', today], database =>
-    listGrowStates(database, 'active', today).map(state => {
-      const reading = findLatestClimate(
-        database,
-        state.grow.id,
-        sinceDate,
-        today
-      );
-      return {
-        grow: state.grow,
-        values: readGrowValues(state, reading, today),
-      };
-    })
+  return useLocalQuery(['growPresets', filters, today], database =>
+    filters
+      .flatMap(filter => listGrowStates(database, filter, today))
+      .map(state => {
+        const reading = findLatestClimate(
+          database,
+          state.grow.id,
+          sinceDate,
+          today
+        );
+        return {
+          grow: state.grow,
+          values: {
+            ...readGrowValues(state, reading, today),
+            ...readHarvestValues(
+              state,
+              listHarvestWeights(database, state.grow.id),
+              findGrowCosts(database, state.grow.id),
+              today
+            ),
+          },
+        };
+      })
   );
 }

@@ -47,13 +47,17 @@ interface StageMove {
   date: LocalDate;
 }
 
-export function useMoveStage(grow: Grow): LocalMutation<StageMove> {
+export function useMoveStage(
+  grow: Grow,
+  onMoved?: () => void
+): LocalMutation<StageMove> {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
   return useUndoableMutation({
     write: (scope, { stage, date }: StageMove) =>
       moveGrowStage(scope, grow, stage, date),
+    onSuccess: onMoved,
     getMessage: ({ stage, date }) =>
       t(date <= today ? 'plan.stageStarted' : 'plan.stageMoved', {
         stage: t(`common.stages.${stage}`),

@@ -19,8 +19,8 @@ it('reads a lamp at its dimmer setting', () => {
   ).toMatchObject({ ppf: 810, dimmerPct: 50, ppfd: 405, lampWatts: 150 });
 });
 
-it('sums the energy of 300 W over 42 days at 18 h and 56 days at 12 h', () => {
-  expect(readValuesOfDay(27).energyKwh).toBeCloseTo(428.4);
+it('sums the energy of 300 W at the planned 30 %, 60 % and 95 % of the three stages', () => {
+  expect(readValuesOfDay(27).energyKwh).toBeCloseTo(304.92);
 });
 
 it('combines two adjacent lamps over both footprints', () => {

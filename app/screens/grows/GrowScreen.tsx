@@ -4,10 +4,13 @@ import { GrowHeader } from '@/components/grows/GrowHeader';
 import { JournalSection } from '@/components/journal/JournalSection';
 import { PhotosSection } from '@/components/photos/PhotosSection';
 import { PlanSection } from '@/components/plan/PlanSection';
+import { ReportSection } from '@/components/report/ReportSection';
 import { RoomSection } from '@/components/room/RoomSection';
 import { TodaySection } from '@/components/today/TodaySection';
 import { PillGroup, QueryView, Screen, ScreenHeader } from '@/components/ui';
+import { isGrowFinished } from '@/domain/progress';
 import { useGrowState } from '@/hooks/grows/useGrowQueries';
+import { useToday } from '@/hooks/useToday';
 import type { GrowSection, RootScreenProps } from '@/types/navigation';
 
 const SECTIONS: GrowSection[] = ['today', 'plan', 'room', 'journal', 'photos'];
@@ -15,6 +18,7 @@ const SECTIONS: GrowSection[] = ['today', 'plan', 'room', 'journal', 'photos'];
 export function GrowScreen({ navigation, route }: RootScreenProps<'Grow'>) {
   const { growId, section = 'today' } = route.params;
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <Screen>
       <QueryView query={useGrowState(growId)} fallbackHeader={<ScreenHeader />}>
@@ -24,12 +28,21 @@ export function GrowScreen({ navigation, route }: RootScreenProps<'Grow'>) {
             <PillGroup
               layout="tabs"
               options={SECTIONS}
-              getLabel={option => t(`grows.sections.${option}`)}
+              getLabel={option =>
+                option === 'today' && isGrowFinished(state.grow, today)
+                  ? t('harvest.report.tab')
+                  : t(`grows.sections.${option}`)
+              }
               value={section}
               onChange={option => navigation.setParams({ section: option })}
             />
             <SubscriptionBanner />
-            {section === 'today' && <TodaySection state={state} />}
+            {section === 'today' &&
+              (isGrowFinished(state.grow, today) ? (
+                <ReportSection growId={state.grow.id} />
+              ) : (
+                <TodaySection state={state} />
+              ))}
             {section === 'plan' && <PlanSection state={state} />}
             {section === 'room' && <RoomSection state={state} />}
             {section === 'journal' && <JournalSection state={state} />}

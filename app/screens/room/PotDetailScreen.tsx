@@ -60,7 +60,11 @@ function PotDetailContent({ pot, state }: PotDetail) {
     <>
       <ScreenHeader title={formatPotName(pot)} subtitle={grow.name}>
         {pot.removedOn === null && (
-          <PotMenu pot={pot} onRemove={() => setRemoved.mutate(true)} />
+          <PotMenu
+            pot={pot}
+            canAddTask={dayPlan.progress.stage !== 'finished'}
+            onRemove={() => setRemoved.mutate(true)}
+          />
         )}
       </ScreenHeader>
       <SubscriptionBanner />

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { CostForm } from '@/components/harvest/CostForm';
+import { QueryView, Screen, ScreenHeader } from '@/components/ui';
+import { useHarvestDetail } from '@/hooks/harvest/useHarvestQueries';
+import type { RootScreenProps } from '@/types/navigation';
+
+export function CostEditorScreen({ route }: RootScreenProps<'CostEditor'>) {
+  const { t } = useTranslation();
+  const query = useHarvestDetail(route.params.growId);
+  return (
+    <Screen>
+      <ScreenHeader
+        isModal
+        title={t('harvest.costs.title')}
+        subtitle={query.data?.state.grow.name}
+      />
+      <SubscriptionBanner />
+      <QueryView query={query}>
+        {({ state, costs }) => <CostForm state={state} costs={costs} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FigureValue } from '@/components/report/FigureValue';
+import { ValueBar } from '@/components/report/ValueBar';
+import { AppText, Column, Row } from '@/components/ui';
+import type { GrowReport } from '@/domain/growReport';
+import type { Quantity } from '@/domain/units';
+import { useFormatter } from '@/hooks/useFormatter';
+import { joinDetails } from '@/locales/formatter';
+import { getColumnColor } from './columnColor';
+
+interface ComparisonRowProps {
+  label: string;
+  reports: GrowReport[];
+  /** Null reads "No data". */
+  getText: (report: GrowReport) => string | null;
+  /** Replaces the text on screen. Screen readers still get the text. */
+  renderCell?: (report: GrowReport, columnIndex: number) => ReactNode;
+}
+
+export function ComparisonRow({
+  label,
+  reports,
+  getText,
+  renderCell,
+}: ComparisonRowProps) {
+  const { t } = useTranslation();
+  const getCellText = (report: GrowReport) =>
+    getText(report) ?? t('harvest.noData');
+  return (
+    <Column
+      accessible
+      aria-label={joinDetails(
+        label,
+        ...reports.map(
+          report => `${report.state.grow.name}: ${getCellText(report)}`
+        )
+      )}
+      gap="xs"
+      style={styles.row}
+    >
+      <AppText variant="label" color="muted">
+        {label}
+      </AppText>
+      <Row gap="xl" align="flex-start">
+        {reports.map((report, index) => (
+          <Column key={report.state.grow.id} fill gap="xs">
+            {renderCell?.(report, index) ?? (
+              <AppText>{getCellText(report)}</AppText>
+            )}
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+interface ComparisonBarRowProps extends Pick<
+  ComparisonRowProps,
+  'label' | 'reports'
+> {
+  quantity: Quantity;
+  getValue: (report: GrowReport) => number | null;
+}
+
+export function ComparisonBarRow({
+  quantity,
+  getValue,
+  ...rowProps
+}: ComparisonBarRowProps) {
+  const { formatQuantity } = useFormatter();
+  const maxValue = Math.max(
+    ...rowProps.reports.map(report => getValue(report) ?? 0)
+  );
+  return (
+    <ComparisonRow
+      {...rowProps}
+      getText={report => {
+        const value = getValue(report);
+        return value === null ? null : formatQuantity(value, quantity);
+      }}
+      renderCell={(report, columnIndex) => (
+        <>
+          <FigureValue value={getValue(report)} quantity={quantity} />
+          <ValueBar
+            value={getValue(report)}
+            maxValue={maxValue}
+            color={getColumnColor(columnIndex)}
+          />
+        </>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: 10, paddingBottom: 12 },
+});

@@ -1,0 +1,89 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReportPhotos } from '@/components/report/ReportPhotos';
+import { ListCard, Notice, ScrollBody, SectionHeader } from '@/components/ui';
+import {
+  FIGURE_QUANTITIES,
+  isPartlyWeighed,
+  type GrowReport,
+} from '@/domain/growReport';
+import { isGrowFinished } from '@/domain/progress';
+import { ACTIVE_STAGES } from '@/domain/stage';
+import { useFigureLabel } from '@/hooks/harvest/useFigureLabel';
+import { useToday } from '@/hooks/useToday';
+import { ComparisonBarRow } from './ComparisonRow';
+import { SetupComparison } from './SetupComparison';
+
+const FIGURE_GROUPS = [
+  {
+    group: 'yield',
+    names: ['dryWeightG', 'dryWeightPerPotG', 'gramsPerWatt', 'wetWeightG'],
+  },
+  { group: 'costs', names: ['costPerGram', 'energyCost', 'otherCost'] },
+  { group: 'care', names: ['onTargetPct', 'waterL', 'energyKwh'] },
+] as const;
+
+interface ComparisonTableProps {
+  reports: GrowReport[];
+}
+
+export function ComparisonTable({ reports }: ComparisonTableProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const getFigureLabel = useFigureLabel();
+
+  function renderCaveat(report: GrowReport) {
+    const { grow } = report.state;
+    const isRunning = !isGrowFinished(grow, today);
+    if (!isRunning && !isPartlyWeighed(report)) return null;
+    return (
+      <Notice
+        key={grow.id}
+        tone="primary"
+        message={t(
+          `harvest.comparison.${isRunning ? 'running' : 'partlyWeighed'}`,
+          { name: grow.name }
+        )}
+      />
+    );
+  }
+
+  return (
+    <ScrollBody>
+      {reports.map(renderCaveat)}
+      {FIGURE_GROUPS.map(({ group, names }) => (
+        <Fragment key={group}>
+          <SectionHeader title={t(`harvest.comparison.groups.${group}`)} />
+          <ListCard>
+            {names.map(name => (
+              <ComparisonBarRow
+                key={name}
+                label={getFigureLabel(name)}
+                reports={reports}
+                quantity={FIGURE_QUANTITIES[name]}
+                getValue={report => report.figures[name]}
+              />
+            ))}
+          </ListCard>
+        </Fragment>
+      ))}
+      <SectionHeader title={t('harvest.report.stageDays')} />
+      <ListCard>
+        {ACTIVE_STAGES.map(stage => (
+          <ComparisonBarRow
+            key={stage}
+            label={t(`common.stages.${stage}`)}
+            reports={reports}
+            quantity="count"
+            getValue={report => report.daysByStage.get(stage) ?? null}
+          />
+        ))}
+      </ListCard>
+      <SetupComparison reports={reports} />
+      <ReportPhotos
+        title={t('harvest.comparison.lastPhoto')}
+        photos={reports.map(report => report.photos.at(-1))}
+      />
+    </ScrollBody>
+  );
+}

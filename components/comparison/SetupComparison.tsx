@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { ListCard, SectionHeader } from '@/components/ui';
+import type { GrowReport } from '@/domain/growReport';
+import { useFormatter } from '@/hooks/useFormatter';
+import { joinDetails } from '@/locales/formatter';
+import { ComparisonRow } from './ComparisonRow';
+
+interface SetupComparisonProps {
+  reports: GrowReport[];
+}
+
+export function SetupComparison({ reports }: SetupComparisonProps) {
+  const { t } = useTranslation();
+  const { formatDimensions, formatQuantity } = useFormatter();
+  return (
+    <>
+      <SectionHeader title={t('harvest.comparison.groups.setup')} />
+      <ListCard>
+        <ComparisonRow
+          label={t('growEditor.strain')}
+          reports={reports}
+          getText={({ state }) => state.grow.strain?.name ?? null}
+        />
+        <ComparisonRow
+          label={t('harvest.comparison.space')}
+          reports={reports}
+          getText={({ state: { grow }, figures: { lampWatts } }) =>
+            joinDetails(
+              formatDimensions(grow.room.widthCm, grow.room.depthCm),
+              lampWatts === null
+                ? t(`common.settings.${grow.setting}`)
+                : formatQuantity(lampWatts, 'power')
+            )
+          }
+        />
+        <ComparisonRow
+          label={t('growEditor.medium')}
+          reports={reports}
+          getText={({ state, potYields }) =>
+            joinDetails(
+              t(`common.mediums.${state.grow.medium}`),
+              t('common.potCount', { count: potYields.length })
+            )
+          }
+        />
+        <ComparisonRow
+          label={t('growEditor.recipe')}
+          reports={reports}
+          getText={({ state: { grow } }) =>
+            grow.recipe
+              ? joinDetails(grow.recipe.brand, grow.recipe.program)
+              : t('common.waterOnly')
+          }
+        />
+        <ComparisonRow
+          label={t('harvest.report.nutrients')}
+          reports={reports}
+          getText={report =>
+            [...report.nutrientMlByProduct]
+              .map(([product, totalMl]) =>
+                joinDetails(product, formatQuantity(totalMl, 'millilitres'))
+              )
+              .join('\n') || null
+          }
+        />
+      </ListCard>
+    </>
+  );
+}

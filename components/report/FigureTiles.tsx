@@ -1,0 +1,116 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Card,
+  Column,
+  IconChip,
+  Row,
+  TileGrid,
+  type IconChipProps,
+} from '@/components/ui';
+import {
+  FIGURE_QUANTITIES,
+  type FigureName,
+  type GrowReport,
+} from '@/domain/growReport';
+import { useFigureLabel } from '@/hooks/harvest/useFigureLabel';
+import { useFormatter } from '@/hooks/useFormatter';
+import { SPACING } from '@/theme/metrics';
+import { FigureValue } from './FigureValue';
+
+interface FigureTileProps extends FigureTilesProps, IconChipProps {
+  name: FigureName;
+  hint: string;
+}
+
+function FigureTile({ figures, name, hint, icon, tone }: FigureTileProps) {
+  const getFigureLabel = useFigureLabel();
+  return (
+    <Card style={styles.tile}>
+      <Column accessible gap="xs">
+        <Row gap="sm">
+          <IconChip icon={icon} tone={tone} size={28} />
+          <AppText variant="overline" color="muted">
+            {getFigureLabel(name)}
+          </AppText>
+        </Row>
+        <FigureValue
+          variant="value"
+          value={figures[name]}
+          quantity={FIGURE_QUANTITIES[name]}
+        />
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      </Column>
+    </Card>
+  );
+}
+
+interface FigureTilesProps {
+  figures: GrowReport['figures'];
+}
+
+export function FigureTiles({ figures }: FigureTilesProps) {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
+  const { dryWeightG, lampWatts, energyCost, totalCost } = figures;
+
+  function getCostHint(): string {
+    if (totalCost === null) return t('harvest.hints.needsCosts');
+    if (!dryWeightG) return t('harvest.hints.needsWeight');
+    if (lampWatts !== null && energyCost === null)
+      return t('harvest.hints.withoutElectricity');
+    return t('harvest.hints.totalCost', {
+      cost: formatQuantity(totalCost, 'money'),
+    });
+  }
+
+  return (
+    <TileGrid maxColumnCount={2}>
+      {lampWatts !== null && (
+        <FigureTile
+          figures={figures}
+          name="gramsPerWatt"
+          icon="leaf-outline"
+          tone="green"
+          hint={
+            dryWeightG === null
+              ? t('harvest.hints.needsWeight')
+              : t('harvest.hints.lampPower', {
+                  power: formatQuantity(lampWatts, 'power'),
+                })
+          }
+        />
+      )}
+      <FigureTile
+        figures={figures}
+        name="costPerGram"
+        icon="wallet-outline"
+        tone="violet"
+        hint={getCostHint()}
+      />
+      <FigureTile
+        figures={figures}
+        name="waterL"
+        icon="water-outline"
+        tone="blue"
+        hint={t('harvest.hints.water')}
+      />
+      {lampWatts !== null && (
+        <FigureTile
+          figures={figures}
+          name="energyKwh"
+          icon="flash-outline"
+          tone="amber"
+          hint={t('harvest.hints.energy')}
+        />
+      )}
+    </TileGrid>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, ValueText } from '@/components/ui';
+import type { Quantity } from '@/domain/units';
+import { useFormatter } from '@/hooks/useFormatter';
+import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
+
+interface FigureValueProps {
+  /** Null reads "No data". */
+  value: number | null;
+  quantity: Quantity;
+  variant?: TextVariant;
+}
+
+export function FigureValue({
+  value,
+  quantity,
+  variant = 'section',
+}: FigureValueProps) {
+  const { t } = useTranslation();
+  const { formatValue, getUnitSymbol } = useFormatter();
+  if (value === null)
+    return (
+      <AppText
+        color="muted"
+        style={{ lineHeight: TEXT_STYLES[variant].lineHeight }}
+      >
+        {t('harvest.noData')}
+      </AppText>
+    );
+  return (
+    <ValueText
+      variant={variant}
+      value={formatValue(value, quantity)}
+      unit={getUnitSymbol(quantity)}
+    />
+  );
+}
