@@ -60,7 +60,7 @@ test('queued messages survive a restart and are answered in order', async ({
   await sendChatMessage(app, 'second');
   await expect(page.getByText('Waiting to be sent')).toHaveCount(2);
 
-  await app.openApp();
+  await app.restartApp();
   await openChat(app);
   await app.runDevAction('Go online');
 

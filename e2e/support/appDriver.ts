@@ -15,6 +15,24 @@ export class AppDriver {
     await this.page.goto(`/?apiPort=${API_PORT}`);
   }
 
+  /** Reloads once the database stand-in has been saved, which a phone does synchronously. */
+  async restartApp(): Promise<void> {
+    await this.page.evaluate(
+      () =>
+        new Promise<void>(resolve => {
+          const request = indexedDB.open('canoplan-databases');
+          request.onsuccess = () => {
+            // A read waits for the earlier writes to its store.
+            const store = request.result
+              .transaction('files')
+              .objectStore('files');
+            store.count().onsuccess = () => resolve();
+          };
+        })
+    );
+    await this.openApp();
+  }
+
   /** A string must equal the control's whole accessible name. */
   getControl(name: string | RegExp, role: Role = 'button'): Locator {
     return this.page.getByRole(role, { name, exact: true });
