@@ -11,7 +11,7 @@ import { getRangeStatus, type Range, type RangeStatus } from './range';
 import type { StagePlan } from './stagePlan';
 import type { Quantity } from './units';
 
-export const TREND_METRICS = [
+const TREND_METRICS = [
   'ph',
   'ecIn',
   'runoffPh',
