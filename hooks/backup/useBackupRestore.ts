@@ -10,7 +10,7 @@ import { restoreBackup } from '@/services/backup/restore.service';
 import { useFormatter } from '../useFormatter';
 import { useBackupOperation, type BackupOperation } from './useBackupOperation';
 
-/** Storage providers on Android report a ZIP file as any of these. */
+/** Storage providers on Android differ in the type that they report for a ZIP file. */
 const ZIP_MIME_TYPES = [
   'application/zip',
   'application/x-zip-compressed',
