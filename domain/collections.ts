@@ -5,6 +5,15 @@ export function sumBy<Item>(
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+/** Returns the first item with the lowest value, or null when `items` is empty. */
+export function findMinBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number
+): Item | null {
+  const values = items.map(getValue);
+  return items[values.indexOf(Math.min(...values))] ?? null;
+}
+
 /** Returns `items` without `item` if it is present, and with it otherwise. */
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item)

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AdviceSection } from '@/components/advice/AdviceSection';
 import { AddTaskButton } from '@/components/customTasks/AddTaskButton';
 import { CustomTaskRow } from '@/components/customTasks/CustomTaskRow';
 import { HarvestCard } from '@/components/harvest/HarvestCard';
@@ -9,6 +10,7 @@ import type { GrowState } from '@/domain/dayPlan';
 import type { LocalDate } from '@/domain/localDate';
 import { isGrowingStage } from '@/domain/stage';
 import { useDayPlan } from '@/hooks/today/useDayPlan';
+import { useToday } from '@/hooks/useToday';
 import { DayHero } from './DayHero';
 import { PlanTaskRow } from './PlanTaskRow';
 import { StageChangeCard } from './StageChangeCard';
@@ -33,6 +35,7 @@ export function DayCard({
   const dayPlan = useDayPlan(state, requestedDate);
   const { date, stageChange, tasks, customTasks, watering } = dayPlan;
   const { stage, daysUntilStart } = dayPlan.progress;
+  const isToday = date === useToday();
   const stageNote = isGrowingStage(stage) ? 'noPots' : stage;
 
   return (
@@ -61,6 +64,7 @@ export function DayCard({
           ))}
         </ListCard>
       )}
+      {isToday && <AdviceSection key={grow.id} grow={grow} />}
       {(stage === 'drying' || stage === 'curing') && (
         <HarvestCard growId={grow.id} />
       )}

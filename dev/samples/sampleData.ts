@@ -1,5 +1,6 @@
 import { DEFAULT_LAMP } from '@/domain/lampForm';
 import type { AccountScope } from '@/services/accountScope';
+import { loadSampleAdvice } from './sampleAdvice';
 import { createSampleGrow } from './sampleGrow';
 import { loadSampleInventory } from './sampleInventory';
 import { loadSampleJournals } from './sampleJournal';
@@ -21,7 +22,7 @@ export async function loadSampleData(scope: AccountScope): Promise<void> {
       footprintDCm: 120,
     },
   });
-  createSampleGrow(scope, {
+  const cabinetId = createSampleGrow(scope, {
     name: 'Cabinet',
     dayNumber: 78,
     strainId: 'white-widow',
@@ -39,6 +40,7 @@ export async function loadSampleData(scope: AccountScope): Promise<void> {
     room: { widthCm: 200, depthCm: 100, heightCm: 250 },
   });
   await loadSampleJournals(scope);
+  await loadSampleAdvice(scope, cabinetId);
   loadSampleRecipes(scope);
   loadSampleInventory(scope);
 }

@@ -1,0 +1,103 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { saveSampleItem } from '@/dev/samples/sampleInventory';
+import {
+  createJournalDevice,
+  getTimeDaysAgo,
+  type JournalDevice,
+} from '../support/journalDevice';
+import { fillField, pressControl, renderApp } from '../support/renderApp';
+import { failStatements, setEntitlement } from '../support/testDevice';
+
+const RUNOFF_TITLE = 'Salts are building up';
+
+async function createHighRunoffDevice() {
+  const device = await createJournalDevice();
+  await device.addFeed({ ecIn: 1.2, runoffEc: 2.4, time: getTimeDaysAgo(6) });
+  await device.addFeed({ ecIn: 1.2, runoffEc: 2.6, time: getTimeDaysAgo(3) });
+  return device;
+}
+
+async function openToday(device: JournalDevice) {
+  await renderApp(device);
+  await pressControl('Today', 'tab');
+}
+
+async function expectRemoved(text: string | RegExp) {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+it('names the readings behind the advice', async () => {
+  await openToday(await createHighRunoffDevice());
+
+  expect(await screen.findByText('1.2 → 2.6')).toBeOnTheScreen();
+});
+
+it("weakens today's mix on a tap", async () => {
+  await openToday(await createHighRunoffDevice());
+
+  await pressControl('Feed at 75 %');
+
+  expect(await screen.findByText(/^1\.5 ml\/L/)).toBeOnTheScreen();
+});
+
+it('restores dismissed advice on Undo', async () => {
+  await openToday(await createHighRunoffDevice());
+  await pressControl(`Dismiss: ${RUNOFF_TITLE}`);
+  await expectRemoved(RUNOFF_TITLE);
+
+  await pressControl('Undo');
+
+  expect(await screen.findByText(RUNOFF_TITLE)).toBeOnTheScreen();
+});
+
+it('drops the mould advice after a lower reading', async () => {
+  const device = await createJournalDevice({ dayNumber: 60 });
+  await device.addEntry({ type: 'climate', rh: 68, time: getTimeDaysAgo(1) });
+  await openToday(device);
+
+  await pressControl('Measure again');
+  await fillField('Humidity', '48');
+  await pressControl('Save entry');
+  await screen.findByText('Day 60');
+
+  await expectRemoved('Mould risk in the room');
+});
+
+it('drops the stock advice after a restock', async () => {
+  const device = await createJournalDevice();
+  saveSampleItem(device.scope, {
+    product: { brand: '', name: 'Grow' },
+    quantity: 40,
+    lowThreshold: 5,
+  });
+  await openToday(device);
+  await screen.findByText('Grow runs out on 24 Jun');
+
+  await pressControl('Restock');
+  await pressControl('Add to stock');
+  await screen.findByRole('button', { name: 'Undo' });
+
+  await expectRemoved(/^Grow runs out/);
+});
+
+it('disables the action after the subscription has expired', async () => {
+  const device = await createHighRunoffDevice();
+  setEntitlement(device, 'premium', 'expired');
+
+  await openToday(device);
+
+  expect(
+    await screen.findByRole('button', { name: 'Feed at 75 %' })
+  ).toBeDisabled();
+});
+
+it('says so when the advice cannot be read', async () => {
+  const device = await createJournalDevice();
+  failStatements(device, /from "advice_dismissals"/);
+
+  await openToday(device);
+
+  expect(
+    await screen.findByText('Today’s advice could not be loaded.')
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WriteGuard } from '@/components/billing/WriteGuard';
+import { RestockSheet } from '@/components/inventory/RestockSheet';
+import { Notice } from '@/components/ui';
+import type { Advice } from '@/domain/advice/rules';
+import type { Grow } from '@/domain/grow';
+import type { InventoryItem } from '@/domain/inventory';
+import {
+  useAdvice,
+  useApplyAdvice,
+  useDismissAdvice,
+} from '@/hooks/advice/useAdvice';
+import { useRestockItem } from '@/hooks/inventory/useInventory';
+import { AdviceCard } from './AdviceCard';
+
+interface AdviceSectionProps {
+  grow: Grow;
+}
+
+/** Today's advice. Key it by `grow.id`, or a recycled list row shows the previous grow's while it loads. */
+export function AdviceSection({ grow }: AdviceSectionProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const growId = grow.id;
+  const adviceQuery = useAdvice(growId);
+  const applyAdvice = useApplyAdvice(grow);
+  const dismissAdvice = useDismissAdvice(growId);
+  const [restockedItem, setRestockedItem] = useState<InventoryItem | null>(
+    null
+  );
+  const restock = useRestockItem(() => setRestockedItem(null));
+
+  function runAction(advice: Advice): void {
+    if (advice.kind === 'humidity')
+      navigation.navigate('EntryEditor', { growId, type: 'climate' });
+    else if (advice.kind === 'ph')
+      navigation.navigate('EntryEditor', { growId, type: advice.entryType });
+    else if (advice.kind === 'stock') setRestockedItem(advice.item);
+    else applyAdvice.mutate(advice);
+  }
+
+  if (adviceQuery.isError)
+    return (
+      <Notice
+        message={t('advice.loadFailed')}
+        action={{
+          label: t('common.retry'),
+          onPress: () => void adviceQuery.refetch(),
+        }}
+      />
+    );
+
+  return (
+    <WriteGuard>
+      {adviceQuery.data?.map(advice => (
+        <AdviceCard
+          key={advice.kind}
+          advice={advice}
+          onAction={() => runAction(advice)}
+          onDismiss={() => dismissAdvice.mutate(advice.kind)}
+        />
+      ))}
+      {restockedItem && (
+        <RestockSheet
+          item={restockedItem}
+          onSave={amount => restock.mutate({ item: restockedItem, amount })}
+          onClose={() => setRestockedItem(null)}
+        />
+      )}
+    </WriteGuard>
+  );
+}

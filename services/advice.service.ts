@@ -1,0 +1,127 @@
+import {
+  deleteAdviceDismissal,
+  listAdviceDismissals,
+  listRecentPostponements,
+  listRecentReadings,
+  listRecentWaterings,
+  upsertAdviceDismissal,
+  type HistoryWindow,
+} from '@/database/advice.repository';
+import type { Database } from '@/database/connection';
+import { findGrowState, groupGrowIds } from '@/database/growState.repository';
+import { listInventoryItems } from '@/database/inventory.repository';
+import {
+  MAX_READING_AGE_DAYS,
+  type AdviceContext,
+  type AdviceField,
+} from '@/domain/advice/context';
+import type { AdviceKind } from '@/domain/advice/dismissal';
+import { HEIGHT_HISTORY_DAYS } from '@/domain/advice/earlyFlip';
+import {
+  listAdvice,
+  type Advice,
+  type PlanAdvice,
+} from '@/domain/advice/rules';
+import { WATERING_HISTORY_DAYS } from '@/domain/advice/wateringInterval';
+import { buildDayPlan, type GrowState } from '@/domain/dayPlan';
+import type { Grow } from '@/domain/grow';
+import { addDays, type LocalDate } from '@/domain/localDate';
+import { listCurrentPots } from '@/domain/room';
+import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
+import { changeGrow, moveGrowStage } from './grow.service';
+import { setRoomDimmer } from './lamp.service';
+import type { UndoAction } from './undo';
+
+/** Bounds each query, so that its result does not grow with the journal. */
+const MAX_ROWS_PER_POT = 16;
+
+function readAdviceContext(
+  database: Database,
+  state: GrowState,
+  today: LocalDate
+): AdviceContext {
+  const growId = state.grow.id;
+  const buildWindow = (dayCount: number): HistoryWindow => ({
+    growId,
+    startDate: addDays(today, -dayCount),
+    endDate: today,
+    maxRowCount: Math.max(state.pots.length, 1) * MAX_ROWS_PER_POT,
+  });
+  const readField = (field: AdviceField, dayCount = MAX_READING_AGE_DAYS) =>
+    listRecentReadings(database, field, buildWindow(dayCount));
+
+  const wateringWindow = buildWindow(WATERING_HISTORY_DAYS);
+  const inventoryItems = listInventoryItems(database);
+  const otherGrowIds = inventoryItems.some(item => item.productLink)
+    ? groupGrowIds(database, today).active.filter(id => id !== growId)
+    : [];
+
+  return {
+    state: { ...state, pots: listCurrentPots(state.pots) },
+    dayPlan: buildDayPlan(state, today, today),
+    readings: {
+      ph: readField('ph'),
+      runoffEc: readField('runoffEc'),
+      rh: readField('rh'),
+      heightCm: readField('heightCm', HEIGHT_HISTORY_DAYS),
+    },
+    waterings: listRecentWaterings(database, wateringWindow),
+    postponements: listRecentPostponements(database, wateringWindow),
+    inventoryItems,
+    otherStates: otherGrowIds.flatMap(
+      id => findGrowState(database, id, today) ?? []
+    ),
+  };
+}
+
+export function listGrowAdvice(
+  database: Database,
+  growId: string,
+  today: LocalDate
+): Advice[] {
+  const state = findGrowState(database, growId, today);
+  if (!state) return [];
+  return listAdvice(
+    readAdviceContext(database, state, today),
+    listAdviceDismissals(database, growId)
+  );
+}
+
+export function applyAdvice(
+  scope: AccountScope,
+  grow: Grow,
+  advice: PlanAdvice
+): UndoAction {
+  switch (advice.kind) {
+    case 'earlyFlip':
+      return moveGrowStage(scope, grow, 'flowering', advice.flipDate);
+    case 'runoffEc':
+      return changeGrow(scope, grow, {
+        feedStrengthPct: advice.feedStrengthPct,
+      });
+    case 'wateringInterval':
+      return changeGrow(scope, grow, {
+        wateringIntervals: {
+          ...grow.wateringIntervals,
+          [advice.stage]: advice.intervalDays,
+        },
+      });
+    case 'dimmer':
+      return setRoomDimmer(scope, grow.id, advice.dimmerPct);
+  }
+}
+
+export function dismissAdvice(
+  scope: AccountScope,
+  growId: string,
+  kind: AdviceKind
+): UndoAction {
+  const dismissedOn = getToday(scope);
+  runGuardedWrite(scope, transaction =>
+    upsertAdviceDismissal(transaction, growId, { kind, dismissedOn })
+  );
+  return () =>
+    runGuardedWrite(scope, transaction =>
+      deleteAdviceDismissal(transaction, growId, kind)
+    );
+}
