@@ -2,9 +2,11 @@ import { DEFAULT_LAMP } from '@/domain/lampForm';
 import type { AccountScope } from '@/services/accountScope';
 import { loadSampleAdvice } from './sampleAdvice';
 import { createSampleGrow } from './sampleGrow';
+import { loadSampleHarvests } from './sampleHarvests';
 import { loadSampleInventory } from './sampleInventory';
 import { loadSampleJournals } from './sampleJournal';
 import { loadSampleRecipes } from './sampleRecipes';
+import { loadSampleTasks } from './sampleTasks';
 
 export async function loadSampleData(scope: AccountScope): Promise<void> {
   createSampleGrow(scope, {
@@ -41,6 +43,8 @@ export async function loadSampleData(scope: AccountScope): Promise<void> {
   });
   await loadSampleJournals(scope);
   await loadSampleAdvice(scope, cabinetId);
+  await loadSampleHarvests(scope);
+  loadSampleTasks(scope);
   loadSampleRecipes(scope);
   loadSampleInventory(scope);
 }

@@ -80,7 +80,8 @@ function buildWatering(
 function listDayEntries(
   state: GrowState,
   date: LocalDate,
-  today: LocalDate
+  today: LocalDate,
+  photoIntervalDays: number
 ): SampleEntry[] {
   const { grow, pots } = state;
   const { stage, dayNumber } = getProgress(grow.stagePlan, date);
@@ -102,7 +103,7 @@ function listDayEntries(
       rh: Math.round(addNoise(rh, 5.6, dayNumber + 1)),
     });
   }
-  if (ageDays % 7 === 1) {
+  if (ageDays % photoIntervalDays === 1) {
     const heightCm = Math.round(95 / (1 + Math.exp((38 - dayNumber) / 10)));
     entries.push(
       { hour: 19, type: 'height', potIds: potIds.slice(0, 1), heightCm },
@@ -138,35 +139,53 @@ async function saveWithPicture(
   await fileStorage.deleteFile(uri);
 }
 
-/** Fills the journal of each active grow that has no watering yet, up to yesterday. */
-export async function loadSampleJournals(scope: AccountScope): Promise<void> {
+/** Fills the journal of one grow up to yesterday. A height is logged with each photo. */
+export async function loadSampleJournal(
+  scope: AccountScope,
+  state: GrowState,
+  photoIntervalDays = 7
+): Promise<void> {
   const today = getToday(scope);
-  for (const state of listGrowStates(scope.database, 'active', today)) {
-    const { grow, pots } = state;
-    if (pots.some(pot => pot.lastWateredOn)) continue;
-    for (const date of listDates(grow.stagePlan.germination, today)) {
-      const { dayNumber } = getProgress(grow.stagePlan, date);
-      for (const { hour, ...entry } of listDayEntries(state, date, today)) {
-        const time = buildEntryTime(
-          date,
-          hour,
-          (dayNumber * hour) % 47,
-          scope.adapters.clock.getNow()
-        );
-        const values = { ...entry, growId: grow.id, time };
-        if (entry.type !== 'photo' && entry.type !== 'problem')
-          await saveEntry(scope, values);
-        else
-          await saveWithPicture(scope, values, {
-            dayNumber,
-            floweringDays: Math.max(
-              countDaysBetween(grow.stagePlan.flowering, date),
-              0
-            ),
-            isOutdoor: grow.setting === 'outdoor',
-            hasYellowLeaves: entry.type === 'problem',
-          });
-      }
+  const { grow } = state;
+  for (const date of listDates(grow.stagePlan.germination, today)) {
+    const { dayNumber } = getProgress(grow.stagePlan, date);
+    for (const { hour, ...entry } of listDayEntries(
+      state,
+      date,
+      today,
+      photoIntervalDays
+    )) {
+      const time = buildEntryTime(
+        date,
+        hour,
+        (dayNumber * hour) % 47,
+        scope.adapters.clock.getNow()
+      );
+      const values = { ...entry, growId: grow.id, time };
+      if (entry.type !== 'photo' && entry.type !== 'problem')
+        await saveEntry(scope, values);
+      else
+        await saveWithPicture(scope, values, {
+          dayNumber,
+          floweringDays: Math.max(
+            countDaysBetween(grow.stagePlan.flowering, date),
+            0
+          ),
+          isOutdoor: grow.setting === 'outdoor',
+          hasYellowLeaves: entry.type === 'problem',
+        });
     }
+  }
+}
+
+/** Fills the journal of each active grow that has no watering yet. */
+export async function loadSampleJournals(scope: AccountScope): Promise<void> {
+  for (const state of listGrowStates(
+    scope.database,
+    'active',
+    getToday(scope)
+  )) {
+    if (!state.pots.some(pot => pot.lastWateredOn))
+      await loadSampleJournal(scope, state);
   }
 }

@@ -24,12 +24,17 @@ test('today from harvest to finished', async ({ app }) => {
   await app.runDevAction('+1 day');
   await captureScreen(app, 'today-harvest');
   await app.pressControl('I harvested');
+  await app.pressControl(/^Today /);
+  await app.fillField('Wet weight of pot A', '412');
+  await captureScreen(app, 'weights-after-harvest');
+  await app.pressControl('Save weights');
   await app.runDevAction('+7 days');
   await captureScreen(app, 'today-drying');
   await app.runDevAction('+7 days');
   await app.pressControl('It is in jars');
   await captureScreen(app, 'today-late-stage-change');
   await app.pressControl(/^As planned/);
+  await app.pressControl('Later');
   await captureScreen(app, 'today-curing');
   await app.runDevAction('+30 days');
   await captureScreen(app, 'today-finished');
