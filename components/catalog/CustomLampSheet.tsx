@@ -3,7 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
-import { AppButton, ChoiceField, Row, Sheet } from '@/components/ui';
+import { AppButton, ChoiceField, FormBody, Row, Sheet } from '@/components/ui';
 import { buildCustomLampSchema, estimatePpf } from '@/domain/lampForm';
 import { MAX_NAME_LENGTH, NUMBER_RULES } from '@/domain/limits';
 import { LAMP_TECHNOLOGIES, type LampSpecification } from '@/domain/room';
@@ -33,54 +33,63 @@ export function CustomLampSheet({
   const { field: technology } = useController({ control, name: 'technology' });
 
   return (
-    <Sheet title={t('catalog.customLamp.title')} onClose={onClose}>
-      <ControlledTextField
-        control={control}
-        name="name"
-        characterLimit={MAX_NAME_LENGTH}
-        label={t('common.name')}
-        placeholder={t('common.optional')}
-      />
-      <ChoiceField
-        label={t('catalog.customLamp.technology')}
-        options={LAMP_TECHNOLOGIES}
-        getLabel={option => option.toUpperCase()}
-        value={technology.value}
-        onChange={technology.onChange}
-      />
-      <ControlledNumberField
-        control={control}
-        name="watts"
-        rule={NUMBER_RULES.lampPower}
-        label={t('catalog.customLamp.power')}
-      />
-      <ControlledNumberField
-        control={control}
-        name="ppf"
-        rule={NUMBER_RULES.lampPpf}
-        label={t('catalog.customLamp.ppf')}
-        hint={t('catalog.customLamp.ppfHint')}
-      />
-      <Row gap="md" align="flex-start">
-        <ControlledNumberField
-          fill
+    <Sheet
+      layout="form"
+      title={t('catalog.customLamp.title')}
+      onClose={onClose}
+    >
+      <FormBody
+        footer={
+          <AppButton
+            label={t('catalog.customLamp.save')}
+            onPress={handleSubmit(values => onSave(values))}
+          />
+        }
+      >
+        <ControlledTextField
           control={control}
-          name="footprintWCm"
-          rule={NUMBER_RULES.lampFootprint}
-          label={t('catalog.customLamp.footprintWidth')}
+          name="name"
+          characterLimit={MAX_NAME_LENGTH}
+          label={t('common.name')}
+          placeholder={t('common.optional')}
+        />
+        <ChoiceField
+          label={t('catalog.customLamp.technology')}
+          options={LAMP_TECHNOLOGIES}
+          getLabel={option => option.toUpperCase()}
+          value={technology.value}
+          onChange={technology.onChange}
         />
         <ControlledNumberField
-          fill
           control={control}
-          name="footprintDCm"
-          rule={NUMBER_RULES.lampFootprint}
-          label={t('catalog.customLamp.footprintDepth')}
+          name="watts"
+          rule={NUMBER_RULES.lampPower}
+          label={t('catalog.customLamp.power')}
         />
-      </Row>
-      <AppButton
-        label={t('catalog.customLamp.save')}
-        onPress={handleSubmit(values => onSave(values))}
-      />
+        <ControlledNumberField
+          control={control}
+          name="ppf"
+          rule={NUMBER_RULES.lampPpf}
+          label={t('catalog.customLamp.ppf')}
+          hint={t('catalog.customLamp.ppfHint')}
+        />
+        <Row gap="md" align="flex-start">
+          <ControlledNumberField
+            fill
+            control={control}
+            name="footprintWCm"
+            rule={NUMBER_RULES.lampFootprint}
+            label={t('catalog.customLamp.footprintWidth')}
+          />
+          <ControlledNumberField
+            fill
+            control={control}
+            name="footprintDCm"
+            rule={NUMBER_RULES.lampFootprint}
+            label={t('catalog.customLamp.footprintDepth')}
+          />
+        </Row>
+      </FormBody>
     </Sheet>
   );
 }

@@ -4,32 +4,27 @@ import { SearchField, Sheet } from '@/components/ui';
 import { SPACING } from '@/theme/metrics';
 import { CatalogList, type CatalogListProps } from './CatalogList';
 
-interface SearchSheetProps<Item> extends Pick<
+interface CatalogSearchProps<Item> extends Pick<
   CatalogListProps<Item>,
   'getRowProps' | 'noMatchMessage'
 > {
-  title: string;
   searchLabel: string;
   search: (query: string) => Item[];
   /** Options that are not in the catalog, shown above the matches. */
   renderHeader: (query: string) => ReactElement | null;
-  onClose: () => void;
 }
 
-/** Picks one item of a catalog, searching as the user types. */
-export function SearchSheet<Item extends { id: string }>({
-  title,
+function CatalogSearch<Item extends { id: string }>({
   searchLabel,
   search,
   renderHeader,
-  onClose,
   ...listProps
-}: SearchSheetProps<Item>) {
+}: CatalogSearchProps<Item>) {
   const [query, setQuery] = useState('');
   const items = useMemo(() => search(query), [search, query]);
 
   return (
-    <Sheet isFullHeight title={title} onClose={onClose}>
+    <>
       <View style={styles.gutter}>
         <SearchField label={searchLabel} value={query} onChange={setQuery} />
       </View>
@@ -39,6 +34,24 @@ export function SearchSheet<Item extends { id: string }>({
         header={renderHeader(query.trim())}
         padding={styles.gutter}
       />
+    </>
+  );
+}
+
+interface SearchSheetProps<Item> extends CatalogSearchProps<Item> {
+  title: string;
+  onClose: () => void;
+}
+
+/** Picks one item of a catalog, searching as the user types. */
+export function SearchSheet<Item extends { id: string }>({
+  title,
+  onClose,
+  ...searchProps
+}: SearchSheetProps<Item>) {
+  return (
+    <Sheet layout="list" title={title} onClose={onClose}>
+      <CatalogSearch {...searchProps} />
     </Sheet>
   );
 }

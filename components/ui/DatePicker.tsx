@@ -28,7 +28,8 @@ export function DatePicker({
   onClose,
 }: DatePickerProps) {
   return (
-    <Sheet title={label} onClose={onClose}>
+    // The year list is virtualized, so it must not be inside a scroll view.
+    <Sheet layout="static" title={label} onClose={onClose}>
       <Card style={styles.card}>
         <Calendar
           mode="single"

@@ -1,9 +1,12 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { useStyles } from '@/contexts/AppThemeContext';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -14,24 +17,32 @@ import { Row } from './Layout';
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
-  /** Fills the screen, and leaves scrolling and side padding to `children`. */
-  isFullHeight?: boolean;
+  /**
+   * `scroll` and `static` are as high as `children`. `list` and `form` fill the screen and leave
+   * scrolling and side padding to `children`; those of `form` are a `FormBody`.
+   */
+  layout?: 'scroll' | 'static' | 'list' | 'form';
 }
 
 /**
  * A bottom sheet, open for as long as it is mounted. It renders in a portal, so
  * `children` do not see contexts that the screen provides, such as a form's.
+ * Keep a text field's state inside `children`: from outside it arrives a render
+ * late, and the native field reverts each keystroke and moves its caret.
  */
 export function Sheet({
   title,
   onClose,
-  isFullHeight = false,
+  layout = 'scroll',
   children,
 }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const keyboardHeight = useKeyboardState(state => state.height);
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
+  const insets = useSafeAreaInsets();
+  // On iOS, Paper's surface applies no flex style to its content, so the bound must be a height.
+  const maxHeight = useSafeAreaFrame().height - insets.top - SPACING.xl;
+  const isFullHeight = layout === 'list' || layout === 'form';
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -44,8 +55,10 @@ export function Sheet({
         style={styles.wrapper}
         contentContainerStyle={[
           styles.sheet,
-          isFullHeight && styles.fullHeight,
-          { paddingBottom },
+          isFullHeight ? { height: maxHeight } : { maxHeight },
+          layout !== 'form' && {
+            paddingBottom: Math.max(insets.bottom, keyboardHeight),
+          },
         ]}
       >
         <Row gap="sm" justify="space-between" style={styles.header}>
@@ -59,9 +72,9 @@ export function Sheet({
             onPress={onClose}
           />
         </Row>
-        {isFullHeight ? (
-          children
-        ) : (
+        {isFullHeight && children}
+        {layout === 'static' && <View style={styles.content}>{children}</View>}
+        {layout === 'scroll' && (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -76,19 +89,13 @@ export function Sheet({
 
 const buildStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    wrapper: {
-      justifyContent: 'flex-end',
-      marginBottom: 0,
-      paddingTop: SPACING.xl,
-    },
+    wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
     sheet: {
-      flexShrink: 1,
       justifyContent: 'flex-start',
       borderTopLeftRadius: RADIUS.hero,
       borderTopRightRadius: RADIUS.hero,
       backgroundColor: colors.page,
     },
-    fullHeight: { flex: 1 },
     header: { padding: SPACING.sm, paddingLeft: SPACING.lg },
     content: {
       gap: SPACING.md,

@@ -82,7 +82,6 @@ interface CityPickerSheetProps {
   onClose: () => void;
 }
 
-/** Holds the query below the sheet's portal, which would otherwise delay each keystroke by a render. */
 function CitySearch({
   hasLocation,
   onSelect,
@@ -118,7 +117,7 @@ export function CityPickerSheet({
 }: CityPickerSheetProps) {
   const { t } = useTranslation();
   return (
-    <Sheet isFullHeight title={t('weather.city.title')} onClose={onClose}>
+    <Sheet layout="list" title={t('weather.city.title')} onClose={onClose}>
       <CitySearch {...searchProps} />
     </Sheet>
   );
