@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { saveGrowCosts, saveHarvestWeights } from '@/services/harvest.service';
 import { useSettingsStore } from '@/stores/settings.store';
@@ -83,6 +83,18 @@ describe('weights', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(
       'This is more than the wet weight'
     );
+  });
+
+  it('clears that error when the wet weight is corrected', async () => {
+    await openReport(await createHarvestedDevice());
+    await pressControl('Edit weights');
+    await fillField('Wet weight of pot A', '50');
+    await pressControl('Save weights');
+    await screen.findByRole('alert');
+
+    await fillField('Wet weight of pot A', '510');
+
+    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
   });
 
   it('keeps the typed weight when the save fails', async () => {

@@ -20,7 +20,7 @@ const FIGURE_GROUPS = [
     names: ['dryWeightG', 'dryWeightPerPotG', 'gramsPerWatt', 'wetWeightG'],
   },
   { group: 'costs', names: ['costPerGram', 'energyCost', 'otherCost'] },
-  { group: 'care', names: ['onTargetPct', 'waterL', 'energyKwh'] },
+  { group: 'care', names: ['onTargetPct', 'waterL', 'lampWatts', 'energyKwh'] },
 ] as const;
 
 interface ComparisonTableProps {
@@ -31,6 +31,9 @@ export function ComparisonTable({ reports }: ComparisonTableProps) {
   const { t } = useTranslation();
   const today = useToday();
   const getFigureLabel = useFigureLabel();
+  const products = new Set(
+    reports.flatMap(report => [...report.nutrientMlByProduct.keys()])
+  );
 
   function renderCaveat(report: GrowReport) {
     const { grow } = report.state;
@@ -84,6 +87,24 @@ export function ComparisonTable({ reports }: ComparisonTableProps) {
         title={t('harvest.comparison.lastPhoto')}
         photos={reports.map(report => report.photos.at(-1))}
       />
+      {products.size > 0 && (
+        <>
+          <SectionHeader title={t('harvest.report.nutrients')} />
+          <ListCard>
+            {[...products].map(product => (
+              <ComparisonBarRow
+                key={product}
+                label={product}
+                reports={reports}
+                quantity="millilitres"
+                getValue={report =>
+                  report.nutrientMlByProduct.get(product) ?? null
+                }
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
     </ScrollBody>
   );
 }

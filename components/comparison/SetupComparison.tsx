@@ -11,7 +11,7 @@ interface SetupComparisonProps {
 
 export function SetupComparison({ reports }: SetupComparisonProps) {
   const { t } = useTranslation();
-  const { formatDimensions, formatQuantity } = useFormatter();
+  const { formatDimensions } = useFormatter();
   return (
     <>
       <SectionHeader title={t('harvest.comparison.groups.setup')} />
@@ -24,13 +24,11 @@ export function SetupComparison({ reports }: SetupComparisonProps) {
         <ComparisonRow
           label={t('harvest.comparison.space')}
           reports={reports}
-          getText={({ state: { grow }, figures: { lampWatts } }) =>
-            joinDetails(
+          getText={({ state: { grow } }) =>
+            [
+              t(`common.settings.${grow.setting}`),
               formatDimensions(grow.room.widthCm, grow.room.depthCm),
-              lampWatts === null
-                ? t(`common.settings.${grow.setting}`)
-                : formatQuantity(lampWatts, 'power')
-            )
+            ].join('\n')
           }
         />
         <ComparisonRow
@@ -50,17 +48,6 @@ export function SetupComparison({ reports }: SetupComparisonProps) {
             grow.recipe
               ? joinDetails(grow.recipe.brand, grow.recipe.program)
               : t('common.waterOnly')
-          }
-        />
-        <ComparisonRow
-          label={t('harvest.report.nutrients')}
-          reports={reports}
-          getText={report =>
-            [...report.nutrientMlByProduct]
-              .map(([product, totalMl]) =>
-                joinDetails(product, formatQuantity(totalMl, 'millilitres'))
-              )
-              .join('\n') || null
           }
         />
       </ListCard>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DryWeightLabel } from '@/components/harvest/DryWeightLabel';
 import {
   AppText,
   Card,
@@ -77,6 +78,7 @@ export function GrowCard({ state, onPress }: GrowCardProps) {
         <AppText variant="caption" color="muted">
           {labels.nextMilestone}
         </AppText>
+        {stage === 'finished' && <DryWeightLabel growId={grow.id} />}
         {openTaskCount > 0 && (
           <AppText variant="label" align="right">
             {t('grows.tasksLeft', { count: openTaskCount })}

@@ -1,4 +1,5 @@
-import { useFormState, type Control } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
 import { AppText, Card, Column, IconChip, Row } from '@/components/ui';
@@ -14,7 +15,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 
 interface PotWeightCardProps {
-  control: Control<WeightFormInput, unknown, WeightFormValues>;
+  form: UseFormReturn<WeightFormInput, unknown, WeightFormValues>;
   /** The pot's index in the form's `weights`. */
   index: number;
   pot: Pot;
@@ -22,7 +23,7 @@ interface PotWeightCardProps {
 }
 
 export function PotWeightCard({
-  control,
+  form: { control, trigger },
   index,
   pot,
   fields,
@@ -30,6 +31,15 @@ export function PotWeightCard({
   const { t } = useTranslation();
   const { formatDate, formatPotName, formatQuantity } = useFormatter();
   const { errors } = useFormState({ control, name: `weights.${index}` });
+  const wetWeightG = useWatch({ control, name: `weights.${index}.wetWeightG` });
+  const isDryAboveWet =
+    errors.weights?.[index]?.dryWeightG?.message === DRY_ABOVE_WET_ERROR;
+
+  // The error shows on the dry weight, and a corrected wet weight also clears it.
+  useEffect(() => {
+    if (isDryAboveWet) void trigger(`weights.${index}.dryWeightG`);
+  }, [wetWeightG, isDryAboveWet, index, trigger]);
+
   return (
     <Card gap="sm">
       <Row gap="md">
@@ -64,7 +74,7 @@ export function PotWeightCard({
               label: pot.label,
             })}
             error={
-              errors.weights?.[index]?.[field]?.message === DRY_ABOVE_WET_ERROR
+              field === 'dryWeightG' && isDryAboveWet
                 ? t('harvest.weights.dryAboveWet')
                 : undefined
             }

@@ -29,12 +29,14 @@ interface WeightFormProps {
 export function WeightForm({ pots, weights, requestedField }: WeightFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(buildWeightFormSchema(useUnitPreferences())),
     defaultValues: { weights: pots.map(pot => getPotWeight(weights, pot.id)) },
     mode: 'onTouched',
   });
-  const saveWeights = useSaveHarvestWeights(useDiscardGuard(formState.isDirty));
+  const saveWeights = useSaveHarvestWeights(
+    useDiscardGuard(form.formState.isDirty)
+  );
   const isWetOnly =
     requestedField === 'wetWeightG' &&
     sumWeightsG(weights, 'dryWeightG') === null;
@@ -55,7 +57,7 @@ export function WeightForm({ pots, weights, requestedField }: WeightFormProps) {
               fill
               label={t('harvest.weights.save')}
               isDisabled={saveWeights.isSuccess}
-              onPress={handleSubmit(saveWeights.mutate)}
+              onPress={form.handleSubmit(saveWeights.mutate)}
             />
           </WriteGuard>
         </Row>
@@ -69,7 +71,7 @@ export function WeightForm({ pots, weights, requestedField }: WeightFormProps) {
       {pots.map((pot, index) => (
         <PotWeightCard
           key={pot.id}
-          control={control}
+          form={form}
           index={index}
           pot={pot}
           fields={isWetOnly ? ['wetWeightG'] : WEIGHT_FIELDS}

@@ -149,7 +149,7 @@ export function readGrowValues(
   };
 }
 
-/** The fields of the cost calculator, such that it gives the cost per gram of the grow's report. */
+/** Returns the stored costs and yield. A real yield never keeps the form's example energy or other costs. */
 export function readHarvestValues(
   { grow, pots, lamps }: GrowState,
   weights: HarvestWeight[],

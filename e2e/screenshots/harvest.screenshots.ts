@@ -18,6 +18,8 @@ test('own tasks', async ({ app }) => {
   await app.pressControl('Edit task');
   await captureScreen(app, 'own-task-editor');
   await app.pressControl('Close');
+  await app.getControl('Add task').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'own-task-add');
   await app.pressControl('Plan', 'tab');
   await captureScreen(app, 'own-task-plan');
 });
@@ -25,10 +27,12 @@ test('own tasks', async ({ app }) => {
 test('report and comparison', async ({ app }) => {
   await app.startWithSampleGrows();
   await app.pressControl(/^Finished/, 'tab');
+  await captureScreen(app, 'finished-grows');
   await app.openGrow('Coco trial', 'Report');
   await captureScreen(app, 'report');
   await captureSection(app, 'Yield by pot', 'report-yield');
   await captureSection(app, 'Readings on target', 'report-readings');
+  await captureSection(app, 'Costs', 'report-costs');
   await app.pressControl('Edit costs');
   await captureScreen(app, 'report-cost-editor');
   await app.pressControl('Close');

@@ -24,7 +24,6 @@ test('today from harvest to finished', async ({ app }) => {
   await app.runDevAction('+1 day');
   await captureScreen(app, 'today-harvest');
   await app.pressControl('I harvested');
-  await app.pressControl(/^Today /);
   await app.fillField('Wet weight of pot A', '412');
   await captureScreen(app, 'weights-after-harvest');
   await app.pressControl('Save weights');
