@@ -56,8 +56,8 @@ export function AdviceCard({ advice, onAction, onDismiss }: AdviceCardProps) {
       <AppText variant="caption" color="muted">
         {message}
       </AppText>
-      <Row gap="sm" justify="space-between" wrap style={styles.footer}>
-        <Row gap="lg" wrap style={styles.shrink}>
+      <Row gap="md" wrap style={styles.footer}>
+        <Row gap="lg" wrap style={styles.figures}>
           {figures.map(({ label, value }, index) => (
             <Column key={index} accessible>
               <AppText variant="overline" color="muted">
@@ -67,12 +67,7 @@ export function AdviceCard({ advice, onAction, onDismiss }: AdviceCardProps) {
             </Column>
           ))}
         </Row>
-        <AppButton
-          variant="tonal"
-          label={action}
-          onPress={onAction}
-          style={styles.shrink}
-        />
+        <AppButton fill variant="tonal" label={action} onPress={onAction} />
       </Row>
     </Card>
   );
@@ -81,5 +76,5 @@ export function AdviceCard({ advice, onAction, onDismiss }: AdviceCardProps) {
 const styles = StyleSheet.create({
   dismiss: { margin: -SPACING.sm },
   footer: { marginTop: SPACING.xs },
-  shrink: { flexShrink: 1 },
+  figures: { flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ async function captureAdvice(
   name: string
 ) {
   await app.getControl(action).scrollIntoViewIfNeeded();
+  await app.getControl('Undo').waitFor({ state: 'hidden' });
   await captureScreen(app, name);
 }
 
@@ -30,7 +31,7 @@ test('advice for a growing plant', async ({ app }) => {
   await captureAdvice(app, /^Set dimmer/, 'advice-dimmer');
   await app.pressControl('Log');
   await app.pressControl('Height', 'radio');
-  await app.fillField('Height', '52');
+  await app.fillField('Plant height', '49');
   await app.pressControl('Save entry');
   await captureAdvice(app, /^Move to/, 'advice-early-flip');
 
