@@ -14,14 +14,16 @@ import { readTokens, writeTokens, type SessionTokens } from './tokenStorage';
 export const REQUEST_TIMEOUT_MS = 30_000;
 const EXPIRY_MARGIN_MS = 30_000;
 
-function toAppError(error: unknown): unknown {
+function toAppError(error: unknown, elapsedMs: number): unknown {
   if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED)
     return error;
-  if (!error.response)
-    return new AppError(
-      error.code === AxiosError.ETIMEDOUT ? 'request_timeout' : 'offline'
-    );
-  return new AppError(readErrorBody(error.response)?.code ?? 'server_error');
+  if (error.response)
+    return new AppError(readErrorBody(error.response)?.code ?? 'server_error');
+  // React Native on Android reports an expired timeout as a network error.
+  const hasTimedOut =
+    error.code === AxiosError.ETIMEDOUT ||
+    elapsedMs >= (error.config?.timeout ?? REQUEST_TIMEOUT_MS);
+  return new AppError(hasTimedOut ? 'request_timeout' : 'offline');
 }
 
 function readErrorBody({
@@ -60,10 +62,12 @@ export class ApiClient {
   }
 
   async sendAnonymousRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+    const { clock } = this.adapters;
+    const startMs = clock.getNow().getTime();
     try {
       return (await this.http.request<Body>(config)).data;
     } catch (error) {
-      throw toAppError(error);
+      throw toAppError(error, clock.getNow().getTime() - startMs);
     }
   }
 

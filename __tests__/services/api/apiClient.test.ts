@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { useDevStore } from '@/dev/dev.store';
 import { signOut } from '@/services/session.service';
 import { useSessionStore } from '@/stores/session.store';
@@ -80,6 +81,18 @@ it('reports a network failure as offline', async () => {
   useDevStore.setState({ isOffline: true });
 
   await expect(getResource()).rejects.toMatchObject({ code: 'offline' });
+});
+
+it('reports a network failure after 30 seconds as a timeout', async () => {
+  const { adapters, server, scope } = await createSubscribedDevice();
+  server.setRoute('GET /resource', config => {
+    adapters.clock.setNow(new Date(adapters.clock.getNow().getTime() + 30_000));
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  });
+
+  await expect(
+    scope.api.sendRequest({ url: '/resource' })
+  ).rejects.toMatchObject({ code: 'request_timeout' });
 });
 
 it('does not retry a request with the next account’s token', async () => {
