@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import type { PropsWithChildren } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton, ErrorView, LoadingView, Screen } from '@/components/ui';
 import { AccountScopeContext, useAppScope } from '@/contexts/ScopeContext';
@@ -18,6 +19,7 @@ export function AccountGuard({ accountId, children }: AccountGuardProps) {
   const {
     data: scope,
     isError,
+    isPending,
     refetch,
   } = useQuery({
     queryKey: ['accountScope', accountId],
@@ -26,6 +28,11 @@ export function AccountGuard({ accountId, children }: AccountGuardProps) {
     gcTime: 0,
     structuralSharing: false,
   });
+
+  // Any earlier frame would lack the account's theme and language.
+  useEffect(() => {
+    if (!isPending) hideSplashScreen();
+  }, [isPending]);
 
   if (scope)
     return <AccountScopeContext value={scope}>{children}</AccountScopeContext>;

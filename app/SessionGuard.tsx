@@ -32,9 +32,12 @@ export function SessionGuard() {
   const isReady =
     (areFontsLoaded || fontError !== null) && !restoration.isPending;
 
+  // With an account, `AccountGuard` hides the splash screen.
+  const shouldHideSplash = isReady && (restoration.isError || !accountId);
+
   useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady]);
+    if (shouldHideSplash) hideSplashScreen();
+  }, [shouldHideSplash]);
 
   if (!isReady) return null;
   if (restoration.isError) {

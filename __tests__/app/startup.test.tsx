@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { pressControl, renderApp, setOffline } from '../support/renderApp';
 import { createSubscribedDevice, failStatements } from '../support/testDevice';
+
+jest.mock('expo-splash-screen', () => ({
+  hide: jest.fn(),
+  preventAutoHideAsync: jest.fn(),
+}));
+
+beforeEach(() => jest.mocked(hideSplashScreen).mockClear());
 
 async function createDeviceWithGrow() {
   const device = await createSubscribedDevice();
@@ -29,4 +37,27 @@ it('opens the same data on retry after a failed migration', async () => {
   await pressControl('Try again');
 
   expect(await screen.findByText('Tent')).toBeOnTheScreen();
+});
+
+it('keeps the splash screen until the database is migrated', async () => {
+  const device = await createDeviceWithGrow();
+  const getHideCount = () => jest.mocked(hideSplashScreen).mock.calls.length;
+  let hideCountAtMigration;
+  device.adapters.databaseStorage.onStatement = source => {
+    if (source.includes('__drizzle_migrations'))
+      hideCountAtMigration = getHideCount();
+  };
+
+  await renderApp(device);
+
+  expect([hideCountAtMigration, getHideCount()]).toEqual([0, 1]);
+});
+
+it('hides the splash screen after a failed migration', async () => {
+  const device = await createDeviceWithGrow();
+  failStatements(device, /__drizzle_migrations/);
+
+  await renderApp(device);
+
+  expect(hideSplashScreen).toHaveBeenCalledTimes(1);
 });
