@@ -7,10 +7,11 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Button, Dialog, Portal, Text } from 'react-native-paper';
+import { Button, Dialog, Text } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/typography';
 import { useAppTheme } from './AppThemeContext';
+import { OverlayPortal } from './OverlayPortal';
 
 interface ConfirmOptions {
   title: string;
@@ -47,7 +48,7 @@ export function ConfirmDialogProvider({ children }: PropsWithChildren) {
     <ConfirmDialogContext value={requestConfirmation}>
       {children}
       {dialog && (
-        <Portal>
+        <OverlayPortal>
           <Dialog
             visible
             onDismiss={() => closeDialog(false)}
@@ -77,7 +78,7 @@ export function ConfirmDialogProvider({ children }: PropsWithChildren) {
               </Button>
             </Dialog.Actions>
           </Dialog>
-        </Portal>
+        </OverlayPortal>
       )}
     </ConfirmDialogContext>
   );

@@ -2,11 +2,14 @@ import {
   createContext,
   use,
   useCallback,
+  useEffect,
   useState,
   type PropsWithChildren,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useSessionStore } from '@/stores/session.store';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 export interface SnackbarMessage {
@@ -27,10 +30,21 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
   const [message, setMessage] = useState<
     (SnackbarMessage & { key: number }) | null
   >(null);
-  // A new key remounts the snackbar, which restarts its timer.
-  const showSnackbar = useCallback<ShowSnackbar>(
-    next =>
-      setMessage(previous => ({ ...next, key: (previous?.key ?? 0) + 1 })),
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const showSnackbar = useCallback<ShowSnackbar>(next => {
+    // A new key remounts the snackbar, which restarts its timer.
+    setMessage(previous => ({ ...next, key: (previous?.key ?? 0) + 1 }));
+    // Replaces Paper's live region, which iOS does not have.
+    AccessibilityInfo.announceForAccessibility(next.text);
+  }, []);
+
+  // A message and its Undo belong to the account that caused them.
+  useEffect(
+    () =>
+      useSessionStore.subscribe((session, previousSession) => {
+        if (session.account?.id !== previousSession.account?.id)
+          setMessage(null);
+      }),
     []
   );
 
@@ -41,10 +55,11 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
         <Snackbar
           key={message.key}
           visible
+          accessibilityLiveRegion="none"
           duration={message.action ? ACTION_DURATION_MS : DURATION_MS}
           onDismiss={() => setMessage(null)}
           style={styles.snackbar}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
           {...(message.action && { action: message.action })}
         >
           {message.text}
@@ -62,5 +77,4 @@ export function useSnackbar(): ShowSnackbar {
 
 const styles = StyleSheet.create({
   snackbar: { borderRadius: RADIUS.control, marginHorizontal: SPACING.lg },
-  wrapper: { bottom: BOTTOM_OFFSET },
 });

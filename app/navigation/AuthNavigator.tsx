@@ -7,16 +7,17 @@ import { AgeBlockScreen } from '../screens/auth/AgeBlockScreen';
 import { AgeGateScreen } from '../screens/auth/AgeGateScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
-import { STACK_OPTIONS } from './stackOptions';
+import { useStackOptions } from './stackOptions';
 
 const Stack = createStackNavigator<AuthStackParamList>();
 
 export function AuthNavigator() {
   const theme = useAppTheme();
+  const stackOptions = useStackOptions();
   const isAgeConfirmed = useSessionStore(session => session.isAgeConfirmed);
   return (
     <NavigationContainer theme={theme.navigation}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={stackOptions}>
         {isAgeConfirmed ? (
           <>
             <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Portal } from 'react-native-paper';
 import { useAppTheme } from '@/contexts/AppThemeContext';
+import { AccessibilityLayer } from '@/contexts/OverlayPortal';
 import { useNeedsFirstPaywall } from '@/hooks/billing/useEntitlement';
 import type { RootStackParamList } from '@/types/navigation';
 import { BackgroundTasks } from '../BackgroundTasks';
@@ -39,7 +40,7 @@ import { CatalogLampScreen } from '../screens/tools/CatalogLampScreen';
 import { CatalogStrainScreen } from '../screens/tools/CatalogStrainScreen';
 import { LampCatalogScreen } from '../screens/tools/LampCatalogScreen';
 import { StrainCatalogScreen } from '../screens/tools/StrainCatalogScreen';
-import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
+import { EDITOR_OPTIONS, useStackOptions } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -94,18 +95,21 @@ const SUBSCRIBER_SCREENS = (
 
 export function RootNavigator() {
   const theme = useAppTheme();
+  const stackOptions = useStackOptions();
   const needsFirstPaywall = useNeedsFirstPaywall();
   return (
     <NavigationContainer theme={theme.navigation}>
       {/* Sheets render in this host, inside the account's contexts. */}
       <Portal.Host>
-        <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          {needsFirstPaywall ? (
-            <Stack.Screen name="FirstPaywall" component={PaywallScreen} />
-          ) : (
-            SUBSCRIBER_SCREENS
-          )}
-        </Stack.Navigator>
+        <AccessibilityLayer>
+          <Stack.Navigator screenOptions={stackOptions}>
+            {needsFirstPaywall ? (
+              <Stack.Screen name="FirstPaywall" component={PaywallScreen} />
+            ) : (
+              SUBSCRIBER_SCREENS
+            )}
+          </Stack.Navigator>
+        </AccessibilityLayer>
         <BackgroundTasks />
       </Portal.Host>
     </NavigationContainer>

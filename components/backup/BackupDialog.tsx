@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Dialog, Portal, ProgressBar } from 'react-native-paper';
+import { Dialog, ProgressBar } from 'react-native-paper';
 import { AppButton, AppText, Column, IconChip, Row } from '@/components/ui';
 import { useAppTheme, useStyles } from '@/contexts/AppThemeContext';
+import { OverlayPortal } from '@/contexts/OverlayPortal';
 import type { BackupOperation } from '@/hooks/backup/useBackupOperation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -26,7 +27,7 @@ export function BackupDialog({ operation, errorTitle }: BackupDialogProps) {
 
   const title = progress ? t(`backup.phases.${progress.phase}`) : errorTitle;
   return (
-    <Portal>
+    <OverlayPortal>
       <Dialog
         visible
         dismissable={!progress}
@@ -71,7 +72,7 @@ export function BackupDialog({ operation, errorTitle }: BackupDialogProps) {
           />
         </Column>
       </Dialog>
-    </Portal>
+    </OverlayPortal>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ColorRole, ThemeColors } from '@/theme/colors';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 import { AppText } from './AppText';
@@ -31,6 +32,7 @@ export function FieldFrame({
   let messageColor: ColorRole = 'muted';
   if (error) messageColor = 'red';
   else if (warning) messageColor = 'amber';
+  useAnnouncement(error && `${label}: ${error}`);
 
   return (
     <Column gap="xs" fill={fill}>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useAppTheme } from '@/contexts/AppThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Tone } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { AppText } from './AppText';
@@ -29,6 +30,7 @@ export function Notice({
   action,
 }: NoticeProps) {
   const { colors } = useAppTheme();
+  useAnnouncement(tone === 'red' ? message : undefined);
   return (
     <Row
       align="flex-start"

@@ -2,12 +2,13 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { useStyles } from '@/contexts/AppThemeContext';
+import { OverlayPortal } from '@/contexts/OverlayPortal';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { AppIconButton } from './AppIconButton';
@@ -47,7 +48,7 @@ export function Sheet({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
+    <OverlayPortal>
       <Modal
         visible
         onDismiss={onClose}
@@ -83,7 +84,7 @@ export function Sheet({
           </ScrollView>
         )}
       </Modal>
-    </Portal>
+    </OverlayPortal>
   );
 }
 

@@ -24,7 +24,7 @@ export function TextField(props: TextFieldProps) {
     trailing,
     ...inputProps
   } = props;
-  const { colors } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
   const fieldStyles = useStyles(buildFieldStyles);
   const isDisabled = use(ControlsDisabledContext);
   const [isFocused, setIsFocused] = useState(false);
@@ -45,6 +45,7 @@ export function TextField(props: TextFieldProps) {
           readOnly={isDisabled}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
