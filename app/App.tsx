@@ -12,6 +12,7 @@ import { ConfirmDialogProvider } from '@/contexts/ConfirmDialogContext';
 import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
 import { AppScopeContext } from '@/contexts/ScopeContext';
 import { SnackbarProvider } from '@/contexts/SnackbarContext';
+import { useLanguageSync } from '@/hooks/useLanguage';
 import { i18n } from '@/locales/i18n';
 import type { Adapters } from '@/services/adapters/adapters';
 import { createAppScope } from '@/services/session.service';
@@ -26,6 +27,7 @@ interface AppProps {
 
 export function App({ adapters }: AppProps) {
   const scope = useMemo(() => createAppScope(adapters), [adapters]);
+  useLanguageSync();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

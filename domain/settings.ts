@@ -6,6 +6,9 @@ export type ThemeMode = (typeof THEME_MODES)[number];
 export const LANGUAGES = ['en', 'es', 'de', 'nl'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
+export type LanguageSetting = (typeof LANGUAGE_SETTINGS)[number];
+
 export const REGIONS = ['ES', 'DE', 'NL', 'UK', 'US_CA'] as const;
 export type Region = (typeof REGIONS)[number];
 
@@ -13,7 +16,7 @@ export type PhotoMode = 'device' | 'cloud';
 
 export interface Settings extends UnitPreferences {
   themeMode: ThemeMode;
-  language: Language | 'system';
+  language: LanguageSetting;
   /** Null until the user chooses one. */
   region: Region | null;
   /** `HH:mm` in the phone's time zone. */
@@ -35,3 +38,15 @@ export const DEFAULT_SETTINGS: Settings = {
   photoMode: 'device',
   aiConsentAt: null,
 };
+
+/** For `system`, returns the first supported language of the phone's ordered `locales`, or English. */
+export function resolveLanguage(
+  setting: LanguageSetting,
+  locales: readonly { languageCode: string | null }[]
+): Language {
+  if (setting !== 'system') return setting;
+  const supportedLanguages = locales.flatMap(({ languageCode }) =>
+    LANGUAGES.filter(language => language === languageCode)
+  );
+  return supportedLanguages[0] ?? 'en';
+}

@@ -1,5 +1,9 @@
 import { format } from 'date-fns/format';
+import type { Locale } from 'date-fns/locale';
+import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import { nl } from 'date-fns/locale/nl';
 import {
   countDaysBetween,
   parseLocalDate,
@@ -19,6 +23,8 @@ import type { en } from './en';
 import { i18n } from './i18n';
 
 export type DateStyle = keyof typeof en.common.datePatterns;
+
+const DATE_LOCALES: Record<Language, Locale> = { en: enGB, es, de, nl };
 
 /** Constructing an `Intl.NumberFormat` is slow on Hermes. */
 const numberFormats = new Map<string, Intl.NumberFormat>();
@@ -121,10 +127,15 @@ export function createFormatter(
 
   function formatDate(date: LocalDate | Date, style: DateStyle): string {
     const instant = typeof date === 'string' ? parseLocalDate(date) : date;
-    return format(instant, t(`common.datePatterns.${style}`), { locale: enGB });
+    return format(instant, t(`common.datePatterns.${style}`), {
+      locale: DATE_LOCALES[language],
+    });
   }
 
-  /** For use inside a sentence: "today", "yesterday", "Wednesday" or "3 Mar". */
+  /**
+   * For use inside a sentence: "today", "yesterday", "Wednesday" or "3 Mar".
+   * The inline patterns carry the article that Spanish needs: "ayer", but "el miércoles".
+   */
   function formatRelativeDate(date: LocalDate, today: LocalDate): string {
     const dayCount = countDaysBetween(today, date);
     if (dayCount === 0) return t('common.relativeDays.today');
@@ -132,7 +143,7 @@ export function createFormatter(
     if (dayCount === -1) return t('common.relativeDays.yesterday');
     return formatDate(
       date,
-      Math.abs(dayCount) < DAYS_PER_WEEK ? 'weekday' : 'short'
+      Math.abs(dayCount) < DAYS_PER_WEEK ? 'inlineWeekday' : 'inlineShort'
     );
   }
 

@@ -5,19 +5,19 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 /** Creates a persisted store that holds one account's state at a time. */
 export function createAccountStore<State extends object>(
   name: string,
-  defaults: State
+  getDefaults: () => State
 ) {
   const buildKey = (accountId: string | null) =>
     `${name}:${accountId ?? 'signed-out'}`;
 
   const useStore = create<State>()(
-    persist(() => defaults, {
+    persist(getDefaults, {
       name: buildKey(null),
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
       // The default merge keeps the current state, which is the previous account's.
       merge: storedState => ({
-        ...defaults,
+        ...getDefaults(),
         ...(storedState as Partial<State>),
       }),
     })

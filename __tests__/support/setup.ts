@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { useDevStore } from '@/dev/dev.store';
 import { useSessionStore } from '@/stores/session.store';
+import { setPhoneLocale } from './fakeLocalization';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
@@ -16,6 +17,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('expo-localization', () => jest.requireActual('./fakeLocalization'));
 jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
@@ -38,6 +40,7 @@ beforeEach(async () => {
   jest.useRealTimers();
   useSessionStore.setState(useSessionStore.getInitialState());
   useDevStore.setState(useDevStore.getInitialState());
+  setPhoneLocale('en', 'uk');
   await AsyncStorage.clear();
 });
 

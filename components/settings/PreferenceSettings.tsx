@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { REGIONS, THEME_MODES } from '@/domain/settings';
+import { LANGUAGE_SETTINGS, REGIONS, THEME_MODES } from '@/domain/settings';
 import { EC_SCALES, UNIT_SYSTEMS } from '@/domain/units';
+import { LANGUAGE_NAMES } from '@/locales/i18n';
 import { useSettingsStore } from '@/stores/settings.store';
 import { SettingsChoiceRow } from './SettingsChoiceRow';
 import { SettingsGroup } from './SettingsGroup';
@@ -10,6 +11,19 @@ export function PreferenceSettings() {
   const settings = useSettingsStore();
   return (
     <SettingsGroup title={t('settings.preferences')}>
+      <SettingsChoiceRow
+        icon="language-outline"
+        tone="primary"
+        title={t('settings.language.title')}
+        options={LANGUAGE_SETTINGS}
+        value={settings.language}
+        getLabel={option =>
+          option === 'system'
+            ? t('settings.language.system')
+            : LANGUAGE_NAMES[option]
+        }
+        onChange={language => useSettingsStore.setState({ language })}
+      />
       <SettingsChoiceRow
         icon="resize-outline"
         tone="blue"

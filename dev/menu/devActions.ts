@@ -1,3 +1,5 @@
+import { LANGUAGE_SETTINGS } from '@/domain/settings';
+import { LANGUAGE_NAMES } from '@/locales/i18n';
 import { openAccountScope, type AccountScope } from '@/services/accountScope';
 import {
   createAppScope,
@@ -5,6 +7,7 @@ import {
   verifySignInCode,
 } from '@/services/session.service';
 import { useSessionStore } from '@/stores/session.store';
+import { useSettingsStore } from '@/stores/settings.store';
 import { useDevStore } from '../dev.store';
 import type { DevAdapters } from '../devAdapters';
 import { FakeNotifier } from '../fakes/fakeNotifier';
@@ -68,6 +71,10 @@ export const DEV_ACTION_GROUPS: Record<string, DevAction[]> = {
     buildDateAction('+30 days', 30),
     { label: 'Real date', run: () => useDevStore.setState({ dayOffset: 0 }) },
   ],
+  Language: LANGUAGE_SETTINGS.map(language => ({
+    label: language === 'system' ? 'Phone language' : LANGUAGE_NAMES[language],
+    run: () => useSettingsStore.setState({ language }),
+  })),
   'Browser preview': [
     {
       label: 'Deny notifications',

@@ -44,11 +44,15 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
   expect.soft(findings, `accessibility of ${name}`).toEqual([]);
 }
 
-/** Writes `screenshots/<variant>/<name>.png` for each variant, and checks labels and contrast. */
+/**
+ * Writes `screenshots/<variant>/<name>.png` for each variant, and checks labels and contrast.
+ * `small` is in German, which has the longest words.
+ */
 export async function captureScreen(
-  { page }: AppDriver,
+  app: AppDriver,
   name: string
 ): Promise<void> {
+  const { page } = app;
   await page.mouse.move(0, 0);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
@@ -57,6 +61,8 @@ export async function captureScreen(
   }
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await app.runDevAction('Deutsch');
   await saveStableScreenshot(page, `screenshots/small/${name}.png`);
+  await app.runDevAction('Phone language');
   await page.setViewportSize(PHONE_VIEWPORT);
 }
