@@ -8,25 +8,17 @@ import {
   type HistoryWindow,
 } from '@/database/advice.repository';
 import type { Database } from '@/database/connection';
-import { findGrowState, groupGrowIds } from '@/database/growState.repository';
-import { listInventoryItems } from '@/database/inventory.repository';
 import {
   MAX_READING_AGE_DAYS,
-  type AdviceContext,
   type AdviceField,
+  type AdviceHistory,
 } from '@/domain/advice/context';
-import type { AdviceKind } from '@/domain/advice/dismissal';
+import type { AdviceDismissal, AdviceKind } from '@/domain/advice/dismissal';
 import { HEIGHT_HISTORY_DAYS } from '@/domain/advice/earlyFlip';
-import {
-  listAdvice,
-  type Advice,
-  type PlanAdvice,
-} from '@/domain/advice/rules';
+import type { PlanAdvice } from '@/domain/advice/rules';
 import { WATERING_HISTORY_DAYS } from '@/domain/advice/wateringInterval';
-import { buildDayPlan, type GrowState } from '@/domain/dayPlan';
 import type { Grow } from '@/domain/grow';
 import { addDays, type LocalDate } from '@/domain/localDate';
-import { listCurrentPots } from '@/domain/room';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
 import { changeGrow, moveGrowStage } from './grow.service';
 import { setRoomDimmer } from './lamp.service';
@@ -35,30 +27,23 @@ import type { UndoAction } from './undo';
 /** Bounds each query, so that its result does not grow with the journal. */
 const MAX_ROWS_PER_POT = 16;
 
-function readAdviceContext(
+export function readAdviceHistory(
   database: Database,
-  state: GrowState,
+  growId: string,
+  potCount: number,
   today: LocalDate
-): AdviceContext {
-  const growId = state.grow.id;
+): AdviceHistory & { dismissals: AdviceDismissal[] } {
   const buildWindow = (dayCount: number): HistoryWindow => ({
     growId,
     startDate: addDays(today, -dayCount),
     endDate: today,
-    maxRowCount: Math.max(state.pots.length, 1) * MAX_ROWS_PER_POT,
+    maxRowCount: Math.max(potCount, 1) * MAX_ROWS_PER_POT,
   });
   const readField = (field: AdviceField, dayCount = MAX_READING_AGE_DAYS) =>
     listRecentReadings(database, field, buildWindow(dayCount));
-
   const wateringWindow = buildWindow(WATERING_HISTORY_DAYS);
-  const inventoryItems = listInventoryItems(database);
-  const otherGrowIds = inventoryItems.some(item => item.productLink)
-    ? groupGrowIds(database, today).active.filter(id => id !== growId)
-    : [];
 
   return {
-    state: { ...state, pots: listCurrentPots(state.pots) },
-    dayPlan: buildDayPlan(state, today, today),
     readings: {
       ph: readField('ph'),
       runoffEc: readField('runoffEc'),
@@ -67,24 +52,8 @@ function readAdviceContext(
     },
     waterings: listRecentWaterings(database, wateringWindow),
     postponements: listRecentPostponements(database, wateringWindow),
-    inventoryItems,
-    otherStates: otherGrowIds.flatMap(
-      id => findGrowState(database, id, today) ?? []
-    ),
+    dismissals: listAdviceDismissals(database, growId),
   };
-}
-
-export function listGrowAdvice(
-  database: Database,
-  growId: string,
-  today: LocalDate
-): Advice[] {
-  const state = findGrowState(database, growId, today);
-  if (!state) return [];
-  return listAdvice(
-    readAdviceContext(database, state, today),
-    listAdviceDismissals(database, growId)
-  );
 }
 
 export function applyAdvice(

@@ -1,11 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { saveSampleItem } from '@/dev/samples/sampleInventory';
 import {
   createJournalDevice,
   getTimeDaysAgo,
   type JournalDevice,
 } from '../support/journalDevice';
-import { fillField, pressControl, renderApp } from '../support/renderApp';
+import {
+  fillField,
+  openGrow,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import { failStatements, setEntitlement } from '../support/testDevice';
 
 const RUNOFF_TITLE = 'Salts are building up';
@@ -78,6 +84,26 @@ it('drops the stock advice after a restock', async () => {
   await screen.findByRole('button', { name: 'Undo' });
 
   await expectRemoved(/^Grow runs out/);
+});
+
+it('counts every active grow against the stock', async () => {
+  const device = await createJournalDevice();
+  createSampleGrow(device.scope, {
+    name: 'Second',
+    dayNumber: 27,
+    recipe: device.state.grow.recipe,
+  });
+  saveSampleItem(device.scope, {
+    product: { brand: '', name: 'Grow' },
+    quantity: 100,
+    lowThreshold: 5,
+  });
+  await renderApp(device);
+
+  await openGrow('Tent');
+
+  // 7 feeds × 5 pots × 4.4 ml = 154 ml
+  expect(await screen.findByText('54 ml')).toBeOnTheScreen();
 });
 
 it('disables the action after the subscription has expired', async () => {

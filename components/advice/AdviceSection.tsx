@@ -5,7 +5,7 @@ import { WriteGuard } from '@/components/billing/WriteGuard';
 import { RestockSheet } from '@/components/inventory/RestockSheet';
 import { Notice } from '@/components/ui';
 import type { Advice } from '@/domain/advice/rules';
-import type { Grow } from '@/domain/grow';
+import type { DayPlan, GrowState } from '@/domain/dayPlan';
 import type { InventoryItem } from '@/domain/inventory';
 import {
   useAdvice,
@@ -16,16 +16,17 @@ import { useRestockItem } from '@/hooks/inventory/useInventory';
 import { AdviceCard } from './AdviceCard';
 
 interface AdviceSectionProps {
-  grow: Grow;
+  state: GrowState;
+  dayPlan: DayPlan;
 }
 
 /** Today's advice. Key it by `grow.id`, or a recycled list row shows the previous grow's while it loads. */
-export function AdviceSection({ grow }: AdviceSectionProps) {
+export function AdviceSection({ state, dayPlan }: AdviceSectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const growId = grow.id;
-  const adviceQuery = useAdvice(growId);
-  const applyAdvice = useApplyAdvice(grow);
+  const growId = state.grow.id;
+  const { adviceList, isError, refetch } = useAdvice(state, dayPlan);
+  const applyAdvice = useApplyAdvice(state.grow);
   const dismissAdvice = useDismissAdvice(growId);
   const [restockedItem, setRestockedItem] = useState<InventoryItem | null>(
     null
@@ -41,20 +42,20 @@ export function AdviceSection({ grow }: AdviceSectionProps) {
     else applyAdvice.mutate(advice);
   }
 
-  if (adviceQuery.isError)
+  if (isError)
     return (
       <Notice
         message={t('advice.loadFailed')}
         action={{
           label: t('common.retry'),
-          onPress: () => void adviceQuery.refetch(),
+          onPress: refetch,
         }}
       />
     );
 
   return (
     <WriteGuard>
-      {adviceQuery.data?.map(advice => (
+      {adviceList.map(advice => (
         <AdviceCard
           key={advice.kind}
           advice={advice}

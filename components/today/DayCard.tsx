@@ -64,7 +64,9 @@ export function DayCard({
           ))}
         </ListCard>
       )}
-      {isToday && <AdviceSection key={grow.id} grow={grow} />}
+      {isToday && (
+        <AdviceSection key={grow.id} state={state} dayPlan={dayPlan} />
+      )}
       {(stage === 'drying' || stage === 'curing') && (
         <HarvestCard growId={grow.id} />
       )}

@@ -15,16 +15,19 @@ export interface AdviceReading extends Pick<
 
 export type PotEvent = Pick<Entry, 'potId' | 'date'>;
 
-/** Everything that the rules read. Dated lists are newest first and end today. */
-export interface AdviceContext {
-  /** Without removed pots. */
-  state: GrowState;
-  /** Today's plan. */
-  dayPlan: DayPlan;
+/** A grow's recent journal. Each list is newest first and ends today. */
+export interface AdviceHistory {
   readings: Record<AdviceField, AdviceReading[]>;
   waterings: PotEvent[];
   /** The "Still wet" reports. */
   postponements: PotEvent[];
+}
+
+/** Everything that the rules read. */
+export interface AdviceContext extends AdviceHistory {
+  state: GrowState;
+  /** Today's plan. */
+  dayPlan: DayPlan;
   inventoryItems: InventoryItem[];
   /** The other active grows, which use the same inventory. */
   otherStates: GrowState[];

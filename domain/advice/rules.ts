@@ -1,3 +1,4 @@
+import { listCurrentPots } from '../room';
 import type { AdviceContext } from './context';
 import { findDimmerAdvice, type DimmerAdvice } from './dimmer';
 import {
@@ -40,7 +41,8 @@ export function listAdvice(
   dismissals: AdviceDismissal[]
 ): Advice[] {
   if (context.dayPlan.progress.daysUntilStart > 0) return [];
-  return ADVICE_KINDS.flatMap(kind => RULES[kind](context) ?? [])
+  const state = { ...context.state, pots: listCurrentPots(context.state.pots) };
+  return ADVICE_KINDS.flatMap(kind => RULES[kind]({ ...context, state }) ?? [])
     .filter(advice => !isAdviceDismissed(advice, dismissals))
     .slice(0, MAX_ADVICE_COUNT);
 }

@@ -1,23 +1,60 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdviceKind } from '@/domain/advice/dismissal';
-import type { Advice, PlanAdvice } from '@/domain/advice/rules';
+import {
+  listAdvice,
+  type Advice,
+  type PlanAdvice,
+} from '@/domain/advice/rules';
+import type { DayPlan, GrowState } from '@/domain/dayPlan';
 import type { Grow } from '@/domain/grow';
 import {
   applyAdvice,
   dismissAdvice,
-  listGrowAdvice,
+  readAdviceHistory,
 } from '@/services/advice.service';
+import { useGrowStates } from '../grows/useGrowQueries';
+import { useInventoryItems } from '../inventory/useInventory';
 import { useUndoableMutation, type LocalMutation } from '../useLocalMutation';
 import { useLocalQuery } from '../useLocalQuery';
-import { useToday } from '../useToday';
 import { usePlanChangeText } from './useAdviceText';
 
-export function useAdvice(growId: string): UseQueryResult<Advice[]> {
-  const today = useToday();
-  return useLocalQuery(['advice', growId, today], database =>
-    listGrowAdvice(database, growId, today)
+interface AdviceResult {
+  /** Empty while loading. */
+  adviceList: Advice[];
+  isError: boolean;
+  refetch: () => void;
+}
+
+/** `dayPlan` must be today's. The inventory and grow queries are shared by all cards. */
+export function useAdvice(state: GrowState, dayPlan: DayPlan): AdviceResult {
+  const growId = state.grow.id;
+  const potCount = state.pots.length;
+  const historyQuery = useLocalQuery(
+    ['adviceHistory', growId, potCount, dayPlan.date],
+    database => readAdviceHistory(database, growId, potCount, dayPlan.date)
   );
+  const inventoryQuery = useInventoryItems();
+  const statesQuery = useGrowStates('active');
+  const queries = [historyQuery, inventoryQuery, statesQuery];
+
+  const history = historyQuery.data;
+  const inventoryItems = inventoryQuery.data;
+  const activeStates = statesQuery.data;
+  const adviceList = useMemo(() => {
+    if (!history || !inventoryItems || !activeStates) return [];
+    const otherStates = activeStates.filter(({ grow }) => grow.id !== growId);
+    return listAdvice(
+      { ...history, state, dayPlan, inventoryItems, otherStates },
+      history.dismissals
+    );
+  }, [history, inventoryItems, activeStates, growId, state, dayPlan]);
+
+  return {
+    adviceList,
+    isError: queries.some(query => query.isError),
+    refetch: () => queries.forEach(query => void query.refetch()),
+  };
 }
 
 export function useApplyAdvice(grow: Grow): LocalMutation<PlanAdvice> {

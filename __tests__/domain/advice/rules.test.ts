@@ -4,7 +4,12 @@ import {
 } from '@/domain/advice/dismissal';
 import { listAdvice } from '@/domain/advice/rules';
 import { buildAdviceContext, buildReading } from '../../support/adviceBuilders';
-import { buildGrow, buildLamp, getDateOfDay } from '../../support/builders';
+import {
+  buildGrow,
+  buildLamp,
+  buildPot,
+  getDateOfDay,
+} from '../../support/builders';
 
 /** Day 60, with high humidity, high pH and too little light. */
 function listKinds(dismissals: AdviceDismissal[], grow = buildGrow()) {
@@ -38,6 +43,14 @@ it('lists nothing for a finished grow', () => {
   expect(listKinds([], buildGrow({ finishedOn: getDateOfDay(60) }))).toEqual(
     []
   );
+});
+
+it('ignores the readings of a removed pot', () => {
+  const context = buildAdviceContext(30, {
+    state: { pots: [buildPot({ removedOn: getDateOfDay(30) })] },
+    readings: { heightCm: [buildReading(29, 90)] },
+  });
+  expect(listAdvice(context, [])).toEqual([]);
 });
 
 describe.each([
