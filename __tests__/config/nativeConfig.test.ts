@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { LANGUAGES } from '@/domain/settings';
 
 function runJsonCommand(command: string) {
   return JSON.parse(
@@ -11,8 +12,8 @@ function runJsonCommand(command: string) {
   );
 }
 
-const { ios, android } = runJsonCommand('expo config --type introspect')
-  ._internal.modResults;
+const config = runJsonCommand('expo config --type introspect');
+const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
 
 describe('permissions', () => {
@@ -74,4 +75,19 @@ it.each([
 
   for (const className of classNames)
     expect(JSON.stringify(modules)).toContain(`"${className}"`);
+});
+
+describe('languages', () => {
+  it('declares every language to the system', () => {
+    expect(ios.infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
+  });
+
+  it.each(LANGUAGES)('has both iOS permission prompts in %s', language => {
+    const texts = JSON.parse(readFileSync(config.locales[language], 'utf8'));
+
+    expect(Object.keys(texts.ios)).toEqual([
+      'NSCameraUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+  });
 });
