@@ -1,9 +1,17 @@
+import { getISODay } from 'date-fns/getISODay';
+import { splitIntoChunks } from './collections';
 import { listCustomTaskOccurrences } from './customTask';
 import type { GrowState } from './dayPlan';
-import type { LocalDate } from './localDate';
+import {
+  getMonthStart,
+  listDates,
+  parseLocalDate,
+  type LocalDate,
+} from './localDate';
 import { resolveStagePlan } from './progress';
 import { isPotPresent } from './room';
 import { STAGES } from './stage';
+import { DAYS_PER_WEEK } from './stagePlan';
 import { listPlanTasks } from './tasks';
 import { listWateringDates } from './watering';
 
@@ -15,6 +23,18 @@ export const CALENDAR_MARKS = [
   'custom',
 ] as const;
 export type CalendarMark = (typeof CALENDAR_MARKS)[number];
+
+/** Returns the month's weeks from Monday to Sunday, with null for a day of another month. */
+export function listMonthWeeks(monthStart: LocalDate): (LocalDate | null)[][] {
+  const dates = listDates(monthStart, getMonthStart(monthStart, 1));
+  const offset = getISODay(parseLocalDate(monthStart)) - 1;
+  const weekCount = Math.ceil((offset + dates.length) / DAYS_PER_WEEK);
+  const cells = Array.from(
+    { length: weekCount * DAYS_PER_WEEK },
+    (_, index) => dates[index - offset] ?? null
+  );
+  return splitIntoChunks(cells, DAYS_PER_WEEK);
+}
 
 /**
  * Returns the kinds of work on each of `dates` within the grow. Waterings come

@@ -1,7 +1,5 @@
-import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 import {
   AppText,
   Icon,
@@ -24,38 +22,31 @@ export const MARK_APPEARANCE: Record<CalendarMark, IconChipProps> = {
   custom: { icon: 'bookmark', tone: 'primary' },
 };
 
-interface CalendarState {
-  today: LocalDate;
-  /** Holds only the days of the grow. */
-  marksByDate: Map<LocalDate, CalendarMark[]>;
-  onSelectDate: (date: LocalDate) => void;
-}
-
-/** The calendar library passes a day only its date; this carries the rest. */
-export const CalendarContext = createContext<CalendarState | null>(null);
-
 interface CalendarDayProps {
-  date?: DateData;
+  date: LocalDate;
+  /** Undefined for a day outside the grow. */
+  marks: CalendarMark[] | undefined;
+  isToday: boolean;
+  onPress: () => void;
 }
 
-export function CalendarDay({ date: dateData }: CalendarDayProps) {
+export function CalendarDay({
+  date,
+  marks,
+  isToday,
+  onPress,
+}: CalendarDayProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatDate } = useFormatter();
-  const calendar = use(CalendarContext);
-  if (!calendar || !dateData) return null;
-
-  const date = dateData.dateString;
-  const marks = calendar.marksByDate.get(date) ?? [];
-  const isToday = date === calendar.today;
   return (
     <Touchable
       aria-label={joinDetails(
         formatDate(date, 'long'),
-        ...marks.map(mark => t(`plan.marks.${mark}`))
+        ...(marks ?? []).map(mark => t(`plan.marks.${mark}`))
       )}
-      isDisabled={!calendar.marksByDate.has(date)}
-      onPress={() => calendar.onSelectDate(date)}
+      isDisabled={!marks}
+      onPress={onPress}
       style={[
         styles.day,
         isToday && {
@@ -68,7 +59,7 @@ export function CalendarDay({ date: dateData }: CalendarDayProps) {
         {formatDate(date, 'dayOfMonth')}
       </AppText>
       <Row wrap justify="center">
-        {marks.map(mark => (
+        {marks?.map(mark => (
           <Icon
             key={mark}
             name={MARK_APPEARANCE[mark].icon}
@@ -83,7 +74,6 @@ export function CalendarDay({ date: dateData }: CalendarDayProps) {
 
 const styles = StyleSheet.create({
   day: {
-    alignSelf: 'stretch',
     alignItems: 'center',
     minHeight: MIN_TOUCH_SIZE,
     paddingTop: SPACING.xs,

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
-import { AppText, Card, Icon, Row } from '@/components/ui';
-import { CALENDAR_MARKS } from '@/domain/calendar';
+import { AppText, Card, Column, Icon, Row } from '@/components/ui';
+import { CALENDAR_MARKS, listMonthWeeks } from '@/domain/calendar';
 import type { GrowState } from '@/domain/dayPlan';
 import {
   getEarlierDate,
@@ -15,17 +14,8 @@ import { resolveStagePlan } from '@/domain/progress';
 import { useCalendarMarks } from '@/hooks/plan/useCalendarMarks';
 import { useToday } from '@/hooks/useToday';
 import { SPACING } from '@/theme/metrics';
-import { CalendarContext, CalendarDay, MARK_APPEARANCE } from './CalendarDay';
+import { CalendarDay, MARK_APPEARANCE } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
-
-const CALENDAR_THEME = {
-  calendarBackground: 'transparent',
-  weekVerticalMargin: 1,
-};
-
-function renderNothing(): null {
-  return null;
-}
 
 interface PlanCalendarProps {
   state: GrowState;
@@ -47,18 +37,22 @@ export function PlanCalendar({ state, onSelectDate }: PlanCalendarProps) {
   return (
     <Card gap="none" style={styles.card}>
       <CalendarHeader monthStart={monthStart} onChangeMonth={setMonthStart} />
-      <CalendarContext value={{ today, marksByDate, onSelectDate }}>
-        <Calendar
-          key={monthStart}
-          initialDate={monthStart}
-          firstDay={1}
-          hideExtraDays
-          customHeader={renderNothing}
-          dayComponent={CalendarDay}
-          theme={CALENDAR_THEME}
-          style={styles.calendar}
-        />
-      </CalendarContext>
+      {listMonthWeeks(monthStart).map((week, weekIndex) => (
+        <Row key={weekIndex} align="flex-start" style={styles.week}>
+          {week.map((date, weekdayIndex) => (
+            <Column key={weekdayIndex} fill>
+              {date && (
+                <CalendarDay
+                  date={date}
+                  marks={marksByDate.get(date)}
+                  isToday={date === today}
+                  onPress={() => onSelectDate(date)}
+                />
+              )}
+            </Column>
+          ))}
+        </Row>
+      ))}
       <Row wrap justify="center" style={styles.legend}>
         {CALENDAR_MARKS.map(mark => (
           <Row key={mark} gap="xs">
@@ -79,6 +73,6 @@ export function PlanCalendar({ state, onSelectDate }: PlanCalendarProps) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
-  calendar: { paddingLeft: 0, paddingRight: 0 },
+  week: { marginVertical: 1 },
   legend: { columnGap: SPACING.md, rowGap: SPACING.xs, paddingTop: SPACING.sm },
 });
