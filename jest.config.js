@@ -13,6 +13,7 @@ const ESM_PACKAGE_PREFIXES = [
   'd3-',
   'internmap',
   'color',
+  'tinybench',
 ];
 
 module.exports = {

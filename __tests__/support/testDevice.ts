@@ -14,14 +14,17 @@ import { SqlJsDatabaseStorage } from '@/dev/fakes/sqlJsDatabaseStorage';
 import type { Entitlement } from '@/domain/entitlement';
 import { openAccountScope } from '@/services/accountScope';
 import type { Adapters } from '@/services/adapters/adapters';
+import type { DatabaseStorage } from '@/services/adapters/databaseStorage';
 import { createAppScope, verifySignInCode } from '@/services/session.service';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useSessionStore } from '@/stores/session.store';
 import { TODAY } from './builders';
 import { FakeApiServer, VALID_CODE } from './fakeApiServer';
 
-/** A fresh install at 07:00 on `TODAY`, with fakes for every adapter. */
-export async function createTestDevice() {
+/** A fresh install at 07:00 on `TODAY`, with fakes for every other adapter. */
+export function createDeviceWithStorage<Storage extends DatabaseStorage>(
+  databaseStorage: Storage
+) {
   const server = new FakeApiServer();
   const clock = new FakeClock(new Date(`${TODAY}T07:00`));
   const network = new DevNetwork({
@@ -37,7 +40,7 @@ export async function createTestDevice() {
     billing: new FakeBilling(clock),
     clock,
     crashReporter: new FakeCrashReporter(),
-    databaseStorage: new SqlJsDatabaseStorage(await initSqlJs()),
+    databaseStorage,
     documentPicker: new FakeDocumentPicker(fileStorage),
     fileStorage,
     imageEncoder: new FakeImageEncoder(fileStorage),
@@ -50,10 +53,14 @@ export async function createTestDevice() {
   return { adapters, server };
 }
 
+export async function createTestDevice() {
+  return createDeviceWithStorage(new SqlJsDatabaseStorage(await initSqlJs()));
+}
+
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
 export function setEntitlement(
-  { adapters }: TestDevice,
+  { adapters }: { adapters: { billing: FakeBilling } },
   tier: Entitlement['tier'],
   status: Entitlement['status']
 ) {
@@ -68,7 +75,7 @@ export function setEntitlement(
 
 /** Signs in through the session service and opens the account's database. */
 export async function signInOnDevice(
-  { adapters }: TestDevice,
+  { adapters }: { adapters: Adapters },
   email = 'grower@example.com'
 ) {
   const appScope = createAppScope(adapters);
