@@ -81,7 +81,8 @@ export function NumberField({
       onChangeText={onChange}
       error={error ?? getValidationMessage()}
       keyboardType={rule.min < 0 ? SIGNED_KEYBOARD : unsignedKeyboard}
-      selectTextOnFocus
+      // Android also selects on the next layout, which must not catch typed digits.
+      selectTextOnFocus={typeof value === 'number'}
       style={styles.input}
       trailing={
         <AppText variant="label" color="muted" style={styles.unit}>

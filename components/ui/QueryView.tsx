@@ -13,7 +13,8 @@ export function LoadingView() {
   const { colors } = useAppTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.primary}
       style={styles.loading}
