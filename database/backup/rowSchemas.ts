@@ -8,7 +8,7 @@ import { STOCK_UNITS } from '@/domain/inventory';
 import { MEDIUMS } from '@/domain/medium';
 import { LAMP_TECHNOLOGIES, POT_SHAPES } from '@/domain/room';
 import { REGIONS } from '@/domain/settings';
-import { GROWING_STAGES, MANUAL_STAGES, STAGES } from '@/domain/stage';
+import { GROWING_STAGES, STAGES } from '@/domain/stage';
 import { TASK_KEYS } from '@/domain/taskRules';
 import type { BackupRow, BackupTableName } from './tables';
 import {
@@ -60,7 +60,7 @@ export const ROW_SCHEMAS: {
       z.int().positive()
     ),
     stagePlan: z.record(z.enum(STAGES), dateSchema),
-    confirmedStages: z.array(z.enum(MANUAL_STAGES)),
+    confirmedStages: z.array(z.enum(STAGES)),
     createdOn: dateSchema,
     finishedOn: dateSchema.nullable(),
   }),

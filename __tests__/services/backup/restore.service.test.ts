@@ -10,8 +10,10 @@ import { findGrow, listGrowSummaries } from '@/database/grow.repository';
 import { entries } from '@/database/schema/entries';
 import { stockDeductions } from '@/database/schema/inventory';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
+import { toRecipe } from '@/domain/catalog';
+import { programCatalog } from '@/services/catalog.service';
 import { deleteEntry, saveEntry } from '@/services/entry.service';
-import { changeGrow } from '@/services/grow.service';
+import { changeGrow, moveGrowStage } from '@/services/grow.service';
 import { getPhotoUri } from '@/services/photoFile.service';
 import { useSettingsStore } from '@/stores/settings.store';
 import {
@@ -53,6 +55,29 @@ function getSourcePhotoUri() {
 
 describe('on a fresh install', () => {
   it('gives equal rows and equal photo bytes', async () => {
+    await expectEqualDataAfterRestore();
+  });
+
+  it('restores a grow whose start date was moved into the past', async () => {
+    const { scope, growId } = source;
+    moveGrowStage(
+      scope,
+      findGrow(scope.database, growId)!,
+      'germination',
+      '2027-05-01'
+    );
+
+    await expectEqualDataAfterRestore();
+  });
+
+  it('restores a grow on each bundled program', async () => {
+    for (const program of programCatalog.search(''))
+      createSampleGrow(source.scope, {
+        name: program.id,
+        dayNumber: 1,
+        recipe: toRecipe(program),
+      });
+
     await expectEqualDataAfterRestore();
   });
 
