@@ -3,17 +3,13 @@ import {
   addDays,
   countDaysBetween,
   getEarlierDate,
+  getLaterDate,
   type LocalDate,
 } from './localDate';
-import {
-  listStagesAfter,
-  MANUAL_STAGES,
-  STAGES,
-  type ManualStage,
-  type Stage,
-} from './stage';
+import { MANUAL_STAGES, STAGES, type ManualStage, type Stage } from './stage';
 import {
   countStageDays,
+  countStageDelayDays,
   DAYS_PER_WEEK,
   mapStages,
   type StagePlan,
@@ -42,23 +38,26 @@ type GrowSchedule = Pick<Grow, 'stagePlan' | 'confirmedStages' | 'finishedOn'>;
 
 /**
  * Returns the plan as it stands on `today`: flowering lasts until the harvest is
- * confirmed, and no stage outlasts `finishedOn`.
+ * confirmed, curing at least until the jarring is, and no stage outlasts `finishedOn`.
  */
 export function resolveStagePlan(
   grow: GrowSchedule,
   today: LocalDate
 ): StagePlan {
   const { stagePlan, confirmedStages, finishedOn } = grow;
-  const overdueDays = confirmedStages.includes('drying')
-    ? 0
-    : Math.max(countDaysBetween(stagePlan.drying, finishedOn ?? today) + 1, 0);
-  const delayedStages = overdueDays > 0 ? listStagesAfter('flowering') : [];
-  return mapStages(stage => {
-    const startDate = delayedStages.includes(stage)
-      ? addDays(stagePlan[stage], overdueDays)
+  const lastDate = finishedOn ?? today;
+  const plan = mapStages(stage => {
+    const delayDays = countStageDelayDays(grow, stage, lastDate);
+    return delayDays > 0
+      ? addDays(stagePlan[stage], delayDays)
       : stagePlan[stage];
-    return finishedOn ? getEarlierDate(startDate, finishedOn) : startDate;
   });
+  if (!confirmedStages.includes('curing'))
+    plan.finished = getLaterDate(plan.finished, addDays(lastDate, 1));
+
+  return finishedOn
+    ? mapStages(stage => getEarlierDate(plan[stage], finishedOn))
+    : plan;
 }
 
 export function getStageAtDate(plan: StagePlan, date: LocalDate): Stage {
@@ -120,16 +119,16 @@ export function findStageChange(
   today: LocalDate
 ): StageChange | null {
   if (grow.finishedOn !== null) return null;
+  const plan = date === today ? grow.stagePlan : resolveStagePlan(grow, today);
   const stage = MANUAL_STAGES.find(candidate =>
     date === today
-      ? grow.stagePlan[candidate] <= today &&
-        !grow.confirmedStages.includes(candidate)
-      : grow.stagePlan[candidate] === date
+      ? plan[candidate] <= today && !grow.confirmedStages.includes(candidate)
+      : plan[candidate] === date
   );
   if (!stage) return null;
   return {
     stage,
     kind: getStageChangeKind(grow, stage),
-    dueDate: grow.stagePlan[stage],
+    dueDate: plan[stage],
   };
 }

@@ -2,6 +2,7 @@ import type { Photoperiod } from './grow';
 import {
   addDays,
   countDaysBetween,
+  getEarlierDate,
   getLaterDate,
   type LocalDate,
 } from './localDate';
@@ -78,6 +79,34 @@ export function getEarliestStartDate(
   return previousStage ? addDays(plan[previousStage], 1) : null;
 }
 
+/** Returns the days by which an unanswered harvest delays `stage` on `today`. */
+export function countStageDelayDays(
+  { stagePlan, confirmedStages }: StageSchedule,
+  stage: Stage,
+  today: LocalDate
+): number {
+  const isDelayed =
+    stagePlan.drying <= today &&
+    !confirmedStages.includes('drying') &&
+    listStagesAfter('flowering').includes(stage);
+  return isDelayed ? countDaysBetween(stagePlan.drying, today) + 1 : 0;
+}
+
+/** Limits `date`, so that each stage from `stage` to the next confirmed one keeps a day. */
+function limitStartDate(
+  { stagePlan, confirmedStages }: StageSchedule,
+  stage: Stage,
+  date: LocalDate
+): LocalDate {
+  return listStagesAfter(stage)
+    .flatMap((laterStage, index) =>
+      confirmedStages.includes(laterStage)
+        ? addDays(stagePlan[laterStage], -index - 1)
+        : []
+    )
+    .reduce(getEarlierDate, date);
+}
+
 /**
  * Starts `stage` on `date`. Later stages shift by the same number of days, up to
  * the first confirmed one. A `date` up to `today` confirms `stage`.
@@ -95,14 +124,24 @@ export function moveStageStart(
     );
   }
 
-  const stagePlan = { ...schedule.stagePlan, [stage]: date };
-  let shiftDays = countDaysBetween(schedule.stagePlan[stage], date);
-  let previousDate = date;
+  // `resolveStagePlan` adds the delay again. Moving the harvest itself ends it.
+  const delayDays =
+    date > today && stage !== 'drying'
+      ? countStageDelayDays(schedule, stage, today)
+      : 0;
+  const startDate = getLaterDate(
+    addDays(date, -delayDays),
+    earliestDate ?? date
+  );
+
+  const stagePlan = { ...schedule.stagePlan, [stage]: startDate };
+  let shiftDays = countDaysBetween(schedule.stagePlan[stage], startDate);
+  let previousDate = startDate;
   for (const laterStage of listStagesAfter(stage)) {
     const oldDate = schedule.stagePlan[laterStage];
     const shiftedDate = schedule.confirmedStages.includes(laterStage)
       ? oldDate
-      : addDays(oldDate, shiftDays);
+      : limitStartDate(schedule, laterStage, addDays(oldDate, shiftDays));
     stagePlan[laterStage] = getLaterDate(shiftedDate, addDays(previousDate, 1));
     previousDate = stagePlan[laterStage];
     shiftDays = countDaysBetween(oldDate, previousDate);

@@ -1,6 +1,12 @@
+import { buildDayPlan } from '@/domain/dayPlan';
 import { isGrowFinished } from '@/domain/progress';
 import { MANUAL_STAGES } from '@/domain/stage';
-import { buildGrow, buildPlanOfDay, getDateOfDay } from '../support/builders';
+import {
+  buildGrow,
+  buildGrowState,
+  buildPlanOfDay,
+  getDateOfDay,
+} from '../support/builders';
 
 const confirmedGrow = buildGrow({ confirmedStages: [...MANUAL_STAGES] });
 
@@ -51,6 +57,12 @@ it('does not finish a grow whose harvest is unanswered', () => {
   expect(isGrowFinished(buildGrow(), getDateOfDay(200))).toBe(false);
 });
 
+it('does not finish a grow whose jarring is unanswered', () => {
+  const grow = buildGrow({ confirmedStages: ['flowering', 'drying'] });
+
+  expect(isGrowFinished(grow, getDateOfDay(140))).toBe(false);
+});
+
 it('plans nothing before the start date', () => {
   expect(buildPlanOfDay(-4)).toMatchObject({
     progress: { daysUntilStart: 5 },
@@ -83,6 +95,23 @@ describe('stage change', () => {
   it('keeps asking the earliest unanswered one', () => {
     expect(buildPlanOfDay(150).stageChange?.kind).toBe('flip');
   });
+
+  it.each([
+    [112, undefined],
+    [116, 'jar'],
+  ])(
+    'follows a harvest that is 3 days overdue on the card of day %i',
+    (dayNumber, kind) => {
+      const state = buildGrowState({
+        grow: buildGrow({ confirmedStages: ['flowering'] }),
+      });
+
+      expect(
+        buildDayPlan(state, getDateOfDay(dayNumber), getDateOfDay(105))
+          .stageChange?.kind
+      ).toBe(kind);
+    }
+  );
 
   it.each([{ photoperiod: 'auto' }, { setting: 'outdoor' }] as const)(
     'asks for first flowers with %j',

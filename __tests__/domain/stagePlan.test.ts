@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { rescheduleForGenetics } from '@/domain/growForm';
 import { addDays } from '@/domain/localDate';
+import { resolveStagePlan } from '@/domain/progress';
 import { STAGES } from '@/domain/stage';
 import {
   buildMidGrowSchedule,
@@ -38,6 +39,31 @@ describe('moveStageStart', () => {
         .flowering
     ).toBe('2027-04-15');
   });
+
+  it('shortens the estimated stages before a confirmed one', () => {
+    const today = '2027-04-15';
+    const schedule = buildMidGrowSchedule('flowering', today, durations, today);
+
+    expect(
+      moveStageStart(schedule, 'germination', '2027-04-01', today).stagePlan
+    ).toMatchObject({ vegetative: '2027-04-14', flowering: '2027-04-15' });
+  });
+
+  it.each([
+    ['curing', '2027-06-28'],
+    ['finished', '2027-08-01'],
+  ] as const)(
+    'starts %s on the chosen date while the harvest is overdue',
+    (stage, date) => {
+      const today = '2027-06-13';
+      const grow = buildGrow({ confirmedStages: ['flowering'] });
+      const schedule = moveStageStart(grow, stage, date, today);
+
+      expect(resolveStagePlan({ ...grow, ...schedule }, today)[stage]).toBe(
+        date
+      );
+    }
+  );
 
   it('confirms the earlier manual stages with a later one', () => {
     expect(

@@ -27,9 +27,19 @@ export function ScheduleFields({ isNewGrow }: ScheduleFieldsProps) {
   const [strain] = useGrowFormField('strain');
   const site = useGrowFormSite();
   const currentStage = getStageAtDate(schedule.stagePlan, today);
+  const shownSchedule = isNewGrow
+    ? { ...schedule, confirmedStages: confirmPastStages(schedule, today) }
+    : schedule;
 
   function moveStage(stage: Stage, date: LocalDate): void {
-    const nextSchedule = moveStageStart(schedule, stage, date, today);
+    // A new grow's past harvest is not overdue, but it still shifts with an earlier stage.
+    const isAfterHarvest = stage === 'curing' || stage === 'finished';
+    const nextSchedule = moveStageStart(
+      isAfterHarvest ? shownSchedule : schedule,
+      stage,
+      date,
+      today
+    );
     setSchedule(
       stage === 'germination'
         ? applyFloweringProposal(nextSchedule, site, today)
@@ -87,17 +97,7 @@ export function ScheduleFields({ isNewGrow }: ScheduleFieldsProps) {
         />
       </Card>
       <FloweringProposal />
-      <StageDateList
-        schedule={
-          isNewGrow
-            ? {
-                ...schedule,
-                confirmedStages: confirmPastStages(schedule, today),
-              }
-            : schedule
-        }
-        onMove={moveStage}
-      />
+      <StageDateList schedule={shownSchedule} onMove={moveStage} />
     </>
   );
 }
