@@ -7,12 +7,13 @@ import {
   isNull,
   notInArray,
   or,
+  sql,
   type SQL,
 } from 'drizzle-orm';
 import type { CloudPhoto, CloudPhotoCount } from '@/domain/cloudPhoto';
 import type { Photo } from '@/domain/photo';
 import type { Database } from './connection';
-import { cloudPhotos, photos } from './schema/photos';
+import { cloudPhotos, fileDeletions, photos } from './schema/photos';
 
 type Status = CloudPhoto['status'];
 
@@ -113,14 +114,21 @@ export function findNextTransfer(
   includeUploads: boolean
 ): PhotoTransfer | null {
   const isUpload = and(hasStatus('uploadQueued'), isNotNull(photos.id));
+  // A deleted photo's files stay queued until Undo has passed, and its copy may be the only one.
+  const isUndoOver = notInArray(
+    sql`${cloudPhotos.photoId} || '.jpg'`,
+    database.select({ path: fileDeletions.path }).from(fileDeletions)
+  );
+  const isDeletion = and(
+    hasStatus('deletionQueued'),
+    or(isNotNull(photos.id), isUndoOver)
+  );
   return (
     database
       .select({ cloudPhoto: cloudPhotos, photo: photos })
       .from(cloudPhotos)
       .leftJoin(photos, eq(photos.id, cloudPhotos.photoId))
-      .where(
-        or(hasStatus('deletionQueued'), includeUploads ? isUpload : undefined)
-      )
+      .where(or(isDeletion, includeUploads ? isUpload : undefined))
       .orderBy(cloudPhotos.attemptCount)
       .limit(1)
       .get() ?? null

@@ -2,6 +2,7 @@ import {
   countCloudPhotos,
   requeueRefusedUploads,
 } from '@/database/cloudPhoto.repository';
+import { cloudPhotos } from '@/database/schema/photos';
 import { useDevStore } from '@/dev/dev.store';
 import { openAccountScope } from '@/services/accountScope';
 import {
@@ -255,6 +256,19 @@ describe('in cloud mode', () => {
     await undo!();
     await advanceSeconds(120);
     expect(device.cloudBodies.size).toBe(1);
+  });
+
+  it('keeps a photo after Undo when only another phone uploaded it', async () => {
+    const photo = await addUploadedPhoto();
+    device.scope.database.delete(cloudPhotos).run();
+    await deleteStoredFiles();
+    const undo = deleteEntry(device.scope, photo.batchId);
+    await worker.processQueue();
+    await undo!();
+    await advanceSeconds(120);
+    expect(device.listStoredUris()).toEqual([
+      getPhotoUri(device.scope, photo.path),
+    ]);
   });
 
   it('deletes the files and cloud copies of a deleted grow', async () => {
