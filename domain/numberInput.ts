@@ -42,7 +42,9 @@ export function parseNumberInput(
   const unit = getUnit(rule.quantity, preferences);
   const typedValue = parseDecimalInput(input, unit.hasThousands);
   if (typedValue === null) return { value: null, error: 'notANumber' };
-  if (rule.isInteger && !Number.isInteger(typedValue))
+  // Meters show whole ppm, so a fraction is a reading in mS/cm.
+  const isPpm = rule.quantity === 'ec' && preferences.ecScale !== 'mS';
+  if ((rule.isInteger || isPpm) && !Number.isInteger(typedValue))
     return { value: null, error: 'notAnInteger' };
 
   const value = toStoredValue(typedValue, unit);

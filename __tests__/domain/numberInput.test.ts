@@ -53,3 +53,9 @@ it.each([
     );
   }
 );
+
+it('rejects an EC in mS/cm that is typed into a ppm field', () => {
+  expect(parseNumberInput('1.4', NUMBER_RULES.ec, IMPERIAL).error).toBe(
+    'notAnInteger'
+  );
+});
