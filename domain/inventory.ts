@@ -57,7 +57,7 @@ export interface InventoryItem {
   isLowNotified: boolean;
 }
 
-interface StockDeduction {
+export interface StockDeduction {
   item: InventoryItem;
   amountMl: number;
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { queueUploads } from '@/database/cloudPhoto.repository';
+import { insertEntries } from '@/database/entry.repository';
 import { findGrow } from '@/database/grow.repository';
+import { listDeductions } from '@/database/inventory.repository';
 import { findEntryBatch } from '@/database/journal.repository';
 import { deleteBatchPhotos, insertPhotos } from '@/database/photo.repository';
 import type { Entry } from '@/domain/entry';
@@ -25,6 +27,7 @@ import {
   writeWithPhotoFiles,
   type StoredPhotoFiles,
 } from './photoFile.service';
+import { repeatDeductions } from './stockDeduction.service';
 import type { UndoAction } from './undo';
 
 /** An omitted field is blank. A watering or feed takes its pots from `volumes`. */
@@ -100,16 +103,17 @@ export function saveEntry(
 
     const storedPhotos = previous?.photos ?? [];
     const isRemoved = (photo: Photo) => removedPhotoIds.includes(photo.id);
-    const keptFiles = storedPhotos
+    const keptPhotos = storedPhotos
       .filter(photo => !isRemoved(photo))
       .map(photo =>
         photo.takenAt === previous?.loggedAt
-          ? { ...photo, takenAt: null }
+          ? buildPhoto({ ...photo, takenAt: null }, fields)
           : photo
       );
-    const photos = [...keptFiles, ...newFiles].map(files =>
-      buildPhoto(files, fields)
-    );
+    const photos = [
+      ...keptPhotos,
+      ...newFiles.map(files => buildPhoto(files, fields)),
+    ];
     if (photos.length > MAX_PHOTOS_PER_ENTRY)
       throw new AppError('too_many_photos');
 
@@ -136,12 +140,14 @@ export function deleteEntry(
   return runGuardedWrite(scope, transaction => {
     const batch = findEntryBatch(transaction, batchId);
     if (!batch) return null;
+    const deductions = listDeductions(transaction, batchId);
     removeEntryBatch(transaction, batchId);
     deleteBatchPhotos(transaction, batchId);
     queuePhotoDeletions(scope, transaction, batch.photos);
     return () =>
       runGuardedWrite(scope, undoTransaction => {
-        addEntryBatch(undoTransaction, batch.entries);
+        insertEntries(undoTransaction, batch.entries);
+        repeatDeductions(undoTransaction, batch, deductions);
         insertPhotos(undoTransaction, batch.photos);
         cancelFileDeletions(undoTransaction, batch.photos);
       });

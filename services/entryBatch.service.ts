@@ -4,12 +4,13 @@ import {
   insertEntries,
   type NewEntry,
 } from '@/database/entry.repository';
+import { listDeductions } from '@/database/inventory.repository';
 import type { Entry } from '@/domain/entry';
 import type { EntryBatch } from '@/domain/entryBatch';
 import { hasSameDosing } from '@/domain/inventory';
 import { deductStock, restoreStock } from './stockDeduction.service';
 
-/** The one way in which entries are added. Call it inside `runGuardedWrite`. */
+/** Adds entries and deducts their doses. Call it inside `runGuardedWrite`. */
 export function addEntryBatch(
   transaction: Database,
   entries: NewEntry[]
@@ -18,7 +19,7 @@ export function addEntryBatch(
   deductStock(transaction, entries);
 }
 
-/** The one way in which entries are removed. Call it inside `runGuardedWrite`. */
+/** Removes entries and returns their doses to the stock. Call it inside `runGuardedWrite`. */
 export function removeEntryBatch(transaction: Database, batchId: string): void {
   restoreStock(transaction, batchId);
   deleteEntryBatch(transaction, batchId);
@@ -34,7 +35,12 @@ export function replaceEntryBatch(
     deleteEntryBatch(transaction, previous.batchId);
     insertEntries(transaction, entries);
   } else {
+    // The grow may have changed to another brand since the batch was logged.
+    const brand = listDeductions(transaction, previous.batchId)
+      .map(({ item }) => item.productLink?.brand)
+      .find(Boolean);
     removeEntryBatch(transaction, previous.batchId);
-    addEntryBatch(transaction, entries);
+    insertEntries(transaction, entries);
+    deductStock(transaction, entries, brand);
   }
 }

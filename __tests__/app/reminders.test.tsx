@@ -8,6 +8,7 @@ import {
   setDate,
 } from '../support/renderApp';
 import { createSubscribedDevice } from '../support/testDevice';
+import { runInTimeZone } from '../support/timeZone';
 
 async function createDeviceWithGrow() {
   const device = await createSubscribedDevice();
@@ -67,6 +68,22 @@ it('removes a logged watering from the reminder', async () => {
       'Check under the leaves'
     )
   );
+});
+
+it('moves the reminder to 08:00 in a new time zone on return to the foreground', async () => {
+  const { device, notifier } = await createDeviceWithGrow();
+  const getFirstTime = () =>
+    [...notifier.scheduled.values()][0]?.time.toISOString();
+  await renderApp(device);
+  await waitFor(() => expect(getFirstTime()).toBe('2027-06-12T15:00:00.000Z'));
+
+  await runInTimeZone('Europe/Berlin', async () => {
+    await setDate(device, TODAY);
+
+    await waitFor(() =>
+      expect(getFirstTime()).toBe('2027-06-12T06:00:00.000Z')
+    );
+  });
 });
 
 it('opens Today when a reminder is tapped on another screen', async () => {

@@ -13,6 +13,7 @@ import {
   type JournalDevice,
 } from '../support/journalDevice';
 import { failStatements, setEntitlement } from '../support/testDevice';
+import { runInTimeZone } from '../support/timeZone';
 
 let device: JournalDevice;
 beforeEach(async () => {
@@ -99,6 +100,22 @@ describe('saveEntry with photos', () => {
     ];
     const { batchId } = await device.addPhoto();
     await device.addEntry({ type: 'photo', batchId, time: getTimeDaysAgo(2) });
+    expect(device.listBatches()[0]?.photos).toMatchObject([
+      { date: '2027-06-01' },
+    ]);
+  });
+
+  it('keeps the date of a photo whose entry is edited in another time zone', async () => {
+    device.adapters.photoPicker.selection = [
+      {
+        ...DEFAULT_FAKE_IMAGE,
+        exif: { DateTimeOriginal: '2027:06:01 23:30:00' },
+      },
+    ];
+    const { batchId } = await device.addPhoto();
+    await runInTimeZone('Europe/Berlin', () =>
+      device.addEntry({ type: 'photo', batchId, note: 'Edited' })
+    );
     expect(device.listBatches()[0]?.photos).toMatchObject([
       { date: '2027-06-01' },
     ]);

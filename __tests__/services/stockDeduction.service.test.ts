@@ -1,3 +1,4 @@
+import { findGrow } from '@/database/grow.repository';
 import { findGrowState } from '@/database/growState.repository';
 import { listInventoryItems } from '@/database/inventory.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
@@ -7,7 +8,8 @@ import {
   saveEntry,
   type EntryValues,
 } from '@/services/entry.service';
-import { restockItem } from '@/services/inventory.service';
+import { adjustStock, restockItem } from '@/services/inventory.service';
+import { assignRecipe } from '@/services/recipe.service';
 import { buildRecipe, TODAY } from '../support/builders';
 import { createSubscribedDevice } from '../support/testDevice';
 
@@ -17,13 +19,16 @@ async function logJournalFeed(quantity = 100) {
   const growId = createSampleGrow(scope, {
     name: 'Tent',
     dayNumber: 27,
-    recipe: buildRecipe(),
+    recipe: buildRecipe(undefined, { brand: 'First' }),
     potCount: 1,
   });
   const potIds = findGrowState(scope.database, growId, TODAY)!.pots.map(
     pot => pot.id
   );
-  saveSampleItem(scope, { product: { brand: '', name: 'Grow' }, quantity });
+  saveSampleItem(scope, {
+    product: { brand: 'First', name: 'Grow' },
+    quantity,
+  });
   const saveFeed = (volumeL: number, fields: Partial<EntryValues> = {}) =>
     saveEntry(scope, {
       growId,
@@ -34,6 +39,7 @@ async function logJournalFeed(quantity = 100) {
   const batchId = await saveFeed(5);
   return {
     scope,
+    growId,
     batchId,
     saveFeed,
     getItem: () => listInventoryItems(scope.database)[0]!,
@@ -70,4 +76,30 @@ it('deducts again when the deletion of a feed is undone', async () => {
   const { scope, batchId, getItem } = await logJournalFeed();
   await deleteEntry(scope, batchId)!();
   expect(getItem().quantity).toBe(90);
+});
+
+it('deducts only the original amount when a deletion is undone after a restock', async () => {
+  const { scope, batchId, getItem } = await logJournalFeed(4);
+  restockItem(scope, getItem().id, 500);
+  await deleteEntry(scope, batchId)!();
+  expect(getItem().quantity).toBe(500);
+});
+
+it('stops at 0 when the stock was lowered before a deletion is undone', async () => {
+  const { scope, batchId, getItem } = await logJournalFeed(10);
+  const undo = deleteEntry(scope, batchId)!;
+  adjustStock(scope, getItem().id, -7);
+  await undo();
+  expect(getItem().quantity).toBe(0);
+});
+
+it('deducts from the same item when a feed is edited after a change of brand', async () => {
+  const { scope, growId, batchId, saveFeed, getItem } = await logJournalFeed();
+  assignRecipe(
+    scope,
+    findGrow(scope.database, growId)!,
+    buildRecipe(undefined, { brand: 'Second' })
+  );
+  await saveFeed(2, { batchId });
+  expect(getItem().quantity).toBe(96);
 });
