@@ -4,7 +4,6 @@ import type { DeviceAdapterOptions } from '@/services/adapters/deviceAdapters';
 import { expoDocumentPicker } from '@/services/adapters/documentPicker';
 import { expoImageEncoder } from '@/services/adapters/imageEncoder';
 import { ExpoNetworkStatus } from '@/services/adapters/networkStatus';
-import { expoPhotoPicker } from '@/services/adapters/photoPicker';
 import { Asset } from 'expo-asset';
 import { createStore, del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
@@ -15,6 +14,7 @@ import { fakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { SqlJsDatabaseStorage } from '../fakes/sqlJsDatabaseStorage';
 import { createBrowserApiTransport } from './browserApiTransport';
 import { BrowserFileStorage } from './browserFileStorage';
+import { BrowserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserSharing } from './browserSharing';
 
 async function createDatabaseStorage(): Promise<SqlJsDatabaseStorage> {
@@ -45,7 +45,7 @@ export async function createBrowserAdapters({
     imageEncoder: expoImageEncoder,
     networkStatus: new ExpoNetworkStatus(),
     notifier: new FakeNotifier(),
-    photoPicker: expoPhotoPicker,
+    photoPicker: new BrowserPhotoPicker(),
     secureStorage: fakeSecureStorage,
     sharing: createBrowserSharing(fileStorage),
   };

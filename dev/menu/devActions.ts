@@ -1,6 +1,8 @@
 import { LANGUAGE_SETTINGS } from '@/domain/settings';
+import { UNIT_SYSTEMS } from '@/domain/units';
 import { LANGUAGE_NAMES } from '@/locales/i18n';
 import { openAccountScope, type AccountScope } from '@/services/accountScope';
+import { getPhotoDirectoryUri } from '@/services/photoFile.service';
 import {
   createAppScope,
   requestSignInCode,
@@ -10,12 +12,13 @@ import { useSessionStore } from '@/stores/session.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useDevStore } from '../dev.store';
 import type { DevAdapters } from '../devAdapters';
-import { FakeNotifier } from '../fakes/fakeNotifier';
 import { loadSampleData } from '../samples/sampleData';
+import { loadLongNameSamples } from '../samples/sampleLongNames';
 import {
   ENTITLEMENT_ACTIONS,
   PURCHASE_OUTCOME_ACTIONS,
 } from './billingActions';
+import { FAULT_ACTIONS } from './faultActions';
 
 const TEST_GROWER_EMAIL = 'grower@example.com';
 
@@ -43,6 +46,14 @@ function openCurrentAccount(adapters: DevAdapters): Promise<AccountScope> {
   return openAccountScope(createAppScope(adapters), account.id);
 }
 
+async function deletePhotoFiles(adapters: DevAdapters): Promise<void> {
+  const { fileStorage } = adapters;
+  const { accountId } = await openCurrentAccount(adapters);
+  await fileStorage.deleteDirectory(
+    getPhotoDirectoryUri(fileStorage, accountId)
+  );
+}
+
 function buildDateAction(label: string, dayCount: number): DevAction {
   return {
     label,
@@ -61,6 +72,13 @@ export const DEV_ACTION_GROUPS: Record<string, DevAction[]> = {
       run: async adapters => loadSampleData(await openCurrentAccount(adapters)),
       needsRestart: true,
     },
+    {
+      label: 'Load long names',
+      run: async adapters =>
+        loadLongNameSamples(await openCurrentAccount(adapters)),
+      needsRestart: true,
+    },
+    { label: 'Delete photo files', run: deletePhotoFiles, needsRestart: true },
   ],
   Entitlement: ENTITLEMENT_ACTIONS,
   Store: PURCHASE_OUTCOME_ACTIONS,
@@ -75,15 +93,11 @@ export const DEV_ACTION_GROUPS: Record<string, DevAction[]> = {
     label: language === 'system' ? 'Phone language' : LANGUAGE_NAMES[language],
     run: () => useSettingsStore.setState({ language }),
   })),
-  'Browser preview': [
-    {
-      label: 'Deny notifications',
-      run: ({ notifier }) => {
-        if (notifier instanceof FakeNotifier) notifier.permission = 'denied';
-      },
-      needsRestart: true,
-    },
-  ],
+  Units: UNIT_SYSTEMS.map(unitSystem => ({
+    label: unitSystem === 'metric' ? 'Metric units' : 'Imperial units',
+    run: () => useSettingsStore.setState({ unitSystem }),
+  })),
+  'Browser preview': FAULT_ACTIONS,
   Network: [
     {
       label: 'Go offline',
