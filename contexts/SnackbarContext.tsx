@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
   use,
@@ -25,11 +26,13 @@ const ACTION_DURATION_MS = 7000;
 const BOTTOM_OFFSET = 72;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
+const ClearanceContext = createContext<((height: number) => void) | null>(null);
 
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const [message, setMessage] = useState<
     (SnackbarMessage & { key: number }) | null
   >(null);
+  const [clearance, setClearance] = useState(0);
   const keyboardHeight = useKeyboardState(state => state.height);
   const showSnackbar = useCallback<ShowSnackbar>(next => {
     // A new key remounts the snackbar, which restarts its timer.
@@ -50,7 +53,7 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
 
   return (
     <SnackbarContext value={showSnackbar}>
-      {children}
+      <ClearanceContext value={setClearance}>{children}</ClearanceContext>
       {message && (
         <Snackbar
           key={message.key}
@@ -59,7 +62,7 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
           duration={message.action ? ACTION_DURATION_MS : DURATION_MS}
           onDismiss={() => setMessage(null)}
           style={styles.snackbar}
-          wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
+          wrapperStyle={{ bottom: BOTTOM_OFFSET + clearance + keyboardHeight }}
           {...(message.action && { action: message.action })}
         >
           {message.text}
@@ -73,6 +76,18 @@ export function useSnackbar(): ShowSnackbar {
   const showSnackbar = use(SnackbarContext);
   if (!showSnackbar) throw new Error('SnackbarContext has no provider');
   return showSnackbar;
+}
+
+/** Raises the snackbar by `height` while the calling screen has the focus. */
+export function useSnackbarClearance(height: number): void {
+  const setClearance = use(ClearanceContext);
+  if (!setClearance) throw new Error('ClearanceContext has no provider');
+  useFocusEffect(
+    useCallback(() => {
+      setClearance(height);
+      return () => setClearance(0);
+    }, [height, setClearance])
+  );
 }
 
 const styles = StyleSheet.create({

@@ -26,7 +26,11 @@ import {
   type StageDurations,
   type StageSchedule,
 } from './stagePlan';
-import type { UnitPreferences } from './units';
+import {
+  CM_PER_INCH,
+  LITRES_PER_US_GALLON,
+  type UnitPreferences,
+} from './units';
 
 /** The room, pots and lamps that a new grow copies from an earlier one. */
 export interface SourceLayout {
@@ -95,6 +99,23 @@ export function buildNewGrowInput(today: LocalDate): GrowFormInput {
     sourceLayout: null,
   };
 }
+
+const IMPERIAL_TENT_SIDE_CM = 32 * CM_PER_INCH;
+
+/** The sizes sold in the US that are nearest to those of `buildNewGrowInput`. */
+export const IMPERIAL_LAYOUT_INPUT = {
+  room: {
+    widthCm: IMPERIAL_TENT_SIDE_CM,
+    depthCm: IMPERIAL_TENT_SIDE_CM,
+    heightCm: 72 * CM_PER_INCH,
+  },
+  potVolumeL: 3 * LITRES_PER_US_GALLON,
+  lamp: {
+    ...DEFAULT_LAMP,
+    footprintWCm: IMPERIAL_TENT_SIDE_CM,
+    footprintDCm: IMPERIAL_TENT_SIDE_CM,
+  },
+} satisfies Partial<GrowFormInput>;
 
 export function toGrowFormInput(grow: Grow): GrowFormInput {
   const { id, createdOn, finishedOn, stagePlan, confirmedStages, ...fields } =

@@ -24,8 +24,8 @@ export interface Unit {
   hasThousands?: boolean;
 }
 
-const LITRES_PER_US_GALLON = 3.785411784;
-const CM_PER_INCH = 2.54;
+export const LITRES_PER_US_GALLON = 3.785411784;
+export const CM_PER_INCH = 2.54;
 const METRES_PER_FOOT = 0.3048;
 const LITRES_PER_CUBIC_FOOT = 28.316846592;
 const KM_PER_MILE = 1.609344;

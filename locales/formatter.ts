@@ -26,6 +26,9 @@ export type DateStyle = keyof typeof en.common.datePatterns;
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, es, de, nl };
 
+/** An en dash and a word joiner, which keeps a range on one line. */
+const NO_BREAK_DASH = '–\u2060';
+
 /** Constructing an `Intl.NumberFormat` is slow on Hermes. */
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
@@ -92,7 +95,7 @@ export function createFormatter(
     if (typeof value !== 'number') {
       const minText = formatValue(value.min, quantity);
       const maxText = formatValue(value.max, quantity);
-      return minText === maxText ? minText : `${minText}–${maxText}`;
+      return minText === maxText ? minText : minText + NO_BREAK_DASH + maxText;
     }
     const unit = getUnit(quantity, preferences);
     return formatNumber(

@@ -42,13 +42,26 @@ it('takes the flowering time from a catalog strain', async () => {
   expect(await screen.findByText('70 days')).toBeOnTheScreen();
 });
 
+it.each([
+  ['Width', '32'],
+  ['Height', '72'],
+  ['Pot volume', '3'],
+])('proposes a whole number for %s in imperial units', async (label, text) => {
+  await openEditor('Tent', { unitSystem: 'imperial' });
+
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+});
+
 it('saves an untouched imperial field without rounding it', async () => {
   const { scope } = await openEditor('Tent', { unitSystem: 'imperial' });
 
   await pressControl('Create grow');
   await screen.findByText('Check for the sprout');
 
-  expect(scope.database.select().from(pots).get()?.volumeL).toBe(11);
+  expect(scope.database.select().from(pots).get()?.volumeL).toBeCloseTo(
+    11.356235352,
+    9
+  );
 });
 
 it('asks before discarding typed text', async () => {

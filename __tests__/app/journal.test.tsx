@@ -27,7 +27,7 @@ it('saves a feed above the EC range and shows it as one amber row', async () => 
   await openJournal();
   await pressControl('Log');
   await fillField('EC', '1,7');
-  expect(screen.getByText('Above this week’s 1.0–1.4')).toBeOnTheScreen();
+  expect(screen.getByText('Above this week’s 1.0–\u20601.4')).toBeOnTheScreen();
   await pressControl('Save entry');
 
   expect(
@@ -101,7 +101,7 @@ it('counts the readings of the chosen chart that are on target', async () => {
   await pressControl('EC in', 'radio');
 
   expect(
-    await screen.findByText('Target 1.0–1.4 · 1 of 2 on target')
+    await screen.findByText('Target 1.0–\u20601.4 · 1 of 2 on target')
   ).toBeOnTheScreen();
 });
 

@@ -44,9 +44,8 @@ it('retries the code request after a network failure', async () => {
 it('disables resending during the countdown', async () => {
   await submitEmail();
 
-  expect(
-    await screen.findByRole('button', { name: /Send a new code in/ })
-  ).toBeDisabled();
+  expect(await screen.findByText(/Send a new code in/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Send a new code/ })).toBeNull();
 });
 
 it('says that a code is wrong', async () => {

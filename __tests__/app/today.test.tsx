@@ -87,3 +87,36 @@ it('asks for the day of a late stage change', async () => {
 
   expect(await screen.findByText('Flowering since 12 Jun')).toBeOnTheScreen();
 });
+
+it('counts the completed weeks of flowering on the harvest day', async () => {
+  await openTodayOnDay(102);
+
+  expect(await screen.findByText('8 weeks in flower')).toBeOnTheScreen();
+});
+
+it('shows the card of the grow whose tab is pressed', async () => {
+  const device = await createSubscribedDevice();
+  createSampleGrow(device.scope, { name: 'Tent', dayNumber: 27 });
+  createSampleGrow(device.scope, { name: 'Cabinet', dayNumber: 2 });
+  await renderApp(device);
+  await pressControl('Today', 'tab');
+  await screen.findByText('Day 27');
+
+  await pressControl('Cabinet, 1 task left', 'tab');
+
+  expect(await screen.findByText('Day 2')).toBeOnTheScreen();
+});
+
+it('says that an outdoor grow germinates indoors', async () => {
+  const device = await createSubscribedDevice();
+  createSampleGrow(device.scope, {
+    name: 'Balcony',
+    dayNumber: 1,
+    setting: 'outdoor',
+  });
+  await renderApp(device);
+
+  await pressControl('Today', 'tab');
+
+  expect(await screen.findByText(/^Start the seed indoors/)).toBeOnTheScreen();
+});

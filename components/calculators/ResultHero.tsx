@@ -27,9 +27,6 @@ const VERDICT_CHIPS: Record<Verdict, { tone: Tone; icon: IconName }> = {
   condensation: { tone: 'red', icon: 'water-outline' },
 };
 
-/** An en dash and a word joiner, which keeps a range on one line. */
-const NO_BREAK_DASH = '–\u2060';
-
 interface ResultHeroProps {
   result: CalculatorResult;
 }
@@ -69,12 +66,7 @@ export function ResultHero({ result }: ResultHeroProps) {
         </Row>
         <AppText color={main ? 'onHeroMuted' : 'onHero'} style={styles.message}>
           {t(`calculators.messages.${code}`, {
-            amount:
-              amount &&
-              formatQuantity(amount.value, amount.quantity).replace(
-                '–',
-                NO_BREAK_DASH
-              ),
+            amount: amount && formatQuantity(amount.value, amount.quantity),
           })}
         </AppText>
       </Column>

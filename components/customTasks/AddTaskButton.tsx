@@ -21,6 +21,7 @@ export function AddTaskButton({ grow, date }: AddTaskButtonProps) {
   return (
     <WriteGuard>
       <AppButton
+        fill
         variant="tonal"
         icon="bookmark-outline"
         label={t('customTasks.add')}

@@ -8,6 +8,7 @@ import type { Grow } from '@/domain/grow';
 import {
   buildGrowFormSchema,
   buildNewGrowInput,
+  IMPERIAL_LAYOUT_INPUT,
   toGrowFormInput,
   type GrowFormInput,
 } from '@/domain/growForm';
@@ -30,10 +31,12 @@ export function GrowForm({ grow, preset }: GrowFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const preferences = useUnitPreferences();
   const form = useForm({
-    resolver: zodResolver(buildGrowFormSchema(useUnitPreferences())),
+    resolver: zodResolver(buildGrowFormSchema(preferences)),
     defaultValues: {
       ...(grow ? toGrowFormInput(grow) : buildNewGrowInput(today)),
+      ...(preferences.unitSystem === 'imperial' && IMPERIAL_LAYOUT_INPUT),
       ...preset,
     },
     mode: 'onTouched',

@@ -18,6 +18,7 @@ export function LogButton({ growId, date }: LogButtonProps) {
   return (
     <WriteGuard>
       <AppButton
+        fill
         variant="tonal"
         icon="add"
         label={t('journal.log')}

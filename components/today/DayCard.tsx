@@ -4,7 +4,7 @@ import { AddTaskButton } from '@/components/customTasks/AddTaskButton';
 import { CustomTaskRow } from '@/components/customTasks/CustomTaskRow';
 import { HarvestCard } from '@/components/harvest/HarvestCard';
 import { LogButton } from '@/components/journal/LogButton';
-import { Column, ListCard, Notice } from '@/components/ui';
+import { Column, ListCard, Notice, Row } from '@/components/ui';
 import { OutdoorSection } from '@/components/weather/OutdoorSection';
 import type { GrowState } from '@/domain/dayPlan';
 import type { LocalDate } from '@/domain/localDate';
@@ -85,10 +85,12 @@ export function DayCard({
           )}
         />
       )}
+      <TargetSection grow={grow} dayPlan={dayPlan} />
       <OutdoorSection grow={grow} dayPlan={dayPlan} />
-      <TargetSection growId={grow.id} dayPlan={dayPlan} />
-      <LogButton growId={grow.id} date={date} />
-      <AddTaskButton grow={grow} date={date} />
+      <Row gap="sm" wrap>
+        <LogButton growId={grow.id} date={date} />
+        <AddTaskButton grow={grow} date={date} />
+      </Row>
     </Column>
   );
 }

@@ -1,11 +1,16 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '@/contexts/AppThemeContext';
+import { useSnackbarClearance } from '@/contexts/SnackbarContext';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { AppButton } from './AppButton';
 import type { IconName } from './Icon';
 import type { LabelledAction } from './TextButton';
+
+const FAB_HEIGHT = 54;
 
 interface FabProps extends LabelledAction {
   icon?: IconName;
@@ -14,6 +19,9 @@ interface FabProps extends LabelledAction {
 export function Fab({ label, onPress, icon = 'add' }: FabProps) {
   const styles = useStyles(buildStyles);
   const bottom = useBottomInset() + SPACING.lg;
+  // The snackbar clears either a tab bar or this button by itself, but not both.
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  useSnackbarClearance(isAboveTabBar ? FAB_HEIGHT + SPACING.lg : 0);
   return (
     <View style={[styles.fab, { bottom }]}>
       <AppButton
@@ -29,7 +37,11 @@ export function Fab({ label, onPress, icon = 'add' }: FabProps) {
 
 const buildStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    button: { minHeight: 54, paddingHorizontal: 20, borderRadius: RADIUS.card },
+    button: {
+      minHeight: FAB_HEIGHT,
+      paddingHorizontal: 20,
+      borderRadius: RADIUS.card,
+    },
     fab: {
       position: 'absolute',
       right: SPACING.lg,

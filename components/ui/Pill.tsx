@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStyles } from '@/contexts/AppThemeContext';
 import type { ThemeColors } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
@@ -8,10 +8,17 @@ import { Row } from './Layout';
 import type { LabelledAction } from './TextButton';
 import { Touchable } from './Touchable';
 
+/** A count after the label, hidden at 0. Screen readers get `label` instead. */
+interface PillBadge {
+  count: number;
+  label: string;
+}
+
 interface PillProps extends LabelledAction {
   isSelected: boolean;
   role?: 'radio' | 'checkbox' | 'tab' | 'button';
   icon?: IconName | undefined;
+  badge?: PillBadge | undefined;
 }
 
 export function Pill({
@@ -20,9 +27,11 @@ export function Pill({
   isSelected,
   role = 'checkbox',
   icon,
+  badge,
 }: PillProps) {
   const styles = useStyles(buildStyles);
   const color = isSelected ? 'onPrimary' : 'muted';
+  const hasBadge = badge !== undefined && badge.count > 0;
   const state =
     role === 'tab' || role === 'button'
       ? { 'aria-selected': isSelected }
@@ -31,9 +40,9 @@ export function Pill({
     <Touchable
       {...state}
       role={role}
-      aria-label={label}
+      aria-label={hasBadge ? `${label}, ${badge.label}` : label}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, role === 'tab' && styles.tab]}
     >
       <Row
         gap="xs"
@@ -41,9 +50,20 @@ export function Pill({
         style={[styles.pill, isSelected && styles.selected]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <AppText variant="label" color={color}>
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={role === 'tab' ? 1 : undefined}
+        >
           {label}
         </AppText>
+        {hasBadge && (
+          <View style={styles.badge}>
+            <AppText variant="small" color="onAccent" align="center">
+              {badge.count}
+            </AppText>
+          </View>
+        )}
       </Row>
     </Touchable>
   );
@@ -54,6 +74,7 @@ export interface PillGroupProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   getLabel: (value: Value) => string;
+  getBadge?: (value: Value) => PillBadge;
   /** `tabs` scrolls sideways across the full screen width; `choices` wraps. */
   layout?: 'choices' | 'tabs';
 }
@@ -63,6 +84,7 @@ export function PillGroup<Value>({
   value,
   onChange,
   getLabel,
+  getBadge,
   layout = 'choices',
 }: PillGroupProps<Value>) {
   const styles = useStyles(buildStyles);
@@ -71,6 +93,7 @@ export function PillGroup<Value>({
       key={index}
       role={layout === 'tabs' ? 'tab' : 'radio'}
       label={getLabel(option)}
+      badge={getBadge?.(option)}
       isSelected={option === value}
       onPress={() => onChange(option)}
     />
@@ -103,6 +126,17 @@ const buildStyles = (colors: ThemeColors) =>
       flexShrink: 1,
       justifyContent: 'center',
       borderRadius: RADIUS.pill,
+    },
+    // A long name leaves the next tab in view.
+    tab: { maxWidth: 220, flexShrink: 0 },
+    badge: {
+      minWidth: 18,
+      marginLeft: 2,
+      marginRight: -SPACING.xs,
+      paddingHorizontal: SPACING.xs,
+      paddingVertical: 1.5,
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.accent,
     },
     pill: {
       paddingHorizontal: SPACING.md,

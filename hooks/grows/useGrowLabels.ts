@@ -59,11 +59,17 @@ export function useGrowLabels(
   const milestone = isManualStage(nextStage)
     ? t(`tasks.stageChanges.${getStageChangeKind(grow, nextStage)}.milestone`)
     : t(`common.stages.${nextStage}`);
+  // Flowering runs past its plan until the harvest is confirmed, so it has no total then.
+  const completedWeeks =
+    progress.stage === 'flowering' && date >= grow.stagePlan.drying && week > 1
+      ? t('grows.floweredWeeks', { count: week - 1 })
+      : null;
   return {
     day: t('common.dayNumber', { day: dayNumber }),
     stage,
-    stageWeek: t('grows.stageWeek', { stage, week }),
-    stageWeekOfTotal: t('grows.stageWeekOfTotal', { stage, week, weekCount }),
+    stageWeek: completedWeeks ?? t('grows.stageWeek', { stage, week }),
+    stageWeekOfTotal:
+      completedWeeks ?? t('grows.stageWeekOfTotal', { stage, week, weekCount }),
     nextMilestone: stageChange
       ? t('grows.milestoneDue', {
           milestone: t(`tasks.stageChanges.${stageChange.kind}.milestone`),

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CodeInput } from '@/components/auth/CodeInput';
 import { OnboardingHero } from '@/components/auth/OnboardingHero';
 import {
   AppButton,
+  AppText,
   Card,
   FormBody,
   Notice,
@@ -19,6 +21,7 @@ import {
 } from '@/hooks/auth/useSignIn';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { hasErrorCode } from '@/services/errors';
+import { SPACING } from '@/theme/metrics';
 import type { AuthScreenProps } from '@/types/navigation';
 
 export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>) {
@@ -80,18 +83,23 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>) {
           />
         </Card>
         {failure && <Notice tone="red" message={getErrorMessage(failure)} />}
-        <AppButton
-          variant="text"
-          label={
-            remainingSeconds > 0
-              ? t('auth.code.resendIn', { seconds: remainingSeconds })
-              : t('auth.code.resend')
-          }
-          isDisabled={remainingSeconds > 0}
-          isLoading={requestCode.isPending}
-          onPress={resendCode}
-        />
+        {remainingSeconds > 0 ? (
+          <AppText color="muted" align="center" style={styles.countdown}>
+            {t('auth.code.resendIn', { seconds: remainingSeconds })}
+          </AppText>
+        ) : (
+          <AppButton
+            variant="text"
+            label={t('auth.code.resend')}
+            isLoading={requestCode.isPending}
+            onPress={resendCode}
+          />
+        )}
       </FormBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: SPACING.md, fontVariant: ['tabular-nums'] },
+});
