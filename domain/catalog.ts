@@ -67,3 +67,8 @@ export function toGrowStrain({
 }: CatalogStrain): GrowStrain {
   return { id, name, floweringWeeks, heightClass };
 }
+
+/** A strain that is not in the catalog. */
+export function buildCustomStrain(name: string): GrowStrain {
+  return { id: null, name, floweringWeeks: null, heightClass: null };
+}

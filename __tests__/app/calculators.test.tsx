@@ -34,6 +34,14 @@ it('takes and shows imperial units', async () => {
   expect(screen.getByText('53.6 °F')).toBeOnTheScreen();
 });
 
+it('names the cost calculator after the ounce in imperial units', async () => {
+  await openCalculator('Cost per ounce', [], 'imperial');
+
+  expect(
+    screen.getByRole('heading', { name: 'Cost per ounce' })
+  ).toBeOnTheScreen();
+});
+
 it('changes the verdict with the stage', async () => {
   await openCalculator('VPD');
 

@@ -58,6 +58,20 @@ it('starts a grow with the schedule of a strain', async () => {
   });
 });
 
+it('starts a grow with a strain that the catalog lacks', async () => {
+  const device = await createSubscribedDevice();
+  await searchCatalog(device, 'Strains', 'Tomato');
+
+  await pressControl('Grow it anyway');
+  await fillField('Name', 'Tent');
+  await pressControl('Create grow');
+  await screen.findByRole('button', { name: 'Grow options' });
+
+  expect(
+    listGrowStates(device.scope.database, 'active', TODAY)[0]?.grow.strain
+  ).toMatchObject({ id: null, name: 'Tomato' });
+});
+
 it('disables starting a grow after the subscription has expired', async () => {
   const device = await createSubscribedDevice();
   setEntitlement(device, 'plus', 'expired');

@@ -88,6 +88,14 @@ it('shows the thread with the upsell in place of the input on Plus', async () =>
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
+it('reports an expired subscription in place of the input', async () => {
+  setEntitlement(device, 'premium', 'expired');
+  await renderChat();
+  await screen.findByText('Ask about this grow');
+  expect(screen.getByRole('button', { name: 'See plans' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
 it('deletes the thread after confirmation', async () => {
   insertAnsweredMessage();
   await renderChat();

@@ -21,7 +21,7 @@ it('creates an item in litres that takes its name from the linked product', asyn
 
   await pressControl('Add your first item');
   await fillField('In stock', '1,5');
-  await fillField('Low at', '0.25');
+  await fillField('Alert me at', '0.25');
   await pressControl('L', 'radio');
   await pressControl(/^Deduct when I feed/);
   await fillField('Search products', 'rhizotonic');

@@ -72,7 +72,7 @@ describe('a brand’s program', () => {
     await openRecipe('canna aqua', /^Aqua/);
 
     expect(await screen.findByText('2026 edition')).toBeOnTheScreen();
-    expect(screen.getByText('Transcription')).toBeOnTheScreen();
+    expect(screen.getByText('Second-hand copy')).toBeOnTheScreen();
   });
 
   it('is assigned to a grow in another medium after a warning', async () => {

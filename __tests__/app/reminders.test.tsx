@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { TODAY } from '../support/builders';
 import {
@@ -129,14 +129,14 @@ it('moves the reminder to the time picked in Settings', async () => {
   await renderApp(device);
   await pressControl('Settings', 'tab');
   await pressControl('Reminder time');
-  await pressControl('toggle keyboard');
 
-  fireEvent.changeText(screen.getByDisplayValue('08'), '19');
-  await pressControl('Done');
+  await pressControl('Hour: 19', 'radio');
+  await pressControl('Minute: 30', 'radio');
+  await pressControl('Set to 19:30');
 
   await waitFor(() =>
     expect([...notifier.scheduled.values()][0]?.time).toEqual(
-      new Date(`${TODAY}T19:00`)
+      new Date(`${TODAY}T19:30`)
     )
   );
 });

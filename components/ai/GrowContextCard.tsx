@@ -1,9 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { IconChip, ListCard, ListRow } from '@/components/ui';
 import type { GrowContext } from '@/domain/growContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 import type { ApiSchemas } from '@/types/api';
+
+const SECTION_ICONS = {
+  stage: { icon: 'calendar-outline', tone: 'green' },
+  pots: { icon: 'leaf-outline', tone: 'green' },
+  lamps: { icon: 'bulb-outline', tone: 'amber' },
+  recipeWeek: { icon: 'flask-outline', tone: 'blue' },
+  readings: { icon: 'pulse-outline', tone: 'violet' },
+} as const;
 
 type Measurement = number | null | undefined;
 
@@ -56,10 +65,15 @@ export function GrowContextCard({ context }: GrowContextCardProps) {
     );
   }
 
-  function renderRow(title: string, lines: string[]) {
+  function renderRow(section: keyof typeof SECTION_ICONS, lines: string[]) {
     return (
       <ListRow
-        title={title}
+        title={t(`ai.context.${section}`)}
+        leading={
+          <View style={styles.icon}>
+            <IconChip {...SECTION_ICONS[section]} />
+          </View>
+        }
         subtitle={lines.filter(Boolean).join('\n') || t('ai.context.none')}
       />
     );
@@ -67,7 +81,7 @@ export function GrowContextCard({ context }: GrowContextCardProps) {
 
   return (
     <ListCard>
-      {renderRow(t('ai.context.stage'), [
+      {renderRow('stage', [
         joinDetails(
           day < 1
             ? t('grows.startsIn', { count: 1 - day })
@@ -90,7 +104,7 @@ export function GrowContextCard({ context }: GrowContextCardProps) {
           photoperiod && t(`common.photoperiods.${photoperiod}`)
         ),
       ])}
-      {renderRow(t('ai.context.pots'), [
+      {renderRow('pots', [
         joinDetails(
           ...context.pots.map(
             pot =>
@@ -99,7 +113,7 @@ export function GrowContextCard({ context }: GrowContextCardProps) {
         ),
       ])}
       {renderRow(
-        t('ai.context.lamps'),
+        'lamps',
         context.lamps.map(lamp =>
           joinDetails(
             formatQuantity(lamp.watts, 'power'),
@@ -112,7 +126,7 @@ export function GrowContextCard({ context }: GrowContextCardProps) {
         )
       )}
       {renderRow(
-        t('ai.context.recipeWeek'),
+        'recipeWeek',
         recipeWeek
           ? [
               recipeWeek.recipeName,
@@ -127,10 +141,9 @@ export function GrowContextCard({ context }: GrowContextCardProps) {
             ]
           : []
       )}
-      {renderRow(
-        t('ai.context.readings'),
-        context.recentReadings.map(formatRecentReading)
-      )}
+      {renderRow('readings', context.recentReadings.map(formatRecentReading))}
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ icon: { alignSelf: 'flex-start' } });

@@ -49,6 +49,16 @@ export function PremiumUpsell({ feature }: PremiumUpsellProps) {
   );
 }
 
+export function PremiumFeatureList() {
+  return (
+    <ListCard>
+      {PREMIUM_FEATURES.map(feature => (
+        <FeatureRow key={feature} feature={feature} />
+      ))}
+    </ListCard>
+  );
+}
+
 /** Wraps a screen's body, and shows the upsell in its place without Premium. */
 export function PremiumGuard({
   feature,
@@ -58,11 +68,7 @@ export function PremiumGuard({
   return (
     <ScrollBody>
       <PremiumUpsell feature={feature} />
-      <ListCard>
-        {PREMIUM_FEATURES.map(premiumFeature => (
-          <FeatureRow key={premiumFeature} feature={premiumFeature} />
-        ))}
-      </ListCard>
+      <PremiumFeatureList />
     </ScrollBody>
   );
 }

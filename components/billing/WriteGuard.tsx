@@ -16,10 +16,24 @@ export function WriteGuard({ children }: PropsWithChildren) {
   );
 }
 
+export function ReadOnlyNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Notice
+      icon="lock-closed-outline"
+      message={t('billing.readOnly.message')}
+      action={{
+        label: t('billing.readOnly.action'),
+        onPress: () => navigation.navigate('Paywall'),
+      }}
+    />
+  );
+}
+
 /** Goes under the header of every screen that has a `WriteGuard`. It reports expiry and grace. */
 export function SubscriptionBanner() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const manageSubscription = useManageSubscription();
   const canWrite = useCanWrite();
   const isInGrace = useEntitlement().status === 'grace';
@@ -36,14 +50,7 @@ export function SubscriptionBanner() {
           }}
         />
       ) : (
-        <Notice
-          icon="lock-closed-outline"
-          message={t('billing.readOnly.message')}
-          action={{
-            label: t('billing.readOnly.action'),
-            onPress: () => navigation.navigate('Paywall'),
-          }}
-        />
+        <ReadOnlyNotice />
       )}
     </View>
   );

@@ -9,6 +9,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import type { CalculatorId } from '@/domain/calculators/registry';
+import { useCalculatorTitle } from '@/hooks/calculators/useCalculatorTitle';
 
 const GROUPS = [
   {
@@ -49,6 +50,7 @@ const ICONS: Record<CalculatorId, IconName> = {
 export function CalculatorList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const getTitle = useCalculatorTitle();
   return GROUPS.map(({ name, tone, calculatorIds }) => (
     <Column key={name} gap="sm">
       <AppText variant="overline" color="muted" role="heading">
@@ -58,7 +60,7 @@ export function CalculatorList() {
         {calculatorIds.map(calculatorId => (
           <ListRow
             key={calculatorId}
-            title={t(`calculators.items.${calculatorId}.title`)}
+            title={getTitle(calculatorId)}
             subtitle={t(`calculators.items.${calculatorId}.summary`)}
             leading={<IconChip icon={ICONS[calculatorId]} tone={tone} />}
             onPress={() => navigation.navigate('Calculator', { calculatorId })}

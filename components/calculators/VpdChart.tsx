@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Polygon, Text } from 'react-native-svg';
-import { AppText, Card, Row } from '@/components/ui';
+import { AppText, Card, Column, Row } from '@/components/ui';
 import { useAppTheme } from '@/contexts/AppThemeContext';
 import { parseCalculatorInputs } from '@/domain/calculators/calculator';
 import {
@@ -18,7 +18,7 @@ import type { Range } from '@/domain/range';
 import { getUnit, toDisplayValue, toStoredValue } from '@/domain/units';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
-import { SPACING } from '@/theme/metrics';
+import { RADIUS } from '@/theme/metrics';
 import { FONTS } from '@/theme/typography';
 import { VPD_ZONE_COLORS } from '@/theme/vpdZoneColors';
 
@@ -131,20 +131,25 @@ export function VpdChart({ inputs }: VpdChartProps) {
           )}
         </Svg>
       </View>
-      <Row wrap justify="space-between" style={styles.legend}>
+      <Row gap="xs" align="flex-start">
         {VPD_ZONES.map(zone => (
-          <Row key={zone} gap="xs">
+          <Column key={zone} gap="xs" style={styles.legendItem}>
             <View
               style={[styles.swatch, { backgroundColor: zoneColors[zone] }]}
             />
-            <AppText variant="small" color="muted">
+            <AppText
+              variant="small"
+              color="muted"
+              align="center"
+              maxFontSizeMultiplier={1.2}
+            >
               {t(
                 zone === 'humid' || zone === 'dry'
                   ? `calculators.vpdChart.${zone}`
                   : `common.stages.${zone}`
               )}
             </AppText>
-          </Row>
+          </Column>
         ))}
       </Row>
     </Card>
@@ -153,6 +158,6 @@ export function VpdChart({ inputs }: VpdChartProps) {
 
 const styles = StyleSheet.create({
   chart: { aspectRatio: VIEW_BOX.width / VIEW_BOX.height },
-  legend: { columnGap: SPACING.xs },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
+  legendItem: { flexGrow: 1 },
+  swatch: { height: 8, borderRadius: RADIUS.pill },
 });

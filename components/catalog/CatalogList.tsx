@@ -3,13 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
-import {
-  AppButton,
-  EmptyView,
-  ListRow,
-  type LabelledAction,
-  type ListRowProps,
-} from '@/components/ui';
+import { EmptyView, ListRow, type ListRowProps } from '@/components/ui';
 import { SPACING } from '@/theme/metrics';
 
 export interface CatalogListProps<Item> {
@@ -17,7 +11,8 @@ export interface CatalogListProps<Item> {
   getRowProps: (item: Item) => ListRowProps;
   header?: ReactElement | null;
   noMatchMessage: string;
-  noMatchAction?: LabelledAction;
+  /** The buttons under `noMatchMessage`. */
+  noMatchActions?: ReactElement;
   padding: ViewStyle;
 }
 
@@ -31,7 +26,7 @@ export function CatalogList<Item extends { id: string }>({
   getRowProps,
   header,
   noMatchMessage,
-  noMatchAction,
+  noMatchActions,
   padding,
 }: CatalogListProps<Item>) {
   const { t } = useTranslation();
@@ -57,7 +52,7 @@ export function CatalogList<Item extends { id: string }>({
           title={t('common.noMatch')}
           message={noMatchMessage}
         >
-          {noMatchAction && <AppButton {...noMatchAction} variant="tonal" />}
+          {noMatchActions}
         </EmptyView>
       }
       maintainVisibleContentPosition={{ disabled: true }}

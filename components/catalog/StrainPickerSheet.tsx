@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconChip, ListCard, ListRow } from '@/components/ui';
-import { toGrowStrain } from '@/domain/catalog';
+import { buildCustomStrain, toGrowStrain } from '@/domain/catalog';
 import type { GrowStrain, Photoperiod } from '@/domain/grow';
 import { useCatalogLabels } from '@/hooks/catalog/useCatalogLabels';
 import { strainCatalog } from '@/services/catalog.service';
@@ -47,13 +47,7 @@ export function StrainPickerSheet({
                 tone="primary"
               />
             }
-            onPress={() =>
-              onSelect(
-                name
-                  ? { id: null, name, floweringWeeks: null, heightClass: null }
-                  : null
-              )
-            }
+            onPress={() => onSelect(name ? buildCustomStrain(name) : null)}
           />
         </ListCard>
       )}

@@ -5,8 +5,13 @@ import { StageIllustration } from '@/components/illustrations/StageIllustration'
 import { AppButton, EmptyView } from '@/components/ui';
 import { useGrowIds } from '@/hooks/grows/useGrowQueries';
 
+interface NoGrowsViewProps {
+  /** Why the screen needs a grow. */
+  message?: string;
+}
+
 /** Shown wherever a screen needs an active grow and there is none. */
-export function NoGrowsView() {
+export function NoGrowsView({ message }: NoGrowsViewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasFinishedGrow = Boolean(useGrowIds().data?.finished.length);
@@ -14,7 +19,7 @@ export function NoGrowsView() {
     <EmptyView
       illustration={<StageIllustration stage="seedling" size={168} />}
       title={t(hasFinishedGrow ? 'grows.empty.nextTitle' : 'grows.empty.title')}
-      message={t('grows.empty.message')}
+      message={message ?? t('grows.empty.message')}
     >
       <WriteGuard>
         <AppButton

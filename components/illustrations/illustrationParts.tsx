@@ -14,6 +14,8 @@ export const ILLUSTRATION_COLORS = {
   potRim: '#f0bb35',
   soil: '#5b4636',
   glass: '#dbeafe',
+  water: '#5ba3e0',
+  paper: '#ffffff',
   metal: '#8fa3b8',
   lampBody: '#dbe4ee',
   shadow: '#000000',

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsChoiceRow } from '@/components/settings/SettingsChoiceRow';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
@@ -25,8 +26,8 @@ import { useSettingsStore } from '@/stores/settings.store';
 const PHOTO_MODES: PhotoMode[] = ['device', 'cloud'];
 const QUEUED_STATUSES = ['uploadQueued', 'deletionQueued'] as const;
 
-/** The photo mode and the state of the cloud queue. */
-export function PhotoSettings() {
+/** The privacy group: the rows in `children`, the photo mode and the state of the cloud queue. */
+export function PhotoSettings({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmDialog();
   const { database } = useAccountScope();
@@ -65,10 +66,11 @@ export function PhotoSettings() {
   }
 
   return (
-    <SettingsGroup title={t('photos.title')}>
+    <SettingsGroup title={t('settings.privacy')}>
+      {children}
       <SettingsChoiceRow
         icon="images-outline"
-        tone="violet"
+        tone="green"
         title={t('photos.settings.mode')}
         description={t('photos.source.privacy')}
         options={PHOTO_MODES}

@@ -4,10 +4,12 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AiRequestForm } from '@/components/ai/AiRequestForm';
+import { FeatureIntro } from '@/components/ai/FeatureIntro';
 import { FILE_FIELD_HEIGHT } from '@/components/ai/FileField';
 import { SinglePhotoField } from '@/components/ai/SinglePhotoField';
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
-import { ChoiceField, Notice } from '@/components/ui';
+import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
+import { ChoiceField } from '@/components/ui';
 import {
   CHART_SOURCE_KINDS,
   MAX_CHART_TEXT_LENGTH,
@@ -47,6 +49,9 @@ export function RecipeImportForm() {
 
   return (
     <AiRequestForm feature="import" request={request}>
+      <FeatureIntro feature="import">
+        <SpotIllustration name="chart" size={96} />
+      </FeatureIntro>
       <ChoiceField
         label={t('ai.import.source')}
         options={CHART_SOURCE_KINDS}
@@ -82,7 +87,6 @@ export function RecipeImportForm() {
           style={styles.text}
         />
       )}
-      <Notice tone="blue" message={t('ai.import.introduction')} />
     </AiRequestForm>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
 import {
   Column,
   EmptyView,
@@ -89,7 +90,10 @@ export function RecipeList({
     const hasNoOwnRecipe = filter === 'own' && ownRecipes.length === 0;
     return (
       <EmptyView
-        icon={hasNoOwnRecipe ? 'flask-outline' : 'search-outline'}
+        icon="search-outline"
+        illustration={
+          hasNoOwnRecipe ? <SpotIllustration name="chart" size={156} /> : null
+        }
         title={t(hasNoOwnRecipe ? 'recipes.empty.title' : 'common.noMatch')}
         message={t(
           hasNoOwnRecipe ? 'recipes.empty.message' : 'recipes.noMatch'

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
 import { useAppTheme } from '@/contexts/AppThemeContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { SPACING } from '@/theme/metrics';
@@ -37,7 +38,7 @@ export function ErrorView({
   const { t } = useTranslation();
   return (
     <EmptyView
-      icon="alert-circle-outline"
+      illustration={<SpotIllustration name="alert" size={156} />}
       title={title ?? t('errors.title')}
       message={message}
     >

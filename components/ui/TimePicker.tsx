@@ -1,6 +1,13 @@
+import { set } from 'date-fns/set';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TimePickerModal } from 'react-native-paper-dates';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useFormatter } from '@/hooks/useFormatter';
+import { AppButton } from './AppButton';
+import { Sheet } from './Sheet';
+import { TimeGrid } from './TimeGrid';
+
+const HOURS = Array.from({ length: 24 }, (_, index) => index);
+const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
 
 interface TimePickerProps {
   label: string;
@@ -9,7 +16,7 @@ interface TimePickerProps {
   onClose: () => void;
 }
 
-/** A clock dialog, open for as long as it is mounted. */
+/** A sheet of hours and five-minute steps, open for as long as it is mounted. */
 export function TimePicker({
   label,
   value,
@@ -17,22 +24,30 @@ export function TimePicker({
   onClose,
 }: TimePickerProps) {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const [hours, setHours] = useState(value.getHours());
+  const [minutes, setMinutes] = useState(value.getMinutes());
+
+  function confirmTime(): void {
+    onClose();
+    onChange(hours, minutes);
+  }
+
   return (
-    <TimePickerModal
-      visible
-      use24HourClock
-      locale={useLanguage()}
-      label={label}
-      cancelLabel={t('common.cancel')}
-      confirmLabel={t('common.done')}
-      hours={value.getHours()}
-      minutes={value.getMinutes()}
-      onDismiss={onClose}
-      onConfirm={({ hours, minutes }) => {
-        onClose();
-        // The picker reports midnight as hour 24.
-        onChange(hours % 24, minutes);
-      }}
-    />
+    <Sheet title={label} onClose={onClose}>
+      <TimeGrid unit="hour" options={HOURS} value={hours} onChange={setHours} />
+      <TimeGrid
+        unit="minute"
+        options={MINUTES}
+        value={minutes}
+        onChange={setMinutes}
+      />
+      <AppButton
+        label={t('common.timePicker.confirm', {
+          time: formatDate(set(value, { hours, minutes }), 'time'),
+        })}
+        onPress={confirmTime}
+      />
+    </Sheet>
   );
 }

@@ -7,12 +7,13 @@ test('settings', async ({ app }) => {
   await app.pressControl('Settings', 'tab');
   await captureScreen(app, 'settings');
   await app.pressControl(/^Reminder time/);
-  // On the dial, the contrast check takes the hand for the background of the number that it crosses.
-  await app.pressControl('toggle keyboard');
   await captureScreen(app, 'settings-reminder-time');
-  await app.pressControl('Done');
+  await app.pressControl('Set to 08:00');
   await app.pressControl(/^EC scale/);
   await captureScreen(app, 'settings-ec-scale');
+  await app.pressControl('Close');
+  await app.pressControl(/^Language/);
+  await captureScreen(app, 'settings-language');
   await app.pressControl('Close');
   await app.pressControl('Delete account');
   await captureScreen(app, 'settings-delete-account');

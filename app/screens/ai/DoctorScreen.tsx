@@ -3,9 +3,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AiGuard } from '@/components/ai/AiGuard';
+import { FeatureIntro } from '@/components/ai/FeatureIntro';
+import { PremiumFeatureList } from '@/components/billing/PremiumGuard';
 import { DiagnosisCard } from '@/components/doctor/DiagnosisCard';
-import { DoctorIntro } from '@/components/doctor/DoctorIntro';
 import { PhotoTips } from '@/components/doctor/PhotoTips';
+import { StageIllustration } from '@/components/illustrations/StageIllustration';
 import {
   Column,
   Fab,
@@ -17,7 +19,7 @@ import {
 } from '@/components/ui';
 import { useCanUseAi } from '@/hooks/ai/useAiConsent';
 import { useDiagnoses } from '@/hooks/ai/useDiagnoses';
-import { useHasPremium } from '@/hooks/billing/useEntitlement';
+import { useCanWrite, useHasPremium } from '@/hooks/billing/useEntitlement';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { SPACING } from '@/theme/metrics';
 
@@ -25,8 +27,12 @@ export function DoctorScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasPremium = useHasPremium();
+  const isUpsellShown = useCanWrite() && !hasPremium;
   const canUseAi = useCanUseAi();
   const padding = useContentPadding({ hasFab: canUseAi });
+  const emptyTitle = hasPremium
+    ? t('ai.doctor.tipsTitle')
+    : t('billing.included', { tier: t('billing.tiers.premium') });
 
   return (
     <Screen>
@@ -46,18 +52,20 @@ export function DoctorScreen() {
             )}
             ListHeaderComponent={
               <Column gap="md" style={styles.header}>
-                {hasPremium && <DoctorIntro />}
+                {!isUpsellShown && (
+                  <FeatureIntro feature="doctor">
+                    <StageIllustration stage="vegetative" size={104} />
+                  </FeatureIntro>
+                )}
                 <AiGuard feature="doctor" />
                 <SectionHeader
-                  title={t(
-                    diagnoses.length > 0
-                      ? 'ai.doctor.history'
-                      : 'ai.doctor.tipsTitle'
-                  )}
+                  title={
+                    diagnoses.length > 0 ? t('ai.doctor.history') : emptyTitle
+                  }
                 />
               </Column>
             }
-            ListEmptyComponent={PhotoTips}
+            ListEmptyComponent={hasPremium ? PhotoTips : PremiumFeatureList}
             ItemSeparatorComponent={ListGap}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={padding}

@@ -15,7 +15,8 @@ export function NewDiagnosisScreen({ route }: RootScreenProps<'NewDiagnosis'>) {
         {growStates => {
           const growState =
             growStates.find(({ grow }) => grow.id === growId) ?? growStates[0];
-          if (!growState) return <NoGrowsView />;
+          if (!growState)
+            return <NoGrowsView message={t('ai.doctor.growRequired')} />;
           return (
             <DiagnosisForm
               growStates={growStates}

@@ -4,6 +4,7 @@ import {
   SubscriptionBanner,
   WriteGuard,
 } from '@/components/billing/WriteGuard';
+import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
 import { InventoryList } from '@/components/inventory/InventoryList';
 import {
   AppButton,
@@ -38,7 +39,7 @@ export function InventoryScreen() {
         {items =>
           items.length === 0 ? (
             <EmptyView
-              icon="cube-outline"
+              illustration={<SpotIllustration name="shelf" size={156} />}
               title={t('inventory.empty.title')}
               message={t('inventory.empty.message')}
             >

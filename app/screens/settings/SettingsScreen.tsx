@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AiSettings } from '@/components/ai/AiSettings';
+import { AiConsentRow } from '@/components/ai/AiConsentRow';
 import { BackupSettings } from '@/components/backup/BackupSettings';
 import { SubscriptionSettings } from '@/components/billing/SubscriptionSettings';
 import { PhotoSettings } from '@/components/photos/PhotoSettings';
@@ -21,8 +21,9 @@ export function SettingsScreen() {
         <SubscriptionSettings />
         <ReminderSettings />
         <PreferenceSettings />
-        <PhotoSettings />
-        <AiSettings />
+        <PhotoSettings>
+          <AiConsentRow />
+        </PhotoSettings>
         <BackupSettings />
         <AccountSettings />
       </ScrollBody>

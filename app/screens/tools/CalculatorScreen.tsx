@@ -22,6 +22,7 @@ import {
   type CalculatorInputs,
 } from '@/domain/calculators/fields';
 import { CALCULATORS } from '@/domain/calculators/registry';
+import { useCalculatorTitle } from '@/hooks/calculators/useCalculatorTitle';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { SPACING } from '@/theme/metrics';
 import type { RootScreenProps } from '@/types/navigation';
@@ -35,6 +36,7 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
   const preferences = useUnitPreferences();
+  const getTitle = useCalculatorTitle();
   const [inputs, setInputs] = useState(() =>
     getInitialInputs(preferences.unitSystem)
   );
@@ -57,7 +59,7 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
   return (
     <Screen>
       <ScreenHeader
-        title={t(`calculators.items.${calculatorId}.title`)}
+        title={getTitle(calculatorId)}
         subtitle={
           growName === null
             ? t(`calculators.items.${calculatorId}.summary`)
@@ -72,6 +74,13 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
       <FormBody>
         {!isResultPinned && <ResultHero result={result} />}
         <Card>
+          <FillFromGrowButton
+            fieldNames={fieldNames}
+            onFill={({ grow, values }) => {
+              changeInputs(values);
+              setGrowName(grow.name);
+            }}
+          />
           {rows.map(row => (
             <Row key={row.join()} gap="sm" align="flex-start">
               {row.map(name => (
@@ -85,13 +94,6 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
               ))}
             </Row>
           ))}
-          <FillFromGrowButton
-            fieldNames={fieldNames}
-            onFill={({ grow, values }) => {
-              changeInputs(values);
-              setGrowName(grow.name);
-            }}
-          />
         </Card>
         {calculatorId === 'vpd' && <VpdChart inputs={inputs} />}
         {result.details && <ResultDetails details={result.details} />}

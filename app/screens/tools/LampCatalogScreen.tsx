@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CatalogList } from '@/components/catalog/CatalogList';
 import { CatalogToolbar } from '@/components/catalog/CatalogToolbar';
 import { FilterPill } from '@/components/catalog/FilterPill';
-import { IconChip, Screen, ScreenHeader } from '@/components/ui';
+import { AppButton, IconChip, Screen, ScreenHeader } from '@/components/ui';
 import { formatLampName } from '@/domain/catalog';
 import {
   filterLamps,
@@ -99,10 +99,13 @@ export function LampCatalogScreen({
           onPress: () => navigation.navigate('CatalogLamp', { lamp }),
         })}
         noMatchMessage={t('tools.lamps.noMatch')}
-        noMatchAction={{
-          label: t('tools.lamps.showAll'),
-          onPress: resetSearch,
-        }}
+        noMatchActions={
+          <AppButton
+            variant="tonal"
+            label={t('tools.lamps.showAll')}
+            onPress={resetSearch}
+          />
+        }
         padding={padding}
       />
     </Screen>

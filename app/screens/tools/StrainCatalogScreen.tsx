@@ -1,14 +1,17 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WriteGuard } from '@/components/billing/WriteGuard';
 import { CatalogList } from '@/components/catalog/CatalogList';
 import { CatalogToolbar } from '@/components/catalog/CatalogToolbar';
 import { FilterPill } from '@/components/catalog/FilterPill';
 import {
+  AppButton,
   IconChip,
   Screen,
   ScreenHeader,
   type IconChipProps,
 } from '@/components/ui';
+import { buildCustomStrain } from '@/domain/catalog';
 import {
   filterStrains,
   FLOWERING_WEEK_BANDS,
@@ -41,6 +44,7 @@ export function StrainCatalogScreen({
   const padding = useContentPadding();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
+  const typedName = query.trim();
   const strains = useMemo(
     () => filterStrains(strainCatalog.search(query), filters),
     [query, filters]
@@ -98,10 +102,28 @@ export function StrainCatalogScreen({
           onPress: () => navigation.navigate('CatalogStrain', { strain }),
         })}
         noMatchMessage={t('tools.strains.noMatch')}
-        noMatchAction={{
-          label: t('tools.strains.showAll'),
-          onPress: resetSearch,
-        }}
+        noMatchActions={
+          <>
+            {typedName !== '' && (
+              <WriteGuard>
+                <AppButton
+                  icon="add"
+                  label={t('tools.strains.startWithName')}
+                  onPress={() =>
+                    navigation.navigate('GrowEditor', {
+                      preset: { strain: buildCustomStrain(typedName) },
+                    })
+                  }
+                />
+              </WriteGuard>
+            )}
+            <AppButton
+              variant="tonal"
+              label={t('tools.strains.showAll')}
+              onPress={resetSearch}
+            />
+          </>
+        }
         padding={padding}
       />
     </Screen>

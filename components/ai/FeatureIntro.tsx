@@ -1,21 +1,26 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StageIllustration } from '@/components/illustrations/StageIllustration';
 import { AppText, Column, HeroCard, Row } from '@/components/ui';
 
-export function DoctorIntro() {
+interface FeatureIntroProps extends PropsWithChildren {
+  feature: 'doctor' | 'import';
+}
+
+/** Says what `feature` does. `children` is its illustration. */
+export function FeatureIntro({ feature, children }: FeatureIntroProps) {
   const { t } = useTranslation();
   return (
     <HeroCard hasGlow>
       <Row gap="sm">
         <Column fill gap="xs">
           <AppText variant="value" color="onHero">
-            {t('ai.doctor.headline')}
+            {t(`ai.${feature}.headline`)}
           </AppText>
           <AppText variant="caption" color="onHeroMuted">
-            {t('ai.doctor.introduction')}
+            {t(`ai.${feature}.introduction`)}
           </AppText>
         </Column>
-        <StageIllustration stage="vegetative" size={104} />
+        {children}
       </Row>
     </HeroCard>
   );
