@@ -5,11 +5,15 @@ import { subscribeToDevField, useDevStore } from '../dev.store';
 
 /** The system clock, moved by the dev menu's day offset. */
 export class DevClock implements Clock {
+  /** Makes every subscribing effect throw, which reaches the app's error boundary. */
+  isFailing = false;
+
   getNow(): Date {
     return addDays(systemClock.getNow(), useDevStore.getState().dayOffset);
   }
 
   addChangeListener(listener: () => void): Unsubscribe {
+    if (this.isFailing) throw new Error('DevClock.isFailing is true');
     const subscriptions = [
       systemClock.addChangeListener(listener),
       subscribeToDevField('dayOffset', listener),

@@ -1,4 +1,5 @@
 import { BrowserPhotoPicker } from '../browser/browserPhotoPicker';
+import { DevClock } from '../fakes/devClock';
 import { FakeNotifier } from '../fakes/fakeNotifier';
 import { SqlJsDatabaseStorage } from '../fakes/sqlJsDatabaseStorage';
 import type { DevAction } from './devActions';
@@ -13,6 +14,16 @@ function buildStatementAction(
       if (databaseStorage instanceof SqlJsDatabaseStorage)
         databaseStorage.onStatement = onStatement;
     },
+  };
+}
+
+function buildCrashAction(label: string, isFailing: boolean): DevAction {
+  return {
+    label,
+    run: ({ clock }) => {
+      if (clock instanceof DevClock) clock.isFailing = isFailing;
+    },
+    needsRestart: isFailing,
   };
 }
 
@@ -36,4 +47,7 @@ export const FAULT_ACTIONS: DevAction[] = [
     throw new Error(`injected failure of statement: ${source}`);
   }),
   buildStatementAction('Repair database', null),
+  buildCrashAction('Crash app', true),
+  buildCrashAction('Stop crashing', false),
+  { label: 'Restart app', run: () => undefined, needsRestart: true },
 ];

@@ -19,6 +19,8 @@ test('AI consent', async ({ app }) => {
   await captureScreen(app, 'doctor-without-consent');
   await app.runDevAction('Plus');
   await captureScreen(app, 'doctor-upsell');
+  await app.runDevAction('Expired');
+  await captureScreen(app, 'doctor-read-only');
 });
 
 test('plant doctor', async ({ app, page }) => {
@@ -31,6 +33,11 @@ test('plant doctor', async ({ app, page }) => {
   await app.pressControl('United Kingdom', 'radio');
   await app.pressControl('Cabinet', 'radio');
   await app.pressControl('Pot B', 'radio');
+  await app.runDevAction('Go offline');
+  await app.pressControl('Diagnose');
+  await app.getText('Needs connection').waitFor();
+  await captureScreen(app, 'doctor-offline');
+  await app.runDevAction('Go online');
   await app.pressControl('Diagnose');
   await app.getText('Most likely').waitFor();
   await captureScreen(app, 'diagnosis');
@@ -51,6 +58,18 @@ test('plant doctor', async ({ app, page }) => {
   await captureScreen(app, 'doctor-history');
 });
 
+test('plant doctor without a grow', async ({ app }) => {
+  await app.startTrial();
+  await app.pressControl('Doctor', 'tab');
+  await app.pressControl('Allow and continue');
+  await app.pressControl('Check a leaf');
+  await captureScreen(app, 'doctor-without-grow');
+  await app.pressControl('Close');
+  await app.pressControl('Settings', 'tab');
+  await app.pressControl(/^AI consent/);
+  await captureScreen(app, 'ai-consent-granted');
+});
+
 test('grow chat', async ({ app }) => {
   await startChat(app);
   await captureScreen(app, 'chat-empty');
@@ -65,6 +84,8 @@ test('grow chat', async ({ app }) => {
     'The lower leaves of pot B are turning yellow. Is that normal?'
   );
   await captureScreen(app, 'chat-offline');
+  await app.runDevAction('Plus');
+  await captureScreen(app, 'chat-upsell');
   await app.runDevAction('Expired');
   await captureScreen(app, 'chat-expired');
 });
@@ -82,4 +103,6 @@ test('recipe import', async ({ app }) => {
   await app.pressControl('Read chart');
   await app.getControl('Review recipe', 'heading').waitFor();
   await captureScreen(app, 'import-review');
+  await app.getControl('It is correct').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'import-review-flag');
 });

@@ -60,4 +60,9 @@ test('plan change', async ({ app }) => {
   await app.pressControl('Change plan');
   await expect(app.getControl('Switch to Premium yearly')).toBeVisible();
   await captureScreen(app, 'paywall-change');
+  await app.pressControl('Close');
+  await app.runDevAction('Grace');
+  await captureScreen(app, 'subscription-settings-grace');
+  await app.runDevAction('Expired');
+  await captureScreen(app, 'subscription-settings-expired');
 });

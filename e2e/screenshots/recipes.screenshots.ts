@@ -17,6 +17,14 @@ test('recipe list and charts', async ({ app }) => {
   await captureScreen(app, 'recipe-program');
   await app.getText('Week 9 is the flush.').scrollIntoViewIfNeeded();
   await captureScreen(app, 'recipe-program-flowering');
+  await app.runDevAction('Imperial units');
+  await captureScreen(app, 'recipe-program-imperial');
+  await app.pressControl('Back');
+  await app.runDevAction('Expired');
+  await captureScreen(app, 'recipes-read-only');
+  await app.runDevAction('Plus');
+  await app.pressControl('Import');
+  await captureScreen(app, 'import-upsell');
 });
 
 test('recipe editor', async ({ app }) => {

@@ -81,6 +81,8 @@ test('catalogs', async ({ app }) => {
   await app.pressControl('Fits my room');
   await app.pressControl(/^Main tent/, 'radio');
   await captureScreen(app, 'lamps');
+  await app.fillField('Search lamps', 'candle');
+  await captureScreen(app, 'lamps-no-match');
   await app.fillField('Search lamps', 'gavita900');
   await app.pressControl(/^Gavita 900e/);
   await captureScreen(app, 'lamp');
@@ -102,4 +104,12 @@ test('imperial units without a grow', async ({ app }) => {
   await app.pressControl('Back');
   await app.pressControl(/^Reservoir mix/);
   await captureScreen(app, 'calculator-reservoir-imperial');
+  await app.pressControl('Back');
+  await app.pressControl(/^Cost per ounce/);
+  await captureScreen(app, 'calculator-cost-imperial');
+  await app.pressControl('Back');
+  await app.pressControl(/^Lamps/);
+  await app.fillField('Search lamps', 'solarxtreme 640');
+  await app.pressControl(/^California Lightworks SolarXtreme 640/);
+  await captureScreen(app, 'lamp-imperial');
 });
