@@ -8,9 +8,11 @@ from typing import Annotated, Literal
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, field_validator
+from pydantic import AfterValidator, Field, PositiveFloat, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
+
+BaseUrl = Annotated[str, Field(pattern=r"^https?://."), AfterValidator(lambda url: url.rstrip("/"))]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -58,6 +60,7 @@ class Settings(DatabaseSettings):
     sign_in_codes_per_email_per_hour: PositiveInt = 5
     sign_in_requests_per_address_per_hour: PositiveInt = 60
     weather_requests_per_account_per_hour: PositiveInt = 300
+    purchase_requests_per_account_per_hour: PositiveInt = 120
     ai_requests_per_day: PositiveInt = 50
     # Below the app's 30 s timeout, so that the app receives the server's error.
     ai_timeout_seconds: PositiveFloat = 27

@@ -10,7 +10,6 @@ from canoplan.billing.verifier import VerifiedPurchase
 PROOF_PATTERN = re.compile(
     r"fake:(plus|premium):(monthly|yearly):(trial|active|grace|expired):(.{1,200})"
 )
-PURCHASE_ID_PREFIX = "fake-purchase-"
 ACTIVE_DAYS_BY_PERIOD = {"monthly": 30, "yearly": 365}
 REMAINING_DAYS_BY_STATUS = {"trial": 7, "grace": 3, "expired": -1}
 
@@ -19,8 +18,6 @@ class FakePurchaseVerifier:
     """Sets the expiry from the status, since the app's dev clock can differ from the server's."""
 
     async def verify_purchase(self, request: PurchaseRequest) -> VerifiedPurchase:
-        if request.proof.startswith(PURCHASE_ID_PREFIX):
-            raise StoreUnavailableError("the fake store keeps no state to reverify")
         match = PROOF_PATTERN.fullmatch(request.proof)
         if match is None:
             raise InvalidPurchaseError(f"proof must match {PROOF_PATTERN.pattern}")
@@ -28,7 +25,7 @@ class FakePurchaseVerifier:
         now = datetime.now(UTC)
         remaining_days = REMAINING_DAYS_BY_STATUS.get(status, ACTIVE_DAYS_BY_PERIOD[period])
         return VerifiedPurchase(
-            purchase_id=PURCHASE_ID_PREFIX + purchase_id,
+            purchase_id=purchase_id,
             tier=Tier(tier),
             period=BillingPeriod(period),
             status=EntitlementStatus(status),
@@ -36,3 +33,6 @@ class FakePurchaseVerifier:
             purchased_at=now,
             attested_at=now,
         )
+
+    async def fetch_purchase(self, purchase_id: str) -> VerifiedPurchase:
+        raise StoreUnavailableError("the fake store keeps no state to reverify")

@@ -24,4 +24,5 @@ class DevSettings(Settings):
     sign_in_codes_per_email_per_hour: int = 100_000
     sign_in_requests_per_address_per_hour: int = 100_000
     weather_requests_per_account_per_hour: int = 100_000
+    purchase_requests_per_account_per_hour: int = 100_000
     ai_requests_per_day: int = 1_000

@@ -7,8 +7,9 @@ from httpx import ASGITransport, AsyncClient
 from canoplan.entrypoints.api import create_production_app
 from dev.database import prepare_dev_database
 from tests.support.accounts import sign_in
-from tests.support.app_store import CertificateChain
+from tests.support.app_store import write_private_key
 from tests.support.billing import subscribe
+from tests.support.certificate_chain import CertificateChain
 from tests.support.play_store import write_service_account_key
 from tests.support.responses import get_error
 
@@ -27,6 +28,10 @@ def production_environment(monkeypatch, tmp_path, settings):
         "WEATHER_GEOCODING_BASE_URL": "http://localhost",
         "APP_STORE_BUNDLE_ID": "com.example.canoplan",
         "APP_STORE_ROOT_CERTIFICATE_PATH": CertificateChain().write_root(tmp_path),
+        "APP_STORE_ISSUER_ID": "issuer",
+        "APP_STORE_KEY_ID": "key",
+        "APP_STORE_PRIVATE_KEY_PATH": write_private_key(tmp_path),
+        "APP_STORE_BASE_URL": "http://localhost",
         "PLAY_STORE_PACKAGE_NAME": "com.example.canoplan",
         "PLAY_STORE_BASE_URL": "http://localhost",
         "PLAY_STORE_SERVICE_ACCOUNT_PATH": write_service_account_key(tmp_path, "http://localhost"),

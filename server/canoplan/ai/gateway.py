@@ -14,13 +14,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from canoplan.ai import errors
 from canoplan.ai.model import ModelClient
 from canoplan.auth.errors import AUTHENTICATION_ERRORS
-from canoplan.auth.tokens import compute_keyed_hash
 from canoplan.billing.dependencies import PremiumSubscription
 from canoplan.billing.errors import PremiumRequiredError
 from canoplan.config import SettingsDependency
 from canoplan.database import SessionDependency
-from canoplan.errors import ApiError
-from canoplan.rate_limits.service import RateLimit, consume_rate_limit, refund_rate_limit
+from canoplan.errors import ApiError, BodyTooLargeError
+from canoplan.rate_limits.service import (
+    RateLimit,
+    build_rate_limit_key,
+    consume_rate_limit,
+    refund_rate_limit,
+)
 
 GATEWAY_ERRORS = (
     *AUTHENTICATION_ERRORS,
@@ -35,6 +39,7 @@ GATEWAY_ERRORS = (
 )
 REFUNDED_ERRORS: tuple[type[ApiError], ...] = (
     errors.ModelUnavailableError,
+    BodyTooLargeError,
     *errors.IMAGE_ERRORS,
     *errors.PDF_ERRORS,
 )
@@ -72,9 +77,8 @@ async def get_model_gateway(
     settings: SettingsDependency,
 ) -> ModelGateway:
     # The quota follows the purchase, so that restoring it into a new account does not reset it.
-    purchase_hash = compute_keyed_hash(settings.secret_key, "purchase", subscription.purchase_id)
     quota = RateLimit(
-        key=f"ai:{purchase_hash}",
+        key=build_rate_limit_key(settings.secret_key, "ai", subscription.purchase_id),
         max_requests=settings.ai_requests_per_day,
         window=timedelta(days=1),
         error_type=errors.AiQuotaExceededError,

@@ -1,5 +1,3 @@
-from datetime import timedelta
-from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID
 
@@ -8,10 +6,6 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from canoplan.auth.device_sessions import authenticate_access_token
 from canoplan.auth.errors import InvalidAccessTokenError
-from canoplan.auth.tokens import compute_keyed_hash
-from canoplan.config import SettingsDependency
-from canoplan.database import SessionDependency
-from canoplan.rate_limits.service import RateLimit, consume_rate_limit
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -29,24 +23,3 @@ async def get_current_account_id(
 
 
 CurrentAccountId = Annotated[UUID, Depends(get_current_account_id)]
-
-
-def get_client_network(host: str) -> str:
-    """Return the /64 of an IPv6 `host`, since one subscriber holds all of it; else `host`."""
-    try:
-        address = IPv6Address(host)
-    except ValueError:
-        return host
-    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
-
-
-async def limit_client_address(
-    request: Request, session: SessionDependency, settings: SettingsDependency
-) -> None:
-    network = get_client_network(request.client.host if request.client else "")
-    limit = RateLimit(
-        key=f"sign-in-address:{compute_keyed_hash(settings.secret_key, 'address', network)}",
-        max_requests=settings.sign_in_requests_per_address_per_hour,
-        window=timedelta(hours=1),
-    )
-    await consume_rate_limit(session, limit)

@@ -2,7 +2,7 @@ from fastapi import APIRouter, Depends
 
 from canoplan.accounts.service import get_or_create_account
 from canoplan.auth import device_sessions, sign_in_codes
-from canoplan.auth.dependencies import limit_client_address
+from canoplan.auth.address_limit import limit_client_address
 from canoplan.auth.errors import (
     AccountDeletedError,
     InvalidRefreshTokenError,

@@ -11,9 +11,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from canoplan.auth.errors import InvalidSignInCodeError, MailUnavailableError
 from canoplan.auth.mail import build_sign_in_mail, send_mail
 from canoplan.auth.models import SignInCode
-from canoplan.auth.tokens import compute_keyed_hash
 from canoplan.config import Settings
-from canoplan.rate_limits.service import RateLimit, consume_rate_limit, refund_rate_limit
+from canoplan.hashing import compute_keyed_hash
+from canoplan.rate_limits.service import (
+    RateLimit,
+    build_rate_limit_key,
+    consume_rate_limit,
+    refund_rate_limit,
+)
 from canoplan.schemas import Language
 
 CODE_LIFETIME_MINUTES = 10
@@ -33,9 +38,8 @@ async def send_sign_in_code(
 ) -> None:
     """Mail a new code, which replaces any pending one. No account is looked up."""
     limit = RateLimit(
-        key=f"sign-in-email:{hash_email(settings, email)}",
+        key=build_rate_limit_key(settings.secret_key, "sign-in-email", email),
         max_requests=settings.sign_in_codes_per_email_per_hour,
-        window=timedelta(hours=1),
     )
     await consume_rate_limit(session, limit)
 

@@ -1,6 +1,5 @@
-"""Keyed hashes, and the formats of access and refresh tokens."""
+"""The formats of access and refresh tokens."""
 
-import hmac
 import secrets
 from datetime import UTC, datetime, timedelta
 from functools import cache
@@ -10,15 +9,10 @@ import jwt
 from pydantic import SecretStr
 
 from canoplan.auth.errors import InvalidAccessTokenError
+from canoplan.hashing import compute_keyed_hash
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ACCESS_TOKEN_ALGORITHM = "HS256"
-
-
-def compute_keyed_hash(secret_key: SecretStr, purpose: str, value: str) -> str:
-    """Return the HMAC of `value`. A hash made for one `purpose` never matches another's."""
-    key = secret_key.get_secret_value().encode()
-    return hmac.digest(key, f"{purpose}:{value}".encode(), "sha256").hex()
 
 
 @cache

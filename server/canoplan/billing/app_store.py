@@ -1,28 +1,21 @@
-"""Verifies StoreKit 2 transactions offline."""
+"""Verifies StoreKit 2 transactions, which come from the app or from the App Store Server API."""
 
+from dataclasses import replace
 from datetime import UTC, datetime
 from typing import TypeVar
 
+import httpx
 from cryptography import x509
-from pydantic import AwareDatetime, ConfigDict, FilePath, ValidationError
-from pydantic_settings import SettingsConfigDict
+from pydantic import AwareDatetime, ConfigDict, ValidationError
 
+from canoplan.billing.app_store_api import AppStoreApiClient, AppStoreSettings
 from canoplan.billing.app_store_jws import decode_signed_data
 from canoplan.billing.errors import InvalidPurchaseError
 from canoplan.billing.schemas import EntitlementStatus, PurchaseRequest
 from canoplan.billing.verifier import VerifiedPurchase, get_plan
-from canoplan.config import EnvironmentSettings
 from canoplan.schemas import ApiSchema
 
 INTRODUCTORY_OFFER_TYPE = 1
-
-
-class AppStoreSettings(EnvironmentSettings):
-    model_config = SettingsConfigDict(env_prefix="APP_STORE_")
-
-    bundle_id: str
-    root_certificate_path: FilePath
-    allow_sandbox: bool = False
 
 
 class SignedPayload(ApiSchema):
@@ -66,17 +59,28 @@ def determine_status(
 
 
 class AppStoreVerifier:
-    def __init__(self, settings: AppStoreSettings) -> None:
+    def __init__(self, settings: AppStoreSettings, http_client: httpx.AsyncClient) -> None:
+        self._api_client = AppStoreApiClient(settings, http_client)
         self._bundle_id = settings.bundle_id
         self._root = x509.load_der_x509_certificate(settings.root_certificate_path.read_bytes())
         self._environments = {"Production", "Sandbox"} if settings.allow_sandbox else {"Production"}
 
     async def verify_purchase(self, request: PurchaseRequest) -> VerifiedPurchase:
-        transaction = self._decode_payload(request.proof, Transaction)
+        return self._decode_purchase(request.proof, request.signed_renewal_info)
+
+    async def fetch_purchase(self, purchase_id: str) -> VerifiedPurchase:
+        reply = await self._api_client.fetch_last_transaction(purchase_id)
+        purchase = self._decode_purchase(reply.signed_transaction_info, reply.signed_renewal_info)
+        return replace(purchase, attested_at=datetime.now(UTC))
+
+    def _decode_purchase(
+        self, signed_transaction: str, signed_renewal_info: str | None
+    ) -> VerifiedPurchase:
+        transaction = self._decode_payload(signed_transaction, Transaction)
         if transaction.bundle_id != self._bundle_id:
             raise InvalidPurchaseError(f"bundleId {transaction.bundle_id!r} is another app's")
         tier, period = get_plan(transaction.product_id)
-        grace_expires_at = self._read_grace_expiry(request.signed_renewal_info, transaction)
+        grace_expires_at = self._read_grace_expiry(signed_renewal_info, transaction)
         status, expires_at = determine_status(transaction, grace_expires_at)
         return VerifiedPurchase(
             purchase_id=transaction.original_transaction_id,

@@ -4,9 +4,9 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
 from canoplan.auth.dependencies import CurrentAccountId
+from canoplan.billing.entitlement import find_best_subscription
 from canoplan.billing.errors import PremiumRequiredError
 from canoplan.billing.models import Subscription
-from canoplan.billing.service import find_best_subscription
 from canoplan.billing.verifier import PurchaseVerifiers
 from canoplan.database import SessionDependency
 

@@ -12,7 +12,7 @@ from canoplan.billing.errors import InvalidPurchaseError, StoreUnavailableError
 from canoplan.billing.google_auth import ServiceAccountCredentials
 from canoplan.billing.schemas import EntitlementStatus, PurchaseRequest
 from canoplan.billing.verifier import VerifiedPurchase, get_plan
-from canoplan.config import EnvironmentSettings
+from canoplan.config import BaseUrl, EnvironmentSettings
 from canoplan.redaction import summarize_failure
 from canoplan.schemas import ApiSchema
 
@@ -32,7 +32,7 @@ class PlayStoreSettings(EnvironmentSettings):
 
     package_name: str
     service_account_path: FilePath
-    base_url: str = "https://androidpublisher.googleapis.com"
+    base_url: BaseUrl = "https://androidpublisher.googleapis.com"
 
 
 class LineItem(ApiSchema):
@@ -69,14 +69,17 @@ class PlayStoreVerifier:
         )
 
     async def verify_purchase(self, request: PurchaseRequest) -> VerifiedPurchase:
-        reply = await self._fetch_subscription(request.proof)
+        return await self.fetch_purchase(request.proof)
+
+    async def fetch_purchase(self, purchase_id: str) -> VerifiedPurchase:
+        reply = await self._fetch_subscription(purchase_id)
         line_item = max(reply.line_items, key=lambda item: item.expiry_time)
         tier, period = get_plan(line_item.product_id)
         status = determine_status(reply.subscription_state, line_item)
         # A plan change that is still unpaid leaves the previous subscription in force.
         is_in_force = status != EntitlementStatus.EXPIRED
         return VerifiedPurchase(
-            purchase_id=request.proof,
+            purchase_id=purchase_id,
             tier=tier,
             period=period,
             status=status,

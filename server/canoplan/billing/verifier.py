@@ -35,8 +35,14 @@ class VerifiedPurchase:
 
 
 class PurchaseVerifier(Protocol):
+    """Raises `InvalidPurchaseError` for a bad purchase and `StoreUnavailableError` on an outage."""
+
     async def verify_purchase(self, request: PurchaseRequest) -> VerifiedPurchase:
-        """Raise `InvalidPurchaseError` for a bad proof and `StoreUnavailableError` on an outage."""
+        """Return the state that the app's proof attests."""
+        ...
+
+    async def fetch_purchase(self, purchase_id: str) -> VerifiedPurchase:
+        """Return the state that the store holds now."""
         ...
 
 

@@ -6,7 +6,8 @@ import httpx
 from fastapi import FastAPI
 
 from canoplan.ai.chat_completions import ModelSettings, build_model_client
-from canoplan.billing.app_store import AppStoreSettings, AppStoreVerifier
+from canoplan.billing.app_store import AppStoreVerifier
+from canoplan.billing.app_store_api import AppStoreSettings
 from canoplan.billing.play_store import PlayStoreSettings, PlayStoreVerifier
 from canoplan.billing.schemas import Store
 from canoplan.billing.verifier import PurchaseVerifier, PurchaseVerifiers
@@ -23,7 +24,7 @@ def build_purchase_verifiers(http_client: httpx.AsyncClient) -> PurchaseVerifier
     stores = BillingSettings().billing_stores
     verifiers: dict[Store, PurchaseVerifier] = {}
     if Store.APP_STORE in stores:
-        verifiers[Store.APP_STORE] = AppStoreVerifier(AppStoreSettings())
+        verifiers[Store.APP_STORE] = AppStoreVerifier(AppStoreSettings(), http_client)
     if Store.PLAY_STORE in stores:
         verifiers[Store.PLAY_STORE] = PlayStoreVerifier(PlayStoreSettings(), http_client)
     return verifiers

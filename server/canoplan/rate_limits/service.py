@@ -4,11 +4,13 @@ from dataclasses import dataclass
 from datetime import timedelta
 from math import ceil
 
+from pydantic import SecretStr
 from sqlalchemy import case, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from canoplan.errors import ApiError, ErrorCode
+from canoplan.hashing import compute_keyed_hash
 from canoplan.rate_limits.models import RateLimitCounter
 
 
@@ -21,8 +23,13 @@ class RateLimitExceededError(ApiError):
 class RateLimit:
     key: str
     max_requests: int
-    window: timedelta
+    window: timedelta = timedelta(hours=1)
     error_type: type[ApiError] = RateLimitExceededError
+
+
+def build_rate_limit_key(secret_key: SecretStr, scope: str, subject: str) -> str:
+    """Hash `subject`, so that no counter names an account, an email or a network address."""
+    return f"{scope}:{compute_keyed_hash(secret_key, scope, subject)}"
 
 
 async def consume_rate_limit(session: AsyncSession, limit: RateLimit) -> None:

@@ -1,15 +1,18 @@
-from datetime import timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Request
 
 from canoplan.auth.dependencies import CurrentAccountId
 from canoplan.auth.errors import AUTHENTICATION_ERRORS
-from canoplan.auth.tokens import compute_keyed_hash
 from canoplan.config import SettingsDependency
 from canoplan.database import SessionDependency
 from canoplan.errors import describe_errors
-from canoplan.rate_limits.service import RateLimit, RateLimitExceededError, consume_rate_limit
+from canoplan.rate_limits.service import (
+    RateLimit,
+    RateLimitExceededError,
+    build_rate_limit_key,
+    consume_rate_limit,
+)
 from canoplan.schemas import Language
 from canoplan.weather.provider import WeatherProvider, WeatherUnavailableError
 from canoplan.weather.schemas import ForecastResponse, LocationsResponse
@@ -23,11 +26,9 @@ async def get_weather_provider(request: Request) -> WeatherProvider:
 async def limit_weather_requests(
     account_id: CurrentAccountId, session: SessionDependency, settings: SettingsDependency
 ) -> None:
-    account_hash = compute_keyed_hash(settings.secret_key, "account", str(account_id))
     limit = RateLimit(
-        key=f"weather:{account_hash}",
+        key=build_rate_limit_key(settings.secret_key, "weather", str(account_id)),
         max_requests=settings.weather_requests_per_account_per_hour,
-        window=timedelta(hours=1),
     )
     await consume_rate_limit(session, limit)
 

@@ -80,9 +80,10 @@ async def test_model_outage_uses_no_quota(client, premium_session, settings):
     assert (await post_chat(client)).status_code == 200
 
 
-async def test_refused_file_uses_no_quota(client, premium_session, settings):
+@pytest.mark.parametrize("size_bytes", [10, 10 * 1024 * 1024 + 1], ids=["no image", "too large"])
+async def test_refused_file_uses_no_quota(client, premium_session, settings, size_bytes):
     settings.ai_requests_per_day = 1
-    await post_recipe_file(client, b"not an image")
+    await post_recipe_file(client, bytes(size_bytes))
 
     assert (await post_chat(client)).status_code == 200
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select, update
 
-from canoplan.auth.dependencies import get_client_network
+from canoplan.auth.address_limit import get_client_network
 from canoplan.auth.models import SignInCode
 from canoplan.rate_limits.models import RateLimitCounter
 from tests.support.accounts import EMAIL, request_code, sign_in, verify_code

@@ -1,9 +1,18 @@
+import httpx
 import pytest
 
-from canoplan.billing.app_store import AppStoreSettings, AppStoreVerifier
+from canoplan.billing.app_store import AppStoreVerifier
+from canoplan.billing.app_store_api import AppStoreSettings
 from canoplan.billing.schemas import Store
-from tests.support.app_store import CertificateChain, generate_key
-from tests.support.billing import fetch_tier_and_status, submit_proof
+from tests.support.accounts import sign_in
+from tests.support.app_store import FakeAppStore, write_private_key
+from tests.support.billing import (
+    expire_period,
+    expire_verification,
+    fetch_tier_and_status,
+    submit_proof,
+)
+from tests.support.certificate_chain import CertificateChain, generate_key
 from tests.support.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("session")
@@ -37,17 +46,32 @@ def allow_sandbox():
 
 
 @pytest.fixture
-def purchase_verifiers(chain, allow_sandbox, tmp_path):
+def app_store():
+    return FakeAppStore()
+
+
+@pytest.fixture
+def purchase_verifiers(app_store, chain, allow_sandbox, tmp_path):
     settings = AppStoreSettings(
         bundle_id="com.example.canoplan",
         root_certificate_path=chain.write_root(tmp_path),
+        issuer_id="issuer",
+        key_id="key",
+        private_key_path=write_private_key(tmp_path),
         allow_sandbox=allow_sandbox,
+        base_url="http://localhost/production",
+        sandbox_base_url="http://localhost/sandbox",
     )
-    return {Store.APP_STORE: AppStoreVerifier(settings)}
+    http_client = httpx.AsyncClient(transport=httpx.ASGITransport(app_store.app))
+    return {Store.APP_STORE: AppStoreVerifier(settings, http_client)}
+
+
+def sign_transaction(chain, **overrides):
+    return chain.sign_payload(TRANSACTION | overrides)
 
 
 async def submit_transaction(client, chain, signed_renewal_info=None, **overrides):
-    proof = chain.sign_payload(TRANSACTION | overrides)
+    proof = sign_transaction(chain, **overrides)
     return await submit_proof(client, proof, signedRenewalInfo=signed_renewal_info)
 
 
@@ -166,3 +190,81 @@ async def test_newer_transaction_changes_the_plan(client, chain):
     )
 
     assert await fetch_tier_and_status(client) == ("plus", "active")
+
+
+async def test_refund_is_found_after_a_day(client, chain, app_store, database):
+    await submit_transaction(client, chain)
+    app_store.set_last_transaction(sign_transaction(chain, revocationDate=YEAR_2025_MS))
+
+    expire_verification(database)
+
+    assert await fetch_tier_and_status(client) == ("premium", "expired")
+
+
+async def test_refunded_purchase_does_not_restore_into_a_new_account(
+    client, chain, app_store, inbox
+):
+    await submit_transaction(client, chain)
+    app_store.set_last_transaction(sign_transaction(chain, revocationDate=YEAR_2025_MS))
+    await client.delete("/account")
+    await sign_in(client, inbox)
+
+    assert (await submit_transaction(client, chain)).json()["status"] == "expired"
+
+
+async def test_renewal_is_found_without_a_new_proof(client, chain, app_store, database):
+    await submit_transaction(client, chain)
+    app_store.set_last_transaction(sign_transaction(chain, purchaseDate=YEAR_2025_MS))
+
+    expire_period(database)
+
+    response = await client.get("/billing/entitlement")
+    assert response.json()["expiresAt"] == "2100-01-01T00:00:00Z"
+
+
+@pytest.mark.parametrize(
+    ("renewal_info", "expected_status"), [(COMMON_FIELDS, "expired"), (GRACE_RENEWAL_INFO, "grace")]
+)
+async def test_period_without_a_renewal_ends_in_expiry_or_grace(
+    client, chain, app_store, database, renewal_info, expected_status
+):
+    await submit_transaction(client, chain)
+    app_store.set_last_transaction(
+        sign_transaction(chain, expiresDate=YEAR_2025_MS), chain.sign_payload(renewal_info)
+    )
+
+    expire_period(database)
+
+    assert await fetch_tier_and_status(client) == ("premium", expected_status)
+
+
+async def test_outage_at_renewal_keeps_access(client, chain, database):
+    await submit_transaction(client, chain)
+
+    expire_period(database)
+
+    assert await fetch_tier_and_status(client) == ("premium", "active")
+
+
+@pytest.mark.parametrize("allow_sandbox", [True])
+async def test_sandbox_purchase_is_reverified_in_the_sandbox(client, chain, app_store):
+    proof = sign_transaction(chain, environment="Sandbox")
+    app_store.set_last_transaction(proof, environment="sandbox")
+
+    assert (await submit_proof(client, proof)).json()["status"] == "active"
+
+
+async def test_reverification_is_not_repeated_within_a_day(client, chain, app_store):
+    app_store.set_last_transaction(sign_transaction(chain))
+
+    await submit_transaction(client, chain)
+    await submit_transaction(client, chain)
+
+    assert len(app_store.token_claims) == 1
+
+
+async def test_api_token_names_the_issuer_and_the_app(client, chain, app_store):
+    await submit_transaction(client, chain)
+
+    [claims] = app_store.token_claims
+    assert (claims["iss"], claims["bid"]) == ("issuer", "com.example.canoplan")

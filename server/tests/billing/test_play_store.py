@@ -1,13 +1,15 @@
-from datetime import timedelta
-
 import httpx
 import pytest
-from sqlalchemy import func, update
 
-from canoplan.billing.models import Subscription
 from canoplan.billing.play_store import PlayStoreSettings, PlayStoreVerifier
 from canoplan.billing.schemas import Store
-from tests.support.billing import fetch_tier_and_status, submit_proof
+from tests.support.accounts import sign_in
+from tests.support.billing import (
+    expire_period,
+    expire_verification,
+    fetch_tier_and_status,
+    submit_proof,
+)
 from tests.support.play_store import PACKAGE_NAME, FakePlayStore, write_service_account_key
 from tests.support.responses import get_error
 
@@ -82,7 +84,7 @@ async def test_store_failure_is_an_outage(client, play_store, status_code):
 
 
 async def test_renewal_is_found_without_a_new_proof(client, active_purchase, database):
-    database.execute(update(Subscription).values(expires_at=func.now()))
+    expire_period(database)
 
     response = await client.get("/billing/entitlement")
 
@@ -90,14 +92,14 @@ async def test_renewal_is_found_without_a_new_proof(client, active_purchase, dat
 
 
 async def test_outage_at_renewal_keeps_access(client, active_purchase, play_store, database):
-    database.execute(update(Subscription).values(expires_at=func.now()))
+    expire_period(database)
     play_store.failure_status_code = 503
 
     assert await fetch_tier_and_status(client) == ("premium", "active")
 
 
 async def test_refund_is_found_after_a_day(client, active_purchase, play_store, database):
-    database.execute(update(Subscription).values(attested_at=func.now() - timedelta(days=1)))
+    expire_verification(database)
     play_store.set_subscription("EXPIRED")
 
     assert await fetch_tier_and_status(client) == ("premium", "expired")
@@ -112,3 +114,13 @@ async def test_plan_change_applies_once_paid(
     await submit_token(client, "token-2")
 
     assert await fetch_tier_and_status(client) == (expected_tier, "active")
+
+
+async def test_replaced_token_does_not_serve_another_account(
+    client, active_purchase, play_store, inbox
+):
+    play_store.set_subscription("ACTIVE", "token-2", "token-1")
+    await submit_token(client, "token-2")
+    await sign_in(client, inbox, "ben@example.com")
+
+    assert get_error(await submit_token(client, "token-1")) == (409, "purchase_in_use")

@@ -1,55 +1,48 @@
-"""Generates a certificate chain shaped like the App Store's, and signs payloads with it."""
-
-from base64 import b64encode
-from datetime import UTC, datetime
+"""A fake of the App Store Server API's subscription status endpoint."""
 
 import jwt
-from cryptography import x509
-from cryptography.hazmat.primitives.asymmetric import ec
-from cryptography.hazmat.primitives.hashes import SHA256
-from cryptography.hazmat.primitives.serialization import Encoding
+from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
+from starlette.applications import Starlette
+from starlette.responses import JSONResponse, Response
+from starlette.routing import Route
+
+from tests.support.certificate_chain import generate_key
+
+PRIVATE_KEY = generate_key()
 
 
-def generate_key():
-    return ec.generate_private_key(ec.SECP256R1())
+def write_private_key(directory):
+    path = directory / "key.p8"
+    path.write_bytes(PRIVATE_KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()))
+    return path
 
 
-def issue_certificate(name, key, issuer_name, issuer_key, marker_oid=None, expiry_year=2200):
-    builder = x509.CertificateBuilder(
-        subject_name=x509.Name.from_rfc4514_string(f"CN={name}"),
-        issuer_name=x509.Name.from_rfc4514_string(f"CN={issuer_name}"),
-        public_key=key.public_key(),
-        serial_number=x509.random_serial_number(),
-        not_valid_before=datetime(2020, 1, 1, tzinfo=UTC),
-        not_valid_after=datetime(expiry_year, 1, 1, tzinfo=UTC),
-    )
-    if marker_oid:
-        marker = x509.UnrecognizedExtension(x509.ObjectIdentifier(marker_oid), b"\x05\x00")
-        builder = builder.add_extension(marker, critical=False)
-    return builder.sign(issuer_key, SHA256()).public_bytes(Encoding.DER)
+class FakeAppStore:
+    """Replies 503 until `set_last_transaction` is called."""
 
+    def __init__(self):
+        self.last_transaction = None
+        self.environment = None
+        self.token_claims = []
+        route = Route("/{environment}/inApps/v1/subscriptions/{id}", self.get_statuses)
+        self.app = Starlette(routes=[route])
 
-class CertificateChain:
-    def __init__(
-        self,
-        leaf_oid="1.2.840.113635.100.6.11.1",
-        intermediate_oid="1.2.840.113635.100.6.2.1",
-        leaf_expiry_year=2200,
+    def set_last_transaction(
+        self, signed_transaction, signed_renewal_info=None, environment="production"
     ):
-        root_key, intermediate_key, self.leaf_key = generate_key(), generate_key(), generate_key()
-        self.root = issue_certificate("Root", root_key, "Root", root_key)
-        self.intermediate = issue_certificate(
-            "Intermediate", intermediate_key, "Root", root_key, intermediate_oid
-        )
-        self.leaf = issue_certificate(
-            "Leaf", self.leaf_key, "Intermediate", intermediate_key, leaf_oid, leaf_expiry_year
-        )
+        self.environment = environment
+        self.last_transaction = {
+            "signedTransactionInfo": signed_transaction,
+            "signedRenewalInfo": signed_renewal_info,
+        }
 
-    def sign_payload(self, payload):
-        x5c = [b64encode(der).decode() for der in (self.leaf, self.intermediate, self.root)]
-        return jwt.encode(payload, jwt.Key.load(self.leaf_key, "ES256"), headers={"x5c": x5c})
-
-    def write_root(self, directory):
-        path = directory / "root.cer"
-        path.write_bytes(self.root)
-        return path
+    async def get_statuses(self, request):
+        token = request.headers["Authorization"].removeprefix("Bearer ")
+        key = jwt.Key.load(PRIVATE_KEY.public_key(), "ES256")
+        self.token_claims.append(jwt.decode(token, key, audience="appstoreconnect-v1"))
+        if self.last_transaction is None:
+            return Response(status_code=503)
+        if request.path_params["environment"] != self.environment:
+            return Response(status_code=404)
+        transaction = self.last_transaction | {"originalTransactionId": request.path_params["id"]}
+        return JSONResponse({"data": [{"lastTransactions": [transaction]}]})

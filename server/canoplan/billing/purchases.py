@@ -1,10 +1,10 @@
-"""Stores verified purchases and derives an account's entitlement from them."""
+"""Stores verified purchases and keeps them current."""
 
 from dataclasses import asdict
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, tuple_, update
+from sqlalchemy import func, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,11 +12,8 @@ from canoplan.accounts.service import lock_account
 from canoplan.billing.errors import InvalidPurchaseError, PurchaseInUseError, StoreUnavailableError
 from canoplan.billing.models import Subscription
 from canoplan.billing.schemas import (
-    EntitlementResponse,
     EntitlementStatus,
-    PurchaseRequest,
     Store,
-    Tier,
 )
 from canoplan.billing.verifier import PurchaseVerifiers, VerifiedPurchase, get_verifier
 
@@ -47,41 +44,18 @@ async def save_purchase(
     if owner_id != account_id:
         raise PurchaseInUseError("the purchase belongs to another account")
     if replaced_purchase_id:
+        # The row stays, so that no other account can claim the replaced purchase.
         await session.execute(
-            delete(Subscription).filter_by(store=store, purchase_id=replaced_purchase_id)
+            update(Subscription)
+            .filter_by(store=store, purchase_id=replaced_purchase_id)
+            .values(status=EntitlementStatus.EXPIRED)
         )
     await session.commit()
 
 
-async def find_best_subscription(
-    session: AsyncSession, verifiers: PurchaseVerifiers, account_id: UUID
-) -> Subscription | None:
-    """Return the subscription that grants the most, after reverifying those that are due."""
-    subscriptions = await list_subscriptions(session, account_id)
-    due_subscriptions = [item for item in subscriptions if is_reverification_due(item)]
-    for subscription in due_subscriptions:
-        await reverify_subscription(session, verifiers, subscription)
-    if due_subscriptions:
-        subscriptions = await list_subscriptions(session, account_id)
-    return max(subscriptions, key=rank_subscription, default=None)
-
-
-async def list_subscriptions(session: AsyncSession, account_id: UUID) -> list[Subscription]:
-    """Return detached rows and release the connection, since a store or model call can follow."""
-    subscriptions = list(
-        await session.scalars(select(Subscription).filter_by(account_id=account_id))
-    )
-    await session.close()
-    return subscriptions
-
-
-def rank_subscription(subscription: Subscription) -> tuple[bool, bool, datetime]:
-    return subscription.grants_premium, subscription.grants_access, subscription.expires_at
-
-
 def is_reverification_due(subscription: Subscription) -> bool:
-    """Google Play reports renewals and refunds only to the server; StoreKit tells the app."""
-    if subscription.store != Store.PLAY_STORE or subscription.status == EntitlementStatus.EXPIRED:
+    """The server asks the store itself, since an app can withhold a refund or miss a renewal."""
+    if subscription.status == EntitlementStatus.EXPIRED:
         return False
     due_at = min(subscription.expires_at, subscription.attested_at + REVERIFICATION_INTERVAL)
     return due_at <= datetime.now(UTC)
@@ -94,8 +68,7 @@ async def reverify_subscription(
     store, purchase_id = subscription.store, subscription.purchase_id
     statement = update(Subscription).filter_by(store=store, purchase_id=purchase_id)
     try:
-        request = PurchaseRequest(store=store, proof=purchase_id)
-        purchase = await get_verifier(verifiers, store).verify_purchase(request)
+        purchase = await get_verifier(verifiers, store).fetch_purchase(purchase_id)
     except InvalidPurchaseError:
         await session.execute(statement.values(status=EntitlementStatus.EXPIRED))
     except StoreUnavailableError:
@@ -106,16 +79,3 @@ async def reverify_subscription(
     else:
         await save_purchase(session, subscription.account_id, store, purchase)
     await session.commit()
-
-
-def build_entitlement(subscription: Subscription | None) -> EntitlementResponse:
-    if subscription is None:
-        return EntitlementResponse(
-            tier=Tier.NONE, period=None, status=EntitlementStatus.EXPIRED, expires_at=None
-        )
-    return EntitlementResponse(
-        tier=subscription.tier,
-        period=subscription.period,
-        status=subscription.status if subscription.grants_access else EntitlementStatus.EXPIRED,
-        expires_at=subscription.expires_at.astimezone(UTC),
-    )
