@@ -3,12 +3,20 @@
 The settings of an outside service are declared beside its client.
 """
 
-from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import AfterValidator, Field, PositiveFloat, PositiveInt, SecretStr, field_validator
+from pydantic import (
+    AfterValidator,
+    DirectoryPath,
+    Field,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -36,7 +44,7 @@ class DatabaseSettings(EnvironmentSettings):
 class WorkerSettings(DatabaseSettings):
     """The settings of the Celery worker."""
 
-    photo_directory: Path
+    photo_directory: DirectoryPath
     broker_url: str | None = None
     photo_cleanup_interval_seconds: PositiveFloat = 60
 
@@ -52,9 +60,9 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    mail_sender: str
+    mail_sender: str = Field(pattern=r".@.")
 
-    photo_directory: Path
+    photo_directory: DirectoryPath
     photo_quota_bytes: PositiveInt = 2 * 1024**3
 
     sign_in_codes_per_email_per_hour: PositiveInt = 5
@@ -64,6 +72,12 @@ class Settings(DatabaseSettings):
     ai_requests_per_day: PositiveInt = 50
     # Below the app's 30 s timeout, so that the app receives the server's error.
     ai_timeout_seconds: PositiveFloat = 27
+
+    @model_validator(mode="after")
+    def check_smtp_credentials(self) -> Self:
+        if self.smtp_username and self.smtp_security == "none":
+            raise ValueError("SMTP_USERNAME requires SMTP_SECURITY to be 'starttls' or 'tls'")
+        return self
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

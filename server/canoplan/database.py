@@ -1,4 +1,4 @@
-"""The declarative base, the engine and the per-request session."""
+"""The declarative base, the engines and the per-request session."""
 
 from collections.abc import AsyncIterator
 from datetime import datetime
@@ -7,13 +7,13 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import DateTime, Enum, MetaData
+from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, NullPool, create_engine
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
-CONNECT_TIMEOUT_SECONDS = 5
+CONNECT_ARGUMENTS = {"connect_timeout": 10}
 POOL_TIMEOUT_SECONDS = 15
 DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 NAMING_CONVENTION = {
@@ -42,7 +42,13 @@ def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECT_ARGUMENTS,
+    )
+
+
+def create_unpooled_engine(database_url: str | URL) -> Engine:
+    return create_engine(
+        database_url, poolclass=NullPool, hide_parameters=True, connect_args=CONNECT_ARGUMENTS
     )
 
 

@@ -1,5 +1,6 @@
 """Converts the exceptions of routes, FastAPI and SQLAlchemy to `ErrorResponse` bodies."""
 
+import logging
 from collections.abc import Iterable, Mapping
 from typing import Any
 
@@ -18,6 +19,9 @@ from canoplan.errors import (
     InvalidRequestError,
     MalformedBodyError,
 )
+from canoplan.redaction import summarize_failure
+
+logger = logging.getLogger(__name__)
 
 ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.BODY_TOO_LARGE}
 
@@ -51,7 +55,8 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_client_disconnect(_: Request, __: ClientDisconnect) -> JSONResponse:
         return build_error_response(MalformedBodyError("the request body is incomplete"))
 
-    async def handle_database_outage(_: Request, __: Exception) -> JSONResponse:
+    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
+        logger.error("The database request failed: %s", summarize_failure(error))
         return build_error_response(DatabaseUnavailableError())
 
     for error_type in DATABASE_OUTAGE_ERRORS:

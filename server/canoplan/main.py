@@ -20,6 +20,7 @@ from canoplan.error_handlers import register_error_handlers
 from canoplan.health.router import router as health_router
 from canoplan.photos.router import MAX_PHOTO_BYTES
 from canoplan.photos.router import router as photos_router
+from canoplan.photos.storage import get_staging_directory
 from canoplan.weather.provider import CachingWeatherProvider, WeatherProvider
 from canoplan.weather.router import router as weather_router
 
@@ -42,6 +43,7 @@ class Clients:
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    get_staging_directory(app.state.settings.photo_directory).mkdir(exist_ok=True)
     yield
     await app.state.engine.dispose()
 

@@ -7,12 +7,11 @@ the broker loses therefore delays the work by one interval and never drops it.
 from celery import Celery
 from celery.beat import ScheduleEntry, Scheduler
 from kombu import Producer
-from sqlalchemy import Engine, NullPool, create_engine, delete, func, text
 
-from canoplan.auth.models import DeviceSession, SignInCode
 from canoplan.config import WorkerSettings
+from canoplan.database import create_unpooled_engine
 from canoplan.photos.cleanup import remove_stale_staged_files, run_photo_cleanup_jobs
-from canoplan.rate_limits.models import RateLimitCounter
+from canoplan.pruning import delete_consumed_messages, delete_expired_rows
 
 PRUNE_INTERVAL_SECONDS = 10 * 60
 
@@ -25,20 +24,8 @@ class ReconnectingScheduler(Scheduler):
             super().apply_entry(entry, Producer(connection, auto_declare=False))
 
 
-def delete_expired_rows(engine: Engine) -> None:
-    with engine.begin() as connection:
-        for model in (SignInCode, DeviceSession, RateLimitCounter):
-            connection.execute(delete(model).where(model.expires_at <= func.now()))
-
-
-def delete_consumed_messages(engine: Engine) -> None:
-    """Celery's SQLAlchemy transport marks a consumed message invisible and never deletes it."""
-    with engine.begin() as connection:
-        connection.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
-
-
 def create_worker(settings: WorkerSettings) -> Celery:
-    engine = create_engine(settings.database_url, poolclass=NullPool, hide_parameters=True)
+    engine = create_unpooled_engine(settings.database_url)
     app = Celery("canoplan", broker=settings.broker_url or f"sqla+{settings.database_url}")
     app.conf.beat_scheduler = "canoplan.worker:ReconnectingScheduler"
     app.conf.worker_cancel_long_running_tasks_on_connection_loss = True

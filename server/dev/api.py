@@ -7,7 +7,7 @@ import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from canoplan.ai.chat_completions import ModelSettings, build_model_client
+from canoplan.ai.chat_completions.client import ModelSettings, build_model_client
 from canoplan.billing.schemas import Store
 from canoplan.main import Clients, create_app
 from dev.database import prepare_dev_database

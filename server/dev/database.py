@@ -5,15 +5,19 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Connection, NullPool, create_engine, make_url, text
+from pydantic_settings import SettingsConfigDict
+from sqlalchemy import Connection, make_url, text
 from sqlalchemy.exc import DBAPIError
 
 from canoplan.config import DatabaseSettings
+from canoplan.database import create_unpooled_engine
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 
 
 class DevDatabaseSettings(DatabaseSettings):
+    model_config = SettingsConfigDict(env_file=None)
+
     database_url: str = "postgresql+psycopg:///canoplan_dev"
     dev_database_name: str | None = None
 
@@ -26,14 +30,14 @@ def get_database_url(database_name: str | None = None) -> str:
 
 def connect_to_maintenance_database(database_url: str) -> Connection:
     url = make_url(database_url).set(database="postgres")
-    return create_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool).connect()
+    return create_unpooled_engine(url).connect().execution_options(isolation_level="AUTOCOMMIT")
 
 
 def quote_database_name(connection: Connection, database_url: str) -> str:
     return connection.dialect.identifier_preparer.quote(str(make_url(database_url).database))
 
 
-def prepare_database(database_url: str) -> None:
+def create_and_migrate_database(database_url: str) -> None:
     """Create the database if it is missing, then apply all migrations.
 
     The API and the worker start together, so an advisory lock serializes them.
@@ -52,11 +56,11 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
 
 
-def prepare_dev_database() -> str:
-    """Prepare the development database and return its URL, or exit with a one-line remedy."""
-    database_url = get_database_url(DevDatabaseSettings().dev_database_name)
+def prepare_dev_database(database_name: str | None = None) -> str:
+    """Prepare the database and return its URL, or exit with a one-line remedy."""
+    database_url = get_database_url(database_name or DevDatabaseSettings().dev_database_name)
     try:
-        prepare_database(database_url)
+        create_and_migrate_database(database_url)
     except DBAPIError as error:
         reason = str(error.orig).splitlines()[0]
         sys.exit(

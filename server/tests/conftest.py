@@ -9,13 +9,15 @@ from canoplan.billing.schemas import Store
 from canoplan.config import Settings
 from canoplan.database import Base
 from canoplan.main import Clients, create_app
-from dev.database import drop_database, get_database_url, prepare_database
+from dev.database import drop_database, prepare_dev_database
 from dev.fake_model import FakeModelClient
 from dev.fake_purchases import FakePurchaseVerifier
 from dev.fake_weather import FakeWeatherProvider
 from dev.inbox import Inbox
 from tests.support.accounts import sign_in
 from tests.support.billing import subscribe
+
+TIMEOUT_SECONDS = 300
 
 hypothesis.settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=list(hypothesis.HealthCheck)
@@ -25,8 +27,7 @@ hypothesis.settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = get_database_url(f"canoplan_test_{uuid4().hex}")
-    prepare_database(url)
+    url = prepare_dev_database(f"canoplan_test_{uuid4().hex}")
     yield url
     drop_database(url)
 
@@ -36,6 +37,15 @@ def database_engine(database_url):
     engine = create_engine(database_url, isolation_level="AUTOCOMMIT", pool_pre_ping=True)
     yield engine
     engine.dispose()
+
+
+@pytest.fixture(autouse=True)
+def extend_timeouts(monkeypatch):
+    """No production timeout may elapse merely because the test machine is slow."""
+    monkeypatch.setattr("canoplan.ai.chat.websocket.FIRST_FRAME_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+    monkeypatch.setattr("canoplan.auth.mail.SMTP_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+    monkeypatch.setattr("canoplan.database.CONNECT_ARGUMENTS", {"connect_timeout": TIMEOUT_SECONDS})
+    monkeypatch.setattr("canoplan.database.POOL_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
 
 
 @pytest.fixture
@@ -55,13 +65,13 @@ async def inbox():
 
 
 @pytest.fixture
-def settings(database_url, database, inbox, tmp_path):
+def settings(database_url, database, inbox, tmp_path_factory):
     return Settings(
         _env_file=None,
         database_url=database_url,
         secret_key="test-secret-key-with-32-characters",
-        photo_directory=tmp_path / "photos",
-        ai_timeout_seconds=300,
+        photo_directory=tmp_path_factory.mktemp("photos"),
+        ai_timeout_seconds=TIMEOUT_SECONDS,
         **inbox.build_mail_settings(),
     )
 

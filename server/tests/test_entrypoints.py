@@ -1,3 +1,4 @@
+import logging
 import subprocess
 import sys
 
@@ -5,13 +6,15 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 
 from canoplan.entrypoints.api import create_production_app
-from dev.database import prepare_dev_database
+from dev.database import get_database_url, prepare_dev_database
 from tests.support.accounts import sign_in
 from tests.support.app_store import write_private_key
 from tests.support.billing import subscribe
 from tests.support.certificate_chain import CertificateChain
 from tests.support.play_store import write_service_account_key
 from tests.support.responses import get_error
+
+URL_LOGGER_NAMES = ["uvicorn.access", "httpx"]
 
 
 @pytest.fixture
@@ -37,6 +40,8 @@ def production_environment(monkeypatch, tmp_path, settings):
         "PLAY_STORE_SERVICE_ACCOUNT_PATH": write_service_account_key(tmp_path, "http://localhost"),
     }
     monkeypatch.chdir(tmp_path)
+    for logger_name in URL_LOGGER_NAMES:
+        monkeypatch.setattr(logging.getLogger(logger_name), "disabled", False)
     for name, value in variables.items():
         monkeypatch.setenv(name, str(value))
 
@@ -57,17 +62,39 @@ async def test_production_refuses_a_fake_purchase(production_environment, inbox)
     [
         ("SECRET_KEY", "", "secret_key"),
         ("SECRET_KEY", "short", "secret_key"),
+        ("SMTP_USERNAME", "canoplan", "requires SMTP_SECURITY"),
+        ("MAIL_SENDER", "Canoplan", "mail_sender"),
+        ("PHOTO_DIRECTORY", "missing", "photo_directory"),
+        ("WEATHER_FORECAST_BASE_URL", "localhost", "forecast_base_url"),
         ("APP_STORE_BUNDLE_ID", "", "bundle_id"),
         ("MODEL_BASE_URL", "http://localhost", "requires MODEL_API_KEY and MODEL_NAME"),
     ],
 )
-async def test_production_refuses_incomplete_settings(
+async def test_production_refuses_incomplete_or_unsafe_settings(
     production_environment, monkeypatch, name, value, expected_message
 ):
     monkeypatch.setenv(name, value)
 
     with pytest.raises(ValueError, match=expected_message):
         create_production_app()
+
+
+@pytest.mark.parametrize("logger_name", URL_LOGGER_NAMES)
+async def test_production_logs_no_urls(production_environment, caplog, logger_name):
+    caplog.set_level(logging.INFO)
+    create_production_app()
+
+    logging.getLogger(logger_name).info("GET /weather?lat=52.5")
+
+    assert "lat=" not in caplog.text
+
+
+def test_dev_entry_ignores_the_production_env_file(monkeypatch, tmp_path):
+    (tmp_path / ".env").write_text("DATABASE_URL=postgresql:///production")
+    monkeypatch.chdir(tmp_path)
+    monkeypatch.delenv("DATABASE_URL", raising=False)
+
+    assert get_database_url().endswith("/canoplan_dev")
 
 
 @pytest.mark.parametrize("module", ["dev", "dev.worker"])

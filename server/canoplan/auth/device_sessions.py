@@ -27,7 +27,7 @@ async def start_device_session(
 ) -> SessionResponse:
     device_session = DeviceSession(id=uuid4(), account_id=account.id)
     session.add(device_session)
-    refresh_token = tokens.generate_refresh_token(device_session.id)
+    refresh_token = tokens.generate_refresh_token(secret_key, device_session.id)
     response = issue_tokens(secret_key, device_session, account, refresh_token)
     await session.commit()
     return response
@@ -37,7 +37,7 @@ async def refresh_device_session(
     session: AsyncSession, secret_key: SecretStr, refresh_token: str
 ) -> SessionResponse:
     """Rotate `refresh_token`. Reuse of an outdated token indicates theft and ends the session."""
-    device_session = await lock_device_session(session, refresh_token)
+    device_session = await lock_device_session(session, secret_key, refresh_token)
     if device_session is None:
         raise InvalidRefreshTokenError("refreshToken is unknown")
     if device_session.account_id is None:
@@ -55,8 +55,10 @@ async def refresh_device_session(
     return response
 
 
-async def end_device_session(session: AsyncSession, refresh_token: str) -> None:
-    device_session = await lock_device_session(session, refresh_token)
+async def end_device_session(
+    session: AsyncSession, secret_key: SecretStr, refresh_token: str
+) -> None:
+    device_session = await lock_device_session(session, secret_key, refresh_token)
     if device_session is not None:
         await session.delete(device_session)
         await session.commit()
@@ -79,8 +81,10 @@ async def authenticate_access_token(
     return account_id
 
 
-async def lock_device_session(session: AsyncSession, refresh_token: str) -> DeviceSession | None:
-    device_session_id = tokens.parse_device_session_id(refresh_token)
+async def lock_device_session(
+    session: AsyncSession, secret_key: SecretStr, refresh_token: str
+) -> DeviceSession | None:
+    device_session_id = tokens.decode_refresh_token(secret_key, refresh_token)
     if device_session_id is None:
         return None
     return await session.get(DeviceSession, device_session_id, with_for_update=True)

@@ -65,6 +65,8 @@ async def refresh_session(
 
 
 @router.post("/sign-out", status_code=204, responses=describe_errors())
-async def end_session(body: RefreshTokenRequest, session: SessionDependency) -> None:
+async def end_session(
+    body: RefreshTokenRequest, session: SessionDependency, settings: SettingsDependency
+) -> None:
     """End the session and its access tokens. An unknown token succeeds too."""
-    await device_sessions.end_device_session(session, body.refresh_token)
+    await device_sessions.end_device_session(session, settings.secret_key, body.refresh_token)

@@ -1,5 +1,6 @@
 """The formats of access and refresh tokens."""
 
+import hmac
 import secrets
 from datetime import UTC, datetime, timedelta
 from functools import cache
@@ -40,13 +41,19 @@ def decode_access_token(secret_key: SecretStr, access_token: str) -> UUID:
     return UUID(claims["sid"])
 
 
-def generate_refresh_token(device_session_id: UUID) -> str:
-    return f"{device_session_id}.{secrets.token_hex(32)}"
+def sign_device_session_id(secret_key: SecretStr, device_session_id: str) -> str:
+    return compute_keyed_hash(secret_key, "device-session-id", device_session_id)
+
+
+def generate_refresh_token(secret_key: SecretStr, device_session_id: UUID) -> str:
+    """Return `<session id>.<its signature>.<secret>`. Rotation replaces only the secret."""
+    signature = sign_device_session_id(secret_key, str(device_session_id))
+    return f"{device_session_id}.{signature}.{secrets.token_hex(32)}"
 
 
 def derive_next_refresh_token(secret_key: SecretStr, refresh_token: str) -> str:
     """Derive the successor deterministically, so that a repeated refresh gets the same token."""
-    prefix, _, _ = refresh_token.partition(".")
+    prefix, _, _ = refresh_token.rpartition(".")
     return f"{prefix}.{compute_keyed_hash(secret_key, 'next-refresh-token', refresh_token)}"
 
 
@@ -54,8 +61,9 @@ def hash_refresh_token(secret_key: SecretStr, refresh_token: str) -> str:
     return compute_keyed_hash(secret_key, "refresh-token", refresh_token)
 
 
-def parse_device_session_id(refresh_token: str) -> UUID | None:
-    try:
-        return UUID(refresh_token.partition(".")[0])
-    except ValueError:
-        return None
+def decode_refresh_token(secret_key: SecretStr, refresh_token: str) -> UUID | None:
+    """Return the id of the token's device session, or None if its signature is invalid."""
+    device_session_id, _, signature = refresh_token.rpartition(".")[0].partition(".")
+    expected_signature = sign_device_session_id(secret_key, device_session_id)
+    is_signed = hmac.compare_digest(signature.encode(), expected_signature.encode())
+    return UUID(device_session_id) if is_signed else None

@@ -5,7 +5,7 @@ import logging
 import httpx
 from fastapi import FastAPI
 
-from canoplan.ai.chat_completions import ModelSettings, build_model_client
+from canoplan.ai.chat_completions.client import ModelSettings, build_model_client
 from canoplan.billing.app_store import AppStoreVerifier
 from canoplan.billing.app_store_api import AppStoreSettings
 from canoplan.billing.play_store import PlayStoreSettings, PlayStoreVerifier
@@ -32,8 +32,9 @@ def build_purchase_verifiers(http_client: httpx.AsyncClient) -> PurchaseVerifier
 
 def create_production_app() -> FastAPI:
     settings = Settings()
-    # Uvicorn's access log would record coordinates and city searches from query strings.
-    logging.getLogger("uvicorn.access").disabled = True
+    # These loggers record URLs, which hold coordinates, city searches, keys and purchase tokens.
+    for logger_name in ("uvicorn.access", "httpx"):
+        logging.getLogger(logger_name).disabled = True
     http_client = httpx.AsyncClient()
     clients = Clients(
         weather_provider=OpenMeteoClient(WeatherSettings(), http_client),

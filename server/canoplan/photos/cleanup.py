@@ -20,6 +20,10 @@ MAX_STAGED_FILE_AGE_SECONDS = 60 * 60
 
 def run_photo_cleanup_jobs(engine: Engine, photo_directory: Path) -> None:
     """Remove the photos of deleted accounts. A job that fails stays pending for the next run."""
+    # Without the API's staging directory, an absent account directory proves nothing.
+    if not get_staging_directory(photo_directory).is_dir():
+        logger.error("PHOTO_DIRECTORY=%s is not the API's photo directory", photo_directory)
+        return
     with Session(engine) as session:
         account_ids = session.scalars(select(PhotoCleanupJob.account_id)).all()
     for account_id in account_ids:

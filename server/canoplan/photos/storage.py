@@ -62,7 +62,6 @@ async def stage_jpeg(
     """Write `chunks` to a staging file, which is removed if the block fails."""
     path = get_staging_directory(photo_directory) / uuid4().hex
     with translate_storage_failures():
-        await aiofiles.os.makedirs(path.parent, exist_ok=True)
         try:
             yield StagedFile(path, await write_jpeg(path, chunks))
         except BaseException:

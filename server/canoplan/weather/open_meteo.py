@@ -6,10 +6,10 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import httpx
-from pydantic import BaseModel, SecretStr
+from pydantic import BaseModel, PositiveFloat, SecretStr
 from pydantic_settings import SettingsConfigDict
 
-from canoplan.config import EnvironmentSettings
+from canoplan.config import BaseUrl, EnvironmentSettings
 from canoplan.redaction import summarize_failure
 from canoplan.schemas import Language
 from canoplan.weather.provider import WeatherUnavailableError
@@ -33,10 +33,10 @@ FIELDS_BY_DAILY_VARIABLE = {
 class WeatherSettings(EnvironmentSettings):
     model_config = SettingsConfigDict(env_prefix="WEATHER_")
 
-    forecast_base_url: str
-    geocoding_base_url: str
+    forecast_base_url: BaseUrl
+    geocoding_base_url: BaseUrl
     api_key: SecretStr | None = None
-    timeout_seconds: float = 5
+    timeout_seconds: PositiveFloat = 5
 
 
 class ForecastReply(BaseModel):
@@ -44,6 +44,8 @@ class ForecastReply(BaseModel):
 
     def list_days(self) -> list[DailyForecast]:
         """Transpose the parallel arrays of `daily` into one record a day."""
+        if not self.daily.get("time"):
+            raise ValueError("daily.time must not be empty")
         fields = ["date", *FIELDS_BY_DAILY_VARIABLE.values()]
         columns = [self.daily.get(name, []) for name in ["time", *FIELDS_BY_DAILY_VARIABLE]]
         return [
@@ -84,7 +86,7 @@ class OpenMeteoClient:
     async def fetch_forecast(self, latitude: float, longitude: float) -> list[DailyForecast]:
         with translate_failures():
             content = await self._fetch_content(
-                f"{self._settings.forecast_base_url.rstrip('/')}/v1/forecast",
+                f"{self._settings.forecast_base_url}/v1/forecast",
                 latitude=latitude,
                 longitude=longitude,
                 timezone="auto",
@@ -96,7 +98,7 @@ class OpenMeteoClient:
     async def search_locations(self, query: str, language: Language) -> list[Location]:
         with translate_failures():
             content = await self._fetch_content(
-                f"{self._settings.geocoding_base_url.rstrip('/')}/v1/search",
+                f"{self._settings.geocoding_base_url}/v1/search",
                 name=query,
                 count=MAX_LOCATION_COUNT,
                 language=language,

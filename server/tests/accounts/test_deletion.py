@@ -5,7 +5,7 @@ from sqlalchemy import update
 
 from canoplan.auth.models import DeviceSession
 from canoplan.photos.cleanup import run_photo_cleanup_jobs
-from canoplan.worker import delete_expired_rows
+from canoplan.pruning import delete_expired_rows
 from tests.support.accounts import EMAIL, refresh_session, sign_in
 from tests.support.database import dump_database
 from tests.support.photos import build_jpeg_bytes, list_files

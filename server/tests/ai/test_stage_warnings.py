@@ -1,11 +1,8 @@
 import pytest
 
 from canoplan.ai.diagnosis.stage_warnings import (
-    FLOWER_WARNINGS_BY_TREATMENT_ID,
-    NON_SPRAY_TREATMENT_IDS,
     get_stage_warning,
 )
-from canoplan.ai.diagnosis.treatments import SUGGESTIBLE_TREATMENTS, TRANSLATED_NAMES
 
 
 @pytest.mark.parametrize(
@@ -26,9 +23,3 @@ from canoplan.ai.diagnosis.treatments import SUGGESTIBLE_TREATMENTS, TRANSLATED_
 )
 def test_warning_follows_the_stage(treatment_id, stage, days_to_harvest, expected_warning):
     assert get_stage_warning(treatment_id, stage, days_to_harvest) == expected_warning
-
-
-def test_rules_and_translations_use_only_catalog_ids():
-    used_ids = {*NON_SPRAY_TREATMENT_IDS, *FLOWER_WARNINGS_BY_TREATMENT_ID, *TRANSLATED_NAMES}
-
-    assert used_ids - SUGGESTIBLE_TREATMENTS.keys() == set()

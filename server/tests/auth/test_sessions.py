@@ -1,6 +1,7 @@
 import asyncio
 
 import jwt
+import pytest
 from sqlalchemy import func, select, update
 
 from canoplan.auth.models import DeviceSession
@@ -105,3 +106,10 @@ async def test_sign_out_keeps_other_devices_signed_in(client, inbox, session):
     await sign_out(client, session)
 
     assert (await refresh_session(client, other_session)).status_code == 200
+
+
+@pytest.mark.parametrize("send_token", [refresh_session, sign_out])
+async def test_session_id_alone_does_not_end_the_session(client, session, send_token):
+    await send_token(client, {"refreshToken": f"{read_claims(session)['sid']}.a.b"})
+
+    assert (await refresh_session(client, session)).status_code == 200

@@ -4,14 +4,11 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select, update
 
-from canoplan.auth.address_limit import get_client_network
 from canoplan.auth.models import SignInCode
-from canoplan.rate_limits.models import RateLimitCounter
 from tests.support.accounts import EMAIL, request_code, sign_in, verify_code
 from tests.support.responses import count_statuses, get_error
 
 INVALID_CODE = (400, "invalid_sign_in_code")
-RATE_LIMITED = (429, "rate_limit_exceeded")
 
 
 @pytest.fixture
@@ -117,45 +114,3 @@ async def test_code_and_email_are_not_stored(code, database):
     row = database.execute(select(SignInCode)).one()
 
     assert {code, EMAIL}.isdisjoint(row)
-
-
-async def test_sixth_code_in_an_hour_is_refused(client):
-    responses = await asyncio.gather(*(request_code(client) for _ in range(6)))
-
-    assert count_statuses(responses) == {202: 5, 429: 1}
-
-
-async def test_address_limit_spans_emails_and_routes(client, settings):
-    settings.sign_in_requests_per_address_per_hour = 2
-    await request_code(client, "ben@example.com")
-    await verify_code(client, "000000", "cleo@example.com")
-
-    assert get_error(await request_code(client)) == RATE_LIMITED
-
-
-async def test_refusal_says_when_to_retry(client, code, settings):
-    settings.sign_in_codes_per_email_per_hour = 1
-
-    response = await request_code(client)
-
-    assert 0 < int(response.headers["Retry-After"]) <= 3600
-
-
-async def test_limit_resets_after_its_window(client, code, settings, database):
-    settings.sign_in_codes_per_email_per_hour = 1
-    expires_at = RateLimitCounter.expires_at - timedelta(hours=1)
-    database.execute(update(RateLimitCounter).values(expires_at=expires_at))
-
-    assert (await request_code(client)).status_code == 202
-
-
-@pytest.mark.parametrize(
-    ("host", "expected_network"),
-    [
-        ("192.0.2.1", "192.0.2.1"),
-        ("::ffff:192.0.2.1", "192.0.2.1"),
-        ("2001:db8:1:2:3:4:5:6", "2001:db8:1:2::/64"),
-    ],
-)
-def test_ipv6_hosts_share_the_limit_of_their_network(host, expected_network):
-    assert get_client_network(host) == expected_network

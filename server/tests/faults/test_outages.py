@@ -9,6 +9,7 @@ from sqlalchemy import select
 from canoplan.auth.models import SignInCode
 from tests.support.accounts import request_code
 from tests.support.database import disable_database
+from tests.support.logs import list_server_messages
 from tests.support.responses import get_error
 
 
@@ -31,6 +32,14 @@ async def test_api_recovers_from_a_database_outage(client, session, database, da
         assert get_error(await client.get(path)) == (503, "database_unavailable")
 
     assert (await client.get(path)).status_code == 200
+
+
+async def test_database_outage_is_logged(client, database, database_url, caplog):
+    database.close()
+    with disable_database(database_url):
+        await client.get("/health")
+
+    assert list_server_messages(caplog) == ["The database request failed: OperationalError"]
 
 
 async def test_sign_in_recovers_from_an_smtp_outage(client, inbox, settings):

@@ -1,6 +1,7 @@
 import asyncio
 import errno
 import os
+import shutil
 
 from tests.support.http_server import serve_on_loopback
 from tests.support.photos import build_jpeg_bytes, list_files
@@ -47,3 +48,12 @@ async def test_full_disk_is_an_outage_that_leaves_no_file(client, session, setti
 
     assert get_error(response) == (503, "storage_unavailable")
     assert list_files(settings.photo_directory) == []
+
+
+async def test_upload_to_unmounted_storage_is_an_outage(client, session, settings):
+    shutil.rmtree(settings.photo_directory)
+    settings.photo_directory.mkdir()
+
+    response = await client.put("/photos/leaf", content=build_jpeg_bytes())
+
+    assert get_error(response) == (503, "storage_unavailable")

@@ -25,11 +25,21 @@ def test_failing_job_stays_pending_and_blocks_no_other(database, tmp_path):
     database.execute(
         insert(PhotoCleanupJob), [{"account_id": failing_id}, {"account_id": other_id}]
     )
+    (tmp_path / "incoming").mkdir()
     (tmp_path / str(failing_id)).write_text("a file where a directory is expected")
 
     run_photo_cleanup_jobs(database.engine, tmp_path)
 
     assert database.scalars(select(PhotoCleanupJob.account_id)).all() == [failing_id]
+
+
+def test_job_stays_pending_while_the_storage_is_not_mounted(database, tmp_path):
+    account_id = uuid4()
+    database.execute(insert(PhotoCleanupJob).values(account_id=account_id))
+
+    run_photo_cleanup_jobs(database.engine, tmp_path)
+
+    assert database.scalars(select(PhotoCleanupJob.account_id)).all() == [account_id]
 
 
 def test_only_stale_staged_files_are_removed(tmp_path):

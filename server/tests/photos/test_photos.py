@@ -117,6 +117,15 @@ async def test_upload_over_the_quota_is_refused(client, settings):
     assert [path.name for path in list_files(settings.photo_directory)] == ["first.jpg"]
 
 
+async def test_upload_over_the_photo_count_is_refused(client, monkeypatch):
+    monkeypatch.setattr("canoplan.photos.service.MAX_PHOTO_COUNT", 1)
+    await client.put("/photos/first", content=build_jpeg_bytes())
+
+    response = await client.put("/photos/second", content=build_jpeg_bytes())
+
+    assert get_error(response) == (403, "photo_quota_exceeded")
+
+
 async def test_repeated_upload_counts_once_toward_the_quota(client, settings):
     settings.photo_quota_bytes = 100
     await client.put("/photos/leaf", content=build_jpeg_bytes(100))

@@ -1,27 +1,12 @@
 import json
+from contextlib import asynccontextmanager
 from io import BytesIO
 
 from PIL import Image
+from websockets.asyncio.client import connect
 
-GROW_CONTEXT = {
-    "stage": "vegetative",
-    "day": 25,
-    "week": 2,
-    "daysToHarvest": 77,
-    "setting": "indoor",
-    "medium": "soil",
-    "pots": [{"label": "A", "volumeL": 11}],
-    "lamps": [{"watts": 300, "ppf": 810, "heightCm": 50, "dimmerPct": 60}],
-    "recipeWeek": {"recipeName": "Own mix", "doses": [{"product": "Grow", "mlPerL": 2}]},
-    "recentReadings": [{"date": "2026-05-01", "ph": 6.2}],
-}
-CHAT_REQUEST = {
-    "consent": True,
-    "language": "en",
-    "context": GROW_CONTEXT,
-    "history": [],
-    "message": "When do I water?",
-}
+from dev.request_samples import CHAT_REQUEST, GROW_CONTEXT
+from tests.support.http_server import serve_on_loopback
 
 
 def build_image(image_format="JPEG", size=(64, 48), mode="RGB", **save_options):
@@ -37,6 +22,16 @@ def build_pdf(page_count):
 
 async def post_chat(client, **overrides):
     return await client.post("/ai/chat", json=CHAT_REQUEST | overrides)
+
+
+@asynccontextmanager
+async def open_chat_stream(app, client_frame):
+    async with (
+        serve_on_loopback(app) as address,
+        connect(f"ws://{address}/ai/chat/stream", proxy=None, open_timeout=None) as websocket,
+    ):
+        await websocket.send(json.dumps(client_frame))
+        yield websocket
 
 
 async def post_diagnosis(client, photo=None, context=GROW_CONTEXT, **overrides):

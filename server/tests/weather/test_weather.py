@@ -127,7 +127,10 @@ async def test_error_status_is_an_outage(client, source, status_code):
     "reply",
     [
         pytest.param(httpx.Response(200, text='{"daily": {"time": ["2026-'), id="truncated"),
-        pytest.param(httpx.Response(200, json={"daily": DAILY | {"time": []}}), id="uneven arrays"),
+        pytest.param(
+            httpx.Response(200, json={"daily": DAILY | {"weather_code": []}}), id="uneven"
+        ),
+        pytest.param(httpx.Response(200, json={"daily": {}}), id="no days"),
     ],
 )
 async def test_malformed_forecast_is_an_outage(client, source, reply):

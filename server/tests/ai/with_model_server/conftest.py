@@ -2,7 +2,7 @@
 
 import pytest
 
-from canoplan.ai.chat_completions import ChatCompletionsClient
+from canoplan.ai.chat_completions.client import ChatCompletionsClient
 from tests.support.http_server import serve_on_loopback
 from tests.support.model_server import FakeModelServer
 

@@ -1,13 +1,11 @@
 import asyncio
-import json
 import logging
 
 import pytest
-from websockets.asyncio.client import connect
 
-from tests.support.ai import CHAT_REQUEST, GROW_CONTEXT, post_chat
+from dev.request_samples import CHAT_REQUEST, GROW_CONTEXT
+from tests.support.ai import open_chat_stream, post_chat
 from tests.support.database import dump_database
-from tests.support.http_server import serve_on_loopback
 from tests.support.model_server import build_chunk
 
 pytestmark = pytest.mark.usefixtures("premium_session")
@@ -72,9 +70,8 @@ async def test_closing_the_websocket_aborts_the_model_call(app, premium_session,
     model_server.set_stream(build_chunk({"content": "Water"}), ending="stall")
     frame = CHAT_REQUEST | {"accessToken": premium_session["accessToken"]}
 
-    async with serve_on_loopback(app) as address:
-        async with connect(f"ws://{address}/ai/chat/stream", proxy=None) as websocket:
-            await websocket.send(json.dumps(frame))
-            await websocket.recv()
+    async with open_chat_stream(app, frame) as websocket:
+        await websocket.recv()
+        await websocket.close()
 
         assert await asyncio.wait_for(model_server.disconnect_event.wait(), timeout=60)

@@ -3,7 +3,8 @@ import json
 import pytest
 from PIL import ExifTags, Image
 
-from tests.support.ai import GROW_CONTEXT, build_image, post_diagnosis
+from dev.request_samples import GROW_CONTEXT
+from tests.support.ai import build_image, post_diagnosis
 from tests.support.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("premium_session")

@@ -1,18 +1,18 @@
 """A `ModelClient` for any server that implements the Chat Completions protocol."""
 
 import logging
-from base64 import b64encode
 from collections.abc import AsyncGenerator, Iterator
 from contextlib import contextmanager
 
 import openai
-from openai.types.chat import ChatCompletionContentPartParam, ChatCompletionMessageParam
-from pydantic import AliasChoices, BaseModel, Field, SecretStr
+from pydantic import SecretStr
 from pydantic_settings import SettingsConfigDict
 
-from canoplan.ai.errors import InvalidModelOutputError, ModelRefusedError, ModelUnavailableError
-from canoplan.ai.model import ModelClient, ModelOutput, OutputT, Prompt
-from canoplan.config import EnvironmentSettings
+from canoplan.ai.chat_completions.reply import check_reply_is_complete, parse_choices
+from canoplan.ai.chat_completions.request import build_inlined_schema, build_messages
+from canoplan.ai.errors import InvalidModelOutputError, ModelUnavailableError
+from canoplan.ai.model import ModelClient, OutputT, Prompt
+from canoplan.config import BaseUrl, EnvironmentSettings
 from canoplan.redaction import summarize_failure
 
 logger = logging.getLogger(__name__)
@@ -21,70 +21,9 @@ logger = logging.getLogger(__name__)
 class ModelSettings(EnvironmentSettings):
     model_config = SettingsConfigDict(env_prefix="MODEL_")
 
-    base_url: str | None = None
+    base_url: BaseUrl | None = None
     api_key: SecretStr | None = None
     name: str | None = None
-
-
-class ReplyMessage(BaseModel):
-    content: str | None = None
-    refusal: str | None = None
-
-
-class ReplyChoice(BaseModel):
-    message: ReplyMessage | None = Field(None, validation_alias=AliasChoices("message", "delta"))
-    finish_reason: str | None = None
-
-    def extract_text(self) -> str:
-        message = self.message or ReplyMessage()
-        if message.refusal or self.finish_reason == "content_filter":
-            raise ModelRefusedError("the model refused the request")
-        return message.content or ""
-
-
-class Reply(BaseModel):
-    """The parts of a completion or chunk that are read. The `openai` package validates none."""
-
-    choices: list[ReplyChoice]
-
-
-def parse_choices(reply: object) -> list[ReplyChoice]:
-    return Reply.model_validate(reply, from_attributes=True).choices
-
-
-def build_messages(prompt: Prompt) -> list[ChatCompletionMessageParam]:
-    messages: list[ChatCompletionMessageParam] = [
-        {"role": "system", "content": prompt.instructions}
-    ]
-    for role, text in prompt.history:
-        if role == "user":
-            messages.append({"role": "user", "content": text})
-        else:
-            messages.append({"role": "assistant", "content": text})
-    parts: list[ChatCompletionContentPartParam] = [
-        {"type": "text", "text": prompt.serialize_data()}
-    ]
-    for image in prompt.jpeg_images:
-        url = f"data:image/jpeg;base64,{b64encode(image).decode()}"
-        parts.append({"type": "image_url", "image_url": {"url": url}})
-    return [*messages, {"role": "user", "content": parts}]
-
-
-def build_inlined_schema(output_type: type[ModelOutput]) -> dict[str, object]:
-    """Return the JSON schema without `$ref`, which not every server resolves."""
-    schema = output_type.model_json_schema()
-    definitions = schema.pop("$defs", {})
-
-    def inline_references(node: object) -> object:
-        if isinstance(node, list):
-            return [inline_references(item) for item in node]
-        if not isinstance(node, dict):
-            return node
-        if "$ref" in node:
-            return inline_references(definitions[node["$ref"].removeprefix("#/$defs/")])
-        return {key: inline_references(value) for key, value in node.items()}
-
-    return {key: inline_references(value) for key, value in schema.items()}
 
 
 @contextmanager
@@ -135,13 +74,6 @@ class ChatCompletionsClient:
                             text += delta
                             yield delta
         check_reply_is_complete(text, finish_reason)
-
-
-def check_reply_is_complete(text: str, finish_reason: str | None) -> None:
-    if finish_reason != "stop":
-        raise InvalidModelOutputError(f"finish_reason must be 'stop', got {finish_reason!r}")
-    if not text.strip():
-        raise InvalidModelOutputError("the model's reply is empty")
 
 
 def build_model_client(settings: ModelSettings) -> ModelClient | None:
