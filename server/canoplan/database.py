@@ -52,10 +52,16 @@ def create_unpooled_engine(database_url: str | URL) -> Engine:
     )
 
 
+async def get_engine(connection: HTTPConnection) -> AsyncEngine:
+    engine: AsyncEngine = connection.app.state.engine
+    return engine
+
+
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     """Yield a session. Services commit; uncommitted work is rolled back."""
     async with AsyncSession(connection.app.state.engine, expire_on_commit=False) as session:
         yield session
 
 
+EngineDependency = Annotated[AsyncEngine, Depends(get_engine)]
 SessionDependency = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -27,7 +27,10 @@ hypothesis.settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = prepare_dev_database(f"canoplan_test_{uuid4().hex}")
+    try:
+        url = prepare_dev_database(f"canoplan_test_{uuid4().hex}")
+    except SystemExit as error:
+        pytest.exit(str(error), returncode=1)
     yield url
     drop_database(url)
 

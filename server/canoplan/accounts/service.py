@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from canoplan.accounts.models import Account
 from canoplan.auth.errors import AccountDeletedError
@@ -26,9 +26,9 @@ async def get_or_create_account(session: AsyncSession, email: str) -> Account:
     return (await session.scalars(statement)).one()
 
 
-async def lock_account(session: AsyncSession, account_id: UUID) -> None:
+async def lock_account(connection: AsyncConnection | AsyncSession, account_id: UUID) -> None:
     """Serialize the transaction with the account's other writes and with its deletion."""
-    if await session.scalar(LOCK_ACCOUNT_QUERY, {"id": account_id}) is None:
+    if await connection.scalar(LOCK_ACCOUNT_QUERY, {"id": account_id}) is None:
         raise AccountDeletedError
 
 

@@ -6,7 +6,7 @@ from fastapi.responses import Response, StreamingResponse
 from canoplan.auth.dependencies import CurrentAccountId
 from canoplan.auth.errors import AUTHENTICATION_ERRORS
 from canoplan.config import SettingsDependency
-from canoplan.database import SessionDependency
+from canoplan.database import EngineDependency
 from canoplan.errors import NotFoundError, UnsupportedFileTypeError, describe_errors
 from canoplan.photos import service, storage
 from canoplan.photos.errors import (
@@ -34,11 +34,11 @@ async def upload_photo(
     key: PhotoKey,
     request: Request,
     account_id: CurrentAccountId,
-    session: SessionDependency,
+    engine: EngineDependency,
     settings: SettingsDependency,
 ) -> None:
     """Store the raw JPEG body under `key`. A repeated call replaces the photo."""
-    await service.save_photo(session, settings, account_id, key, request.stream())
+    await service.save_photo(engine, settings, account_id, key, request.stream())
 
 
 @router.get(
@@ -71,8 +71,8 @@ async def download_photo(
 async def delete_photo(
     key: PhotoKey,
     account_id: CurrentAccountId,
-    session: SessionDependency,
+    engine: EngineDependency,
     settings: SettingsDependency,
 ) -> None:
     """Remove a photo. An unknown key succeeds too."""
-    await service.remove_photo(session, settings, account_id, key)
+    await service.remove_photo(engine, settings, account_id, key)

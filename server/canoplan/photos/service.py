@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from canoplan.accounts.service import lock_account
 from canoplan.config import Settings
@@ -26,7 +26,7 @@ UPSERT_STATEMENT = insert(Photo).on_conflict_do_update(
 
 
 async def save_photo(
-    session: AsyncSession,
+    engine: AsyncEngine,
     settings: Settings,
     account_id: UUID,
     key: str,
@@ -34,11 +34,13 @@ async def save_photo(
 ) -> None:
     """Store or replace a photo. No database connection is held while `chunks` arrive."""
     path = storage.get_photo_path(settings.photo_directory, account_id, key)
-    async with storage.stage_jpeg(settings.photo_directory, chunks) as staged_file:
+    async with (
+        storage.stage_jpeg(settings.photo_directory, chunks) as staged_file,
+        engine.begin() as connection,
+    ):
         size_bytes = staged_file.size_bytes
         parameters = {"account_id": account_id, "key": key, "size_bytes": size_bytes}
-        await lock_account(session, account_id)
-        connection = await session.connection()
+        await lock_account(connection, account_id)
         other_count, other_bytes = (await connection.execute(USAGE_QUERY, parameters)).one()
         if other_count >= MAX_PHOTO_COUNT or other_bytes + size_bytes > settings.photo_quota_bytes:
             raise PhotoQuotaExceededError(
@@ -47,13 +49,12 @@ async def save_photo(
             )
         await connection.execute(UPSERT_STATEMENT, parameters)
         await storage.publish_file(staged_file, path)
-        await session.commit()
 
 
-async def remove_photo(
-    session: AsyncSession, settings: Settings, account_id: UUID, key: str
-) -> None:
-    await lock_account(session, account_id)
-    await session.execute(delete(Photo).where(Photo.account_id == account_id, Photo.key == key))
-    await storage.remove_file(storage.get_photo_path(settings.photo_directory, account_id, key))
-    await session.commit()
+async def remove_photo(engine: AsyncEngine, settings: Settings, account_id: UUID, key: str) -> None:
+    async with engine.begin() as connection:
+        await lock_account(connection, account_id)
+        await connection.execute(
+            delete(Photo).where(Photo.account_id == account_id, Photo.key == key)
+        )
+        await storage.remove_file(storage.get_photo_path(settings.photo_directory, account_id, key))

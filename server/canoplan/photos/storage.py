@@ -77,9 +77,16 @@ async def write_jpeg(path: Path, chunks: AsyncIterable[bytes]) -> int:
             if size_bytes == 0 and not chunk.startswith(JPEG_SIGNATURE):
                 raise UnsupportedFileTypeError("the request body must be a JPEG image")
             size_bytes += await file.write(chunk)
-        await file.flush()
-        await asyncio.to_thread(os.fsync, file.fileno())
+    await asyncio.to_thread(sync_path, path)
     return size_bytes
+
+
+def sync_path(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 async def merge_chunks(chunks: AsyncIterable[bytes]) -> AsyncIterator[bytearray]:
@@ -97,6 +104,8 @@ async def publish_file(staged_file: StagedFile, path: Path) -> None:
     def move_file() -> None:
         path.parent.mkdir(exist_ok=True)
         staged_file.path.replace(path)
+        # A rename survives a power loss only once its directory is synced.
+        sync_path(path.parent)
 
     await asyncio.to_thread(move_file)
 

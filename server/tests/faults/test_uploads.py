@@ -57,3 +57,15 @@ async def test_upload_to_unmounted_storage_is_an_outage(client, session, setting
     response = await client.put("/photos/leaf", content=build_jpeg_bytes())
 
     assert get_error(response) == (503, "storage_unavailable")
+
+
+async def test_upload_syncs_the_file_and_its_directory(client, session, settings, monkeypatch):
+    synced_inodes = []
+    monkeypatch.setattr(
+        os, "fsync", lambda descriptor: synced_inodes.append(os.fstat(descriptor).st_ino)
+    )
+
+    await client.put("/photos/leaf", content=build_jpeg_bytes())
+
+    [path] = list_files(settings.photo_directory)
+    assert synced_inodes == [path.stat().st_ino, path.parent.stat().st_ino]
