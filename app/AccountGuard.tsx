@@ -4,6 +4,7 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton, ErrorView, LoadingView, Screen } from '@/components/ui';
 import { AccountScopeContext, useAppScope } from '@/contexts/ScopeContext';
+import { SchemaTooNewError } from '@/database/connection';
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { openAccountScope } from '@/services/accountScope';
 
@@ -18,6 +19,7 @@ export function AccountGuard({ accountId, children }: AccountGuardProps) {
   const signOut = useSignOut();
   const {
     data: scope,
+    error,
     isError,
     isPending,
     refetch,
@@ -41,7 +43,11 @@ export function AccountGuard({ accountId, children }: AccountGuardProps) {
       {isError ? (
         <ErrorView
           title={t('errors.database.title')}
-          message={t('errors.database.message')}
+          message={t(
+            error instanceof SchemaTooNewError
+              ? 'errors.database.tooNew'
+              : 'errors.database.message'
+          )}
           onRetry={refetch}
         >
           <AppButton

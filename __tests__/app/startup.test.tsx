@@ -61,3 +61,16 @@ it('hides the splash screen after a failed migration', async () => {
 
   expect(hideSplashScreen).toHaveBeenCalledTimes(1);
 });
+
+it('asks for an update when a newer version migrated the database', async () => {
+  const device = await createDeviceWithGrow();
+  device.scope.database.run(
+    "INSERT INTO __drizzle_migrations (hash, created_at) SELECT '', max(created_at) + 1 FROM __drizzle_migrations"
+  );
+
+  await renderApp(device);
+
+  expect(
+    await screen.findByText(/^A newer version of Canoplan/)
+  ).toBeOnTheScreen();
+});
