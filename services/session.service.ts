@@ -9,7 +9,15 @@ import {
 } from './accountScope';
 import type { Adapters } from './adapters/adapters';
 import { ApiClient } from './api/apiClient';
-import { deleteTokens, readTokens, writeTokens } from './api/tokenStorage';
+import {
+  deleteDeletionTokens,
+  deleteTokens,
+  readDeletionTokens,
+  readTokens,
+  writeDeletionTokens,
+  writeTokens,
+  type SessionTokens,
+} from './api/tokenStorage';
 import { hasErrorCode } from './errors';
 import { getPhotoDirectoryUri } from './photoFile.service';
 import { cancelReminders } from './reminder.service';
@@ -25,7 +33,7 @@ export function createAppScope(adapters: Adapters): AppScope {
   return { adapters, api };
 }
 
-/** Loads the stored session without the network. */
+/** Loads the stored session without waiting for the network. */
 export async function restoreSession(adapters: Adapters): Promise<void> {
   await useSessionStore.persist.rehydrate();
   if (!useSessionStore.persist.hasHydrated())
@@ -39,8 +47,11 @@ export async function restoreSession(adapters: Adapters): Promise<void> {
     (await readTokens(adapters.secureStorage)) !== null;
   if (!isSignedIn) await endSession(adapters);
   // A failed erasure must not block the start; the next one repeats it.
-  await eraseObsoleteData(adapters).catch(error =>
-    adapters.crashReporter.reportError(error)
+  await deleteTemporaryFiles(adapters.fileStorage)
+    .then(() => eraseDeletedAccounts(adapters))
+    .catch(error => adapters.crashReporter.reportError(error));
+  void resolveUnconfirmedDeletion(createAppScope(adapters)).catch(
+    () => undefined
   );
 }
 
@@ -78,29 +89,55 @@ async function endSession(adapters: Adapters): Promise<void> {
   if (account) await adapters.databaseStorage.closeDatabase(account.id);
 }
 
-export async function signOut({ adapters, api }: AppScope): Promise<void> {
+async function postRefreshToken(
+  api: ApiClient,
+  url: '/auth/refresh' | '/auth/sign-out',
+  { refreshToken }: SessionTokens
+): Promise<void> {
+  const data: ApiSchemas['RefreshTokenRequest'] = { refreshToken };
+  await api.sendAnonymousRequest({ method: 'POST', url, data });
+}
+
+/**
+ * Asks the server whether the deletion request of a signed-out account took
+ * effect. Without an answer it rejects, and the next start asks again.
+ */
+async function resolveUnconfirmedDeletion({
+  adapters,
+  api,
+}: AppScope): Promise<void> {
+  const tokens = await readDeletionTokens(adapters.secureStorage);
+  if (!tokens || tokens.accountId === useSessionStore.getState().account?.id)
+    return;
+  try {
+    await postRefreshToken(api, '/auth/refresh', tokens);
+    await postRefreshToken(api, '/auth/sign-out', tokens);
+  } catch (error) {
+    if (hasErrorCode(error, 'account_deleted'))
+      return endDeletedSession(adapters, tokens.accountId);
+    if (!hasErrorCode(error, 'invalid_refresh_token')) throw error;
+  }
+  await deleteDeletionTokens(adapters.secureStorage);
+}
+
+export async function signOut(scope: AppScope): Promise<void> {
+  const { adapters, api } = scope;
   const tokens = await readTokens(adapters.secureStorage);
   await endSession(adapters);
   await deleteTemporaryFiles(adapters.fileStorage);
   if (!tokens) return;
-  const data: ApiSchemas['RefreshTokenRequest'] = {
-    refreshToken: tokens.refreshToken,
-  };
-  // Signing out works offline: the token is already deleted here and expires on the server.
-  void api
-    .sendAnonymousRequest({ method: 'POST', url: '/auth/sign-out', data })
+  // Signing out works offline, since the token expires on the server. An ended session cannot report a deletion.
+  void resolveUnconfirmedDeletion(scope)
+    .then(() => postRefreshToken(api, '/auth/sign-out', tokens))
     .catch(() => undefined);
 }
 
-/**
- * Erases temporary files and the data of deleted accounts. Every step is repeatable,
- * and an id is dropped last, so the next start finishes an interrupted erasure.
- */
-async function eraseObsoleteData({
+/** Every step is repeatable, and an id is dropped last, so the next start finishes an interrupted erasure. */
+async function eraseDeletedAccounts({
   databaseStorage,
   fileStorage,
+  secureStorage,
 }: Adapters): Promise<void> {
-  await deleteTemporaryFiles(fileStorage);
   for (const accountId of useSessionStore.getState().deletedAccountIds) {
     await databaseStorage.deleteDatabase(accountId);
     await fileStorage.deleteDirectory(
@@ -109,6 +146,8 @@ async function eraseObsoleteData({
     await Promise.all(
       ACCOUNT_STORES.map(store => store.eraseAccount(accountId))
     );
+    if ((await readDeletionTokens(secureStorage))?.accountId === accountId)
+      await deleteDeletionTokens(secureStorage);
     await useSessionStore.setState(({ deletedAccountIds }) => ({
       deletedAccountIds: deletedAccountIds.filter(id => id !== accountId),
     }));
@@ -122,9 +161,11 @@ async function endDeletedSession(
   await useSessionStore.setState(({ deletedAccountIds }) => ({
     deletedAccountIds: [...deletedAccountIds, accountId],
   }));
-  if (useSessionStore.getState().account?.id === accountId)
+  if (useSessionStore.getState().account?.id === accountId) {
     await endSession(adapters);
-  await eraseObsoleteData(adapters);
+    await deleteTemporaryFiles(adapters.fileStorage);
+  }
+  await eraseDeletedAccounts(adapters);
 }
 
 /** Erases local data only after the server confirms the deletion. */
@@ -133,6 +174,8 @@ export async function deleteAccount({
   api,
   accountId,
 }: AccountScope): Promise<void> {
+  const tokens = await readTokens(adapters.secureStorage);
+  if (tokens) await writeDeletionTokens(adapters.secureStorage, tokens);
   try {
     await api.sendRequest({ method: 'DELETE', url: '/account' });
   } catch (error) {

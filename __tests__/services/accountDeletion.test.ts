@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { listGrowSummaries } from '@/database/grow.repository';
 import { openAccountScope } from '@/services/accountScope';
-import { readTokens } from '@/services/api/tokenStorage';
+import { readDeletionTokens, readTokens } from '@/services/api/tokenStorage';
 import { exportBackup } from '@/services/backup/export.service';
 import { refreshEntitlement } from '@/services/billing.service';
 import { rebuildReminders } from '@/services/reminder.service';
@@ -106,6 +107,51 @@ describe('after a lost response', () => {
     await refreshEntitlement(device.scope);
 
     await expectErasedAccount();
+  });
+});
+
+describe('after a lost response and a sign-out', () => {
+  const refuseRefresh = () => buildErrorResponse(401, 'account_deleted');
+
+  async function signOutOffline() {
+    device.server.setRoute('POST /auth/refresh', dropResponse);
+    await signOut(device.scope);
+    await waitFor(() =>
+      expect(device.server.listRequests('POST /auth/refresh')).toHaveLength(1)
+    );
+  }
+
+  beforeEach(async () => {
+    device.server.setRoute('DELETE /account', dropResponse);
+    await deleteAccount(device.scope).catch(() => undefined);
+  });
+
+  it('finishes at once', async () => {
+    device.server.setRoute('POST /auth/refresh', refuseRefresh);
+
+    await signOut(device.scope);
+
+    await waitFor(expectErasedAccount);
+  });
+
+  it('finishes at the next start when the sign-out was offline', async () => {
+    await signOutOffline();
+    device.server.setRoute('POST /auth/refresh', refuseRefresh);
+
+    await restoreSession(device.adapters);
+
+    await waitFor(expectErasedAccount);
+  });
+
+  it('keeps the data and no token when the account still exists', async () => {
+    const expectedData = await readAccountData(device.scope);
+
+    await signOut(device.scope);
+
+    await waitFor(async () =>
+      expect(await readDeletionTokens(device.adapters.secureStorage)).toBeNull()
+    );
+    expect(await readAccountData(await reopenAccount())).toEqual(expectedData);
   });
 });
 

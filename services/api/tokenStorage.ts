@@ -8,12 +8,20 @@ export interface SessionTokens {
 }
 
 const TOKENS_KEY = 'session-tokens';
+const DELETION_TOKENS_KEY = 'deletion-tokens';
 
-export async function readTokens(
+async function readStoredTokens(
+  storage: SecureStorage,
+  key: string
+): Promise<SessionTokens | null> {
+  const json = await storage.getItem(key);
+  return json === null ? null : JSON.parse(json);
+}
+
+export function readTokens(
   storage: SecureStorage
 ): Promise<SessionTokens | null> {
-  const json = await storage.getItem(TOKENS_KEY);
-  return json === null ? null : JSON.parse(json);
+  return readStoredTokens(storage, TOKENS_KEY);
 }
 
 export function writeTokens(
@@ -30,4 +38,22 @@ export function writeTokens(
 
 export function deleteTokens(storage: SecureStorage): Promise<void> {
   return storage.removeItem(TOKENS_KEY);
+}
+
+/** The tokens of the session that last requested its account's deletion. They outlast a sign-out. */
+export function readDeletionTokens(
+  storage: SecureStorage
+): Promise<SessionTokens | null> {
+  return readStoredTokens(storage, DELETION_TOKENS_KEY);
+}
+
+export function writeDeletionTokens(
+  storage: SecureStorage,
+  tokens: SessionTokens
+): Promise<void> {
+  return storage.setItem(DELETION_TOKENS_KEY, JSON.stringify(tokens));
+}
+
+export function deleteDeletionTokens(storage: SecureStorage): Promise<void> {
+  return storage.removeItem(DELETION_TOKENS_KEY);
 }
