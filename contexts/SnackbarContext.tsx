@@ -10,6 +10,7 @@ import {
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useOverlayStore } from '@/stores/overlay.store';
 import { useSessionStore } from '@/stores/session.store';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
@@ -47,6 +48,15 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
       useSessionStore.subscribe((session, previousSession) => {
         if (session.account?.id !== previousSession.account?.id)
           setMessage(null);
+      }),
+    []
+  );
+
+  // An earlier message would cover the controls of a sheet that opens.
+  useEffect(
+    () =>
+      useOverlayStore.subscribe(({ overlayIds }, previous) => {
+        if (overlayIds.length > previous.overlayIds.length) setMessage(null);
       }),
     []
   );

@@ -27,6 +27,7 @@ export function findGrowState(
   };
 }
 
+/** Active grows are in order of creation, and finished grows newest first. */
 export function groupGrowIds(
   database: Database,
   today: LocalDate
@@ -35,6 +36,7 @@ export function groupGrowIds(
   for (const grow of listGrowSummaries(database)) {
     growIds[isGrowFinished(grow, today) ? 'finished' : 'active'].push(grow.id);
   }
+  growIds.finished.reverse();
   return growIds;
 }
 

@@ -16,7 +16,6 @@ async function createGrowWithPhoto(app: AppDriver): Promise<void> {
   await app.fillField('Name', 'Tent');
   await app.pressControl('Create grow');
   await app.pressControl('Photos', 'tab');
-  await app.pressControl('Add photo');
   await pickPhoto(app, await createGeotaggedJpeg(app.page));
   await app.pressControl('Save entry');
   await expect(app.getControl(/^Photo from/)).toBeVisible();

@@ -6,12 +6,13 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
-import { FONTS } from './typography';
+import { FONTS, TEXT_STYLES } from './typography';
 
 export interface AppTheme {
   isDark: boolean;
   colors: ThemeColors;
   paper: MD3Theme;
+  datePicker: MD3Theme;
   navigation: NavigationTheme;
 }
 
@@ -55,9 +56,9 @@ function buildPaperTheme(base: MD3Theme, colors: ThemeColors): MD3Theme {
       onSurfaceVariant: colors.muted,
       outline: colors.fieldBorder,
       outlineVariant: colors.border,
-      inverseSurface: colors.hero,
-      inverseOnSurface: colors.onHero,
-      inversePrimary: colors.accent,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.page,
+      inversePrimary: colors.snackbarAction,
       backdrop: colors.backdrop,
       elevation: {
         level0: 'transparent',
@@ -71,11 +72,27 @@ function buildPaperTheme(base: MD3Theme, colors: ThemeColors): MD3Theme {
   };
 }
 
+/** The date picker sets its days in `bodySmall`, and its month in a translucent `onSurfaceVariant`. */
+function buildDatePickerTheme(paper: MD3Theme): MD3Theme {
+  const { fonts, colors } = paper;
+  return {
+    ...paper,
+    fonts: {
+      ...fonts,
+      bodySmall: { ...fonts.bodySmall, ...TEXT_STYLES.body },
+      titleSmall: { ...fonts.titleSmall, ...TEXT_STYLES.section },
+    },
+    colors: { ...colors, onSurfaceVariant: colors.onSurface },
+  };
+}
+
 function buildTheme(base: MD3Theme, colors: ThemeColors): AppTheme {
+  const paper = buildPaperTheme(base, colors);
   return {
     isDark: base.dark,
     colors,
-    paper: buildPaperTheme(base, colors),
+    paper,
+    datePicker: buildDatePickerTheme(paper),
     navigation: {
       dark: base.dark,
       colors: {

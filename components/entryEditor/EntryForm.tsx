@@ -150,7 +150,10 @@ export function EntryForm({ context, preset }: EntryFormProps) {
               </Row>
             </Card>
           )}
-          <PhotoField storedPhotos={storedPhotos} />
+          <PhotoField
+            storedPhotos={storedPhotos}
+            isSheetInitiallyOpen={!batch && preset.type === 'photo'}
+          />
           <ControlledTextField
             multiline
             isLabelHidden

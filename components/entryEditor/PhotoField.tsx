@@ -48,9 +48,13 @@ function RemovableTile({ index, onRemove, children }: RemovableTileProps) {
 
 interface PhotoFieldProps {
   storedPhotos: Photo[];
+  isSheetInitiallyOpen: boolean;
 }
 
-export function PhotoField({ storedPhotos }: PhotoFieldProps) {
+export function PhotoField({
+  storedPhotos,
+  isSheetInitiallyOpen,
+}: PhotoFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const scope = useAppScope();
@@ -63,7 +67,7 @@ export function PhotoField({ storedPhotos }: PhotoFieldProps) {
     control,
     name: 'removedPhotoIds',
   });
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(isSheetInitiallyOpen);
   const keptPhotos = storedPhotos.filter(
     photo => !removedIds.value.includes(photo.id)
   );

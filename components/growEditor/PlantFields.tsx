@@ -92,6 +92,7 @@ export function PlantFields() {
       />
       <ChoiceField
         label={t('growEditor.photoperiod')}
+        hint={t(`growEditor.photoperiodHints.${photoperiod}`)}
         options={PHOTOPERIODS}
         getLabel={option => t(`common.photoperiods.${option}`)}
         value={photoperiod}

@@ -18,6 +18,7 @@ import { isPotPresent } from '@/domain/room';
 import { useGrowLabels } from '@/hooks/grows/useGrowLabels';
 import { useDayPlan } from '@/hooks/today/useDayPlan';
 import { joinDetails } from '@/locales/formatter';
+import { SPACING } from '@/theme/metrics';
 import { STAGE_TONES } from '@/theme/stageTones';
 import { GrowCover } from './GrowCover';
 import { StageProgressBar } from './StageProgressBar';
@@ -74,13 +75,13 @@ export function GrowCard({ state, onPress }: GrowCardProps) {
         color={STAGE_TONES[stage]}
         trackColor="border"
       />
-      <Row gap="md" justify="space-between">
+      <Row wrap justify="space-between" style={styles.footer}>
         <AppText variant="caption" color="muted">
           {labels.nextMilestone}
         </AppText>
         {stage === 'finished' && <DryWeightLabel growId={grow.id} />}
         {openTaskCount > 0 && (
-          <AppText variant="label" align="right">
+          <AppText variant="label">
             {t('grows.tasksLeft', { count: openTaskCount })}
           </AppText>
         )}
@@ -92,4 +93,7 @@ export function GrowCard({ state, onPress }: GrowCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: 2, paddingTop: 4 } });
+const styles = StyleSheet.create({
+  summary: { gap: 2, paddingTop: 4 },
+  footer: { columnGap: SPACING.md },
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Icon,
@@ -12,7 +12,8 @@ import type { CalendarMark } from '@/domain/calendar';
 import type { LocalDate } from '@/domain/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
+import type { Tone } from '@/theme/colors';
+import { CONTROL_HEIGHT, RADIUS } from '@/theme/metrics';
 
 export const MARK_APPEARANCE: Record<CalendarMark, IconChipProps> = {
   water: { icon: 'water', tone: 'blue' },
@@ -26,6 +27,8 @@ interface CalendarDayProps {
   date: LocalDate;
   /** Undefined for a day outside the grow. */
   marks: CalendarMark[] | undefined;
+  /** The band behind the number: the stage's tone, and whether the band starts or ends here. */
+  band: { tone: Tone; isStart: boolean; isEnd: boolean } | null;
   isToday: boolean;
   onPress: () => void;
 }
@@ -33,6 +36,7 @@ interface CalendarDayProps {
 export function CalendarDay({
   date,
   marks,
+  band,
   isToday,
   onPress,
 }: CalendarDayProps) {
@@ -47,24 +51,36 @@ export function CalendarDay({
       )}
       isDisabled={!marks}
       onPress={onPress}
-      style={[
-        styles.day,
-        isToday && {
-          backgroundColor: colors.primaryTint,
-          borderColor: colors.primary,
-        },
-      ]}
+      style={styles.day}
     >
-      <AppText variant={isToday ? 'bodyStrong' : 'body'}>
-        {formatDate(date, 'dayOfMonth')}
-      </AppText>
+      <View
+        style={[
+          band && { backgroundColor: colors[`${band.tone}Tint`] },
+          band?.isStart && styles.bandStart,
+          band?.isEnd && styles.bandEnd,
+        ]}
+      >
+        <View
+          style={[
+            styles.number,
+            isToday && { backgroundColor: colors.primary },
+          ]}
+        >
+          <AppText
+            variant={isToday ? 'bodyStrong' : 'body'}
+            color={isToday ? 'onPrimary' : 'text'}
+          >
+            {formatDate(date, 'dayOfMonth')}
+          </AppText>
+        </View>
+      </View>
       <Row wrap justify="center">
         {marks?.map(mark => (
           <Icon
             key={mark}
             name={MARK_APPEARANCE[mark].icon}
             color={MARK_APPEARANCE[mark].tone}
-            size={11}
+            size={12}
           />
         ))}
       </Row>
@@ -73,12 +89,18 @@ export function CalendarDay({
 }
 
 const styles = StyleSheet.create({
-  day: {
+  day: { gap: 2, minHeight: CONTROL_HEIGHT },
+  bandStart: {
+    borderTopLeftRadius: RADIUS.card,
+    borderBottomLeftRadius: RADIUS.card,
+  },
+  bandEnd: {
+    borderTopRightRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  number: {
     alignItems: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    paddingTop: SPACING.xs,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: 'transparent',
+    paddingVertical: 3,
+    borderRadius: RADIUS.card,
   },
 });

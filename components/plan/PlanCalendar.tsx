@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Column, Icon, Row } from '@/components/ui';
+import { AppText, Card, Column, Icon, Row, StatusChip } from '@/components/ui';
 import { CALENDAR_MARKS, listMonthWeeks } from '@/domain/calendar';
 import type { GrowState } from '@/domain/dayPlan';
 import {
@@ -10,10 +10,11 @@ import {
   getMonthStart,
   type LocalDate,
 } from '@/domain/localDate';
-import { resolveStagePlan } from '@/domain/progress';
+import { getStageAtDate, resolveStagePlan } from '@/domain/progress';
 import { useCalendarMarks } from '@/hooks/plan/useCalendarMarks';
 import { useToday } from '@/hooks/useToday';
 import { SPACING } from '@/theme/metrics';
+import { STAGE_TONES } from '@/theme/stageTones';
 import { CalendarDay, MARK_APPEARANCE } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 
@@ -25,26 +26,39 @@ interface PlanCalendarProps {
 export function PlanCalendar({ state, onSelectDate }: PlanCalendarProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const { germination: startDate, finished: endDate } = resolveStagePlan(
-    state.grow,
-    today
-  );
+  const stagePlan = resolveStagePlan(state.grow, today);
+  const { germination: startDate, finished: endDate } = stagePlan;
   const [monthStart, setMonthStart] = useState(() =>
     getMonthStart(getEarlierDate(getLaterDate(today, startDate), endDate))
   );
   const marksByDate = useCalendarMarks(state, monthStart);
+  const weeks = listMonthWeeks(monthStart).map(dates =>
+    dates.map(date => ({
+      date,
+      stage:
+        date && marksByDate.has(date) ? getStageAtDate(stagePlan, date) : null,
+    }))
+  );
+  const monthStages = new Set(weeks.flat().flatMap(({ stage }) => stage ?? []));
 
   return (
     <Card gap="none" style={styles.card}>
       <CalendarHeader monthStart={monthStart} onChangeMonth={setMonthStart} />
-      {listMonthWeeks(monthStart).map((week, weekIndex) => (
-        <Row key={weekIndex} align="flex-start" style={styles.week}>
-          {week.map((date, weekdayIndex) => (
+      {weeks.map((week, weekIndex) => (
+        <Row key={weekIndex} align="flex-start">
+          {week.map(({ date, stage }, weekdayIndex) => (
             <Column key={weekdayIndex} fill>
               {date && (
                 <CalendarDay
                   date={date}
                   marks={marksByDate.get(date)}
+                  band={
+                    stage && {
+                      tone: STAGE_TONES[stage],
+                      isStart: week[weekdayIndex - 1]?.stage !== stage,
+                      isEnd: week[weekdayIndex + 1]?.stage !== stage,
+                    }
+                  }
                   isToday={date === today}
                   onPress={() => onSelectDate(date)}
                 />
@@ -53,6 +67,15 @@ export function PlanCalendar({ state, onSelectDate }: PlanCalendarProps) {
           ))}
         </Row>
       ))}
+      <Row wrap gap="xs" justify="center" style={styles.stages}>
+        {[...monthStages].map(stage => (
+          <StatusChip
+            key={stage}
+            tone={STAGE_TONES[stage]}
+            label={t(`common.stages.${stage}`)}
+          />
+        ))}
+      </Row>
       <Row wrap justify="center" style={styles.legend}>
         {CALENDAR_MARKS.map(mark => (
           <Row key={mark} gap="xs">
@@ -73,6 +96,6 @@ export function PlanCalendar({ state, onSelectDate }: PlanCalendarProps) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
-  week: { marginVertical: 1 },
+  stages: { paddingTop: SPACING.xs },
   legend: { columnGap: SPACING.md, rowGap: SPACING.xs, paddingTop: SPACING.sm },
 });

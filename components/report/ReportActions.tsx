@@ -9,9 +9,11 @@ import { useRepeatGrow } from '@/hooks/harvest/useRepeatGrow';
 
 interface ReportActionsProps {
   state: GrowState;
+  /** False while another button on the screen is the next step. */
+  isPrimary: boolean;
 }
 
-export function ReportActions({ state }: ReportActionsProps) {
+export function ReportActions({ state, isPrimary }: ReportActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const repeatGrow = useRepeatGrow(state);
@@ -30,6 +32,7 @@ export function ReportActions({ state }: ReportActionsProps) {
         <WriteGuard>
           <AppButton
             fill
+            variant={isPrimary ? 'primary' : 'tonal'}
             icon="repeat-outline"
             label={t('harvest.repeat.action')}
             onPress={repeatGrow}

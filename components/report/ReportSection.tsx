@@ -44,7 +44,7 @@ function ReportContent({ report }: ReportContentProps) {
         <NutrientCard mlByProduct={report.nutrientMlByProduct} />
         <CostCard growId={state.grow.id} figures={figures} />
       </ScrollBody>
-      <ReportActions state={state} />
+      <ReportActions state={state} isPrimary={figures.dryWeightG !== null} />
     </>
   );
 }

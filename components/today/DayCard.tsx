@@ -67,12 +67,9 @@ export function DayCard({
       {isToday && (
         <AdviceSection key={grow.id} state={state} dayPlan={dayPlan} />
       )}
-      {(stage === 'drying' || stage === 'curing') && (
-        <HarvestCard growId={grow.id} />
-      )}
       {watering ? (
         <WateringCard
-          growId={grow.id}
+          grow={grow}
           watering={watering}
           stage={stage}
           date={date}
@@ -86,6 +83,9 @@ export function DayCard({
         />
       )}
       <TargetSection grow={grow} dayPlan={dayPlan} />
+      {(stage === 'drying' || stage === 'curing') && (
+        <HarvestCard growId={grow.id} />
+      )}
       <OutdoorSection grow={grow} dayPlan={dayPlan} />
       <Row gap="sm" wrap>
         <LogButton growId={grow.id} date={date} />

@@ -17,10 +17,11 @@ import { joinDetails } from '@/locales/formatter';
 interface FeedMixProps {
   watering: WateringPlan;
   stage: Stage;
+  hasRecipe: boolean;
 }
 
 /** What goes into the can: litres where pots differ, each product's dose, and the targets. */
-export function FeedMix({ watering, stage }: FeedMixProps) {
+export function FeedMix({ watering, stage, hasRecipe }: FeedMixProps) {
   const { t } = useTranslation();
   const { formatValue, formatQuantity, formatReading, getUnitSymbol } =
     useFormatter();
@@ -105,7 +106,7 @@ export function FeedMix({ watering, stage }: FeedMixProps) {
       </Row>
       {feed.kind !== 'recipe' && (
         <AppText variant="caption" color="muted">
-          {t(`today.mix.kinds.${feed.kind}`)}
+          {t(`today.mix.kinds.${hasRecipe ? feed.kind : 'noRecipe'}`)}
         </AppText>
       )}
       {stage === 'seedling' && (

@@ -11,6 +11,7 @@ import {
   Row,
   ValueText,
 } from '@/components/ui';
+import type { Grow } from '@/domain/grow';
 import type { LocalDate } from '@/domain/localDate';
 import type { Stage } from '@/domain/stage';
 import { getWaterRangeL, type WateringPlan } from '@/domain/watering';
@@ -23,14 +24,14 @@ import { StillWetButton } from './StillWetButton';
 import { TASK_APPEARANCE } from './taskAppearance';
 
 interface WateringCardProps {
-  growId: string;
+  grow: Grow;
   watering: WateringPlan;
   stage: Stage;
   date: LocalDate;
 }
 
 export function WateringCard({
-  growId,
+  grow,
   watering,
   stage,
   date,
@@ -44,7 +45,7 @@ export function WateringCard({
     getUnitSymbol,
   } = useFormatter();
   const today = useToday();
-  const logWatering = useLogDueWatering(growId, watering);
+  const logWatering = useLogDueWatering(grow.id, watering);
   const { status, pots, lastWateredOn, nextDueDate } = watering;
   const action = watering.feed.doses.length > 0 ? 'feed' : 'water';
   const isToday = date === today;
@@ -106,7 +107,11 @@ export function WateringCard({
           />
         </Row>
         <Divider bold />
-        <FeedMix watering={watering} stage={stage} />
+        <FeedMix
+          watering={watering}
+          stage={stage}
+          hasRecipe={grow.recipe !== null}
+        />
         {canLog && (
           <Row gap="sm" wrap>
             <AppButton

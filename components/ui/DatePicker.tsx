@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
+import { useAppTheme } from '@/contexts/AppThemeContext';
 import {
   parseLocalDate,
   toLocalDate,
@@ -27,24 +29,27 @@ export function DatePicker({
   onChange,
   onClose,
 }: DatePickerProps) {
+  const { datePicker } = useAppTheme();
   return (
     // The year list is virtualized, so it must not be inside a scroll view.
     <Sheet layout="static" title={label} onClose={onClose}>
       <Card style={styles.card}>
-        <Calendar
-          mode="single"
-          locale={useLanguage()}
-          date={parseLocalDate(value)}
-          validRange={{
-            ...(minDate && { startDate: parseLocalDate(minDate) }),
-            ...(maxDate && { endDate: parseLocalDate(maxDate) }),
-          }}
-          startWeekOnMonday
-          onChange={({ date }) => {
-            onClose();
-            if (date) onChange(toLocalDate(date));
-          }}
-        />
+        <ThemeProvider theme={datePicker}>
+          <Calendar
+            mode="single"
+            locale={useLanguage()}
+            date={parseLocalDate(value)}
+            validRange={{
+              ...(minDate && { startDate: parseLocalDate(minDate) }),
+              ...(maxDate && { endDate: parseLocalDate(maxDate) }),
+            }}
+            startWeekOnMonday
+            onChange={({ date }) => {
+              onClose();
+              if (date) onChange(toLocalDate(date));
+            }}
+          />
+        </ThemeProvider>
       </Card>
     </Sheet>
   );

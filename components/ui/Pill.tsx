@@ -19,6 +19,8 @@ interface PillProps extends LabelledAction {
   role?: 'radio' | 'checkbox' | 'tab' | 'button';
   icon?: IconName | undefined;
   badge?: PillBadge | undefined;
+  /** Takes its side padding from the free width of its row. */
+  fill?: boolean;
 }
 
 export function Pill({
@@ -28,6 +30,7 @@ export function Pill({
   role = 'checkbox',
   icon,
   badge,
+  fill = false,
 }: PillProps) {
   const styles = useStyles(buildStyles);
   const color = isSelected ? 'onPrimary' : 'muted';
@@ -42,12 +45,16 @@ export function Pill({
       role={role}
       aria-label={hasBadge ? `${label}, ${badge.label}` : label}
       onPress={onPress}
-      style={[styles.target, role === 'tab' && styles.tab]}
+      style={[styles.target, role === 'tab' && styles.tab, fill && styles.fill]}
     >
       <Row
         gap="xs"
         justify="center"
-        style={[styles.pill, isSelected && styles.selected]}
+        style={[
+          styles.pill,
+          fill && styles.fillPill,
+          isSelected && styles.selected,
+        ]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText
@@ -75,8 +82,8 @@ export interface PillGroupProps<Value> {
   onChange: (value: Value) => void;
   getLabel: (value: Value) => string;
   getBadge?: (value: Value) => PillBadge;
-  /** `tabs` scrolls sideways across the full screen width; `choices` wraps. */
-  layout?: 'choices' | 'tabs';
+  /** `choices` wraps, `tabs` scrolls sideways, and `filledTabs` first shares the screen's width. */
+  layout?: 'choices' | 'tabs' | 'filledTabs';
 }
 
 export function PillGroup<Value>({
@@ -91,7 +98,8 @@ export function PillGroup<Value>({
   const pills = options.map((option, index) => (
     <Pill
       key={index}
-      role={layout === 'tabs' ? 'tab' : 'radio'}
+      role={layout === 'choices' ? 'radio' : 'tab'}
+      fill={layout === 'filledTabs'}
       label={getLabel(option)}
       badge={getBadge?.(option)}
       isSelected={option === value}
@@ -146,8 +154,15 @@ const buildStyles = (colors: ThemeColors) =>
       borderColor: colors.border,
       backgroundColor: colors.card,
     },
+    fill: { flexGrow: 1 },
+    fillPill: { paddingHorizontal: SPACING.sm },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
     choices: { columnGap: 6 },
     scroller: { flexGrow: 0, flexShrink: 0 },
-    tabs: { gap: 6, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+    tabs: {
+      flexGrow: 1,
+      gap: 6,
+      paddingHorizontal: SPACING.lg,
+      paddingBottom: SPACING.xs,
+    },
   });

@@ -1,12 +1,15 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '@/contexts/AppThemeContext';
 import { OverlayPortal } from '@/contexts/OverlayPortal';
 import type { ThemeColors } from '@/theme/colors';
@@ -42,7 +45,7 @@ export function Sheet({
   const keyboardHeight = useKeyboardState(state => state.height);
   const insets = useSafeAreaInsets();
   // On iOS, Paper's surface applies no flex style to its content, so the bound must be a height.
-  const maxHeight = useSafeAreaFrame().height - insets.top - SPACING.xl;
+  const maxHeight = useWindowDimensions().height - insets.top - SPACING.xl;
   const isFullHeight = layout === 'list' || layout === 'form';
 
   useEffect(() => Keyboard.dismiss(), []);
@@ -63,7 +66,7 @@ export function Sheet({
         ]}
       >
         <Row gap="sm" justify="space-between" style={styles.header}>
-          <AppText variant="section" role="heading">
+          <AppText variant="section" role="heading" numberOfLines={2}>
             {title}
           </AppText>
           <AppIconButton

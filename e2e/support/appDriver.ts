@@ -54,6 +54,12 @@ export class AppDriver {
     await this.getControl(label, 'textbox').fill(text);
   }
 
+  async scrollToHeading(name: string): Promise<void> {
+    await this.getControl(name, 'heading').evaluate(element =>
+      element.scrollIntoView()
+    );
+  }
+
   async runDevAction(label: string): Promise<void> {
     // Dispatched events also reach the menu while a modal covers it.
     await this.page

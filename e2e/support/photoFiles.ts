@@ -47,9 +47,8 @@ export async function createGeotaggedJpeg(page: Page): Promise<Buffer> {
   return Buffer.concat([jpeg.subarray(0, 2), EXIF_SEGMENT, jpeg.subarray(2)]);
 }
 
-/** Adds `jpeg` from the library in the open entry editor. */
+/** Adds `jpeg` from the library, starting in the gallery or the entry editor. */
 export async function pickPhoto(app: AppDriver, jpeg: Buffer): Promise<void> {
-  await app.getControl('Save entry').waitFor();
   await app.getControl('Add photo').last().click();
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.pressControl('Choose from library');

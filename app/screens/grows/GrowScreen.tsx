@@ -26,7 +26,7 @@ export function GrowScreen({ navigation, route }: RootScreenProps<'Grow'>) {
           <>
             <GrowHeader state={state} />
             <PillGroup
-              layout="tabs"
+              layout="filledTabs"
               options={SECTIONS}
               getLabel={option =>
                 option === 'today' && isGrowFinished(state.grow, today)

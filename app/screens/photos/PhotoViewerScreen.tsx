@@ -10,10 +10,12 @@ import {
   Screen,
   ScreenHeader,
 } from '@/components/ui';
+import { useStyles } from '@/contexts/AppThemeContext';
 import { useDayLabels } from '@/hooks/journal/useDayLabels';
 import { useGrowPhotos } from '@/hooks/photos/usePhotoQueries';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
+import type { ThemeColors } from '@/theme/colors';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function PhotoViewerScreen({
@@ -22,6 +24,7 @@ export function PhotoViewerScreen({
 }: RootScreenProps<'PhotoViewer'>) {
   const { growId, potId, photoId } = route.params;
   const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
   const { formatDate, formatNumber } = useFormatter();
   const { formatDay, formatGrowDay } = useDayLabels();
   const { data, error, refetch } = useGrowPhotos({ growId, potId });
@@ -101,4 +104,7 @@ export function PhotoViewerScreen({
   );
 }
 
-const styles = StyleSheet.create({ photo: { flex: 1 } });
+const buildStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    photo: { flex: 1, backgroundColor: colors.photoBackground },
+  });

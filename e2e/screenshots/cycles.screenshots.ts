@@ -1,0 +1,111 @@
+import type { AppDriver } from '../support/appDriver';
+import { test } from '../support/fixtures';
+import { captureScreen } from '../support/screenCapture';
+
+async function advanceDays(app: AppDriver, ...dayCounts: (1 | 7 | 30)[]) {
+  for (const dayCount of dayCounts)
+    await app.runDevAction(dayCount === 1 ? '+1 day' : `+${dayCount} days`);
+}
+
+test('indoor cycle in metric units', async ({ app }) => {
+  await app.startTrial();
+  await app.pressControl('Today', 'tab');
+  await captureScreen(app, 'today-empty');
+  await app.pressControl('Create your first grow');
+  await app.pressControl('Create grow');
+  await captureScreen(app, 'grow-editor-error');
+  await app.fillField('Name', 'Tent');
+  await app.pressControl(/^Recipe:/);
+  await app.fillField('Search brands and programs', 'qqq');
+  await captureScreen(app, 'grow-editor-recipe-no-match');
+  await app.fillField('Search brands and programs', 'biobizz');
+  await app.pressControl(/^Light-Mix/, 'radio');
+  await app.pressControl('Create grow');
+  await app.pressControl('Check for the sprout', 'checkbox');
+  await advanceDays(app, 7);
+  await captureScreen(app, 'indoor-seedling');
+  await app.pressControl(/^Log \w+ for all 3/);
+  await advanceDays(app, 30, 7, 1);
+  await captureScreen(app, 'indoor-flip');
+  await app.pressControl('I switched');
+  await advanceDays(app, 30, 7, 7, 7);
+  await captureScreen(app, 'indoor-last-week');
+  await advanceDays(app, 1, 1, 1, 1, 1);
+  await app.pressControl('I harvested');
+  await app.pressControl('Later');
+  await advanceDays(app, 7, 1, 1, 1);
+  await app.pressControl('It is in jars');
+  await app.fillField('Dry weight of pot A', '64');
+  await app.pressControl('Save weights');
+  await advanceDays(app, 30);
+  await app.pressControl('Compare');
+  await captureScreen(app, 'comparison-no-other-grow');
+  await app.pressControl('Close');
+  await app.pressControl('Back');
+  await captureScreen(app, 'today-all-finished');
+});
+
+test('balcony cycle in imperial units', async ({ app }) => {
+  await app.startTrial();
+  await app.runDevAction('Imperial units');
+  await app.pressControl('Create your first grow');
+  await app.fillField('Name', 'Balcony');
+  await app.pressControl('Outdoor', 'radio');
+  await app.pressControl('Autoflower', 'radio');
+  await app.pressControl(/^City:/);
+  await app.fillField('Search cities', 'Qqq');
+  await app.getText(/^Check the spelling/).waitFor();
+  await captureScreen(app, 'city-search-no-match');
+  await app.fillField('Search cities', 'Ber');
+  await app.pressControl(/^Berlin/);
+  await app.scrollToHeading('Plot and pots');
+  await captureScreen(app, 'balcony-editor');
+  await app.pressControl('Create grow');
+  await app.getControl('Grow options').waitFor();
+  await captureScreen(app, 'balcony-germination');
+  await app.runDevAction('−1 day');
+  await captureScreen(app, 'balcony-not-started');
+  await advanceDays(app, 30);
+  await app.pressControl('Log water for all 3');
+  await app.scrollToHeading('Outside in Berlin');
+  await captureScreen(app, 'balcony-vegetative');
+  await app.pressControl('Log');
+  await captureScreen(app, 'balcony-entry-editor');
+  await app.pressControl('Close');
+  await app.pressControl('Room', 'tab');
+  await captureScreen(app, 'balcony-plot');
+  await app.pressControl(/^Pot A/);
+  await captureScreen(app, 'balcony-pot');
+  await app.pressControl('Back');
+  await app.pressControl('Today', 'tab');
+  await advanceDays(app, 7, 7);
+  await app.getControl('I see flowers').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'balcony-first-flowers');
+  await app.pressControl('I see flowers');
+  await app.pressControl(/^As planned/);
+  await advanceDays(app, 30, 30);
+  await app.pressControl('I harvested');
+  await app.pressControl(/^Today/);
+  await app.fillField('Wet weight of pot A', '9.5');
+  await app.pressControl('Save weights');
+  await captureScreen(app, 'balcony-drying');
+  await advanceDays(app, 7, 1, 1, 1);
+  await app.pressControl('It is in jars');
+  await app.fillField('Dry weight of pot A', '2.25');
+  await captureScreen(app, 'balcony-weights');
+  await app.pressControl('Save weights');
+  await advanceDays(app, 30);
+  await captureScreen(app, 'balcony-report');
+});
+
+test('indoor grow in imperial units', async ({ app }) => {
+  await app.startWithSampleGrows();
+  await app.runDevAction('Imperial units');
+  await app.openGrow('Cabinet');
+  await app.scrollToHeading('Targets');
+  await captureScreen(app, 'imperial-today');
+  await app.pressControl('Journal', 'tab');
+  await captureScreen(app, 'imperial-journal');
+  await app.pressControl('Room', 'tab');
+  await captureScreen(app, 'imperial-room');
+});
