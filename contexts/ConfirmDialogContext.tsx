@@ -1,6 +1,5 @@
 import {
   createContext,
-  use,
   useCallback,
   useState,
   type PropsWithChildren,
@@ -12,6 +11,7 @@ import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/typography';
 import { useAppTheme } from './AppThemeContext';
 import { OverlayPortal } from './OverlayPortal';
+import { useRequiredContext } from './useRequiredContext';
 
 interface ConfirmOptions {
   title: string;
@@ -85,10 +85,7 @@ export function ConfirmDialogProvider({ children }: PropsWithChildren) {
 }
 
 export function useConfirmDialog(): RequestConfirmation {
-  const requestConfirmation = use(ConfirmDialogContext);
-  if (!requestConfirmation)
-    throw new Error('ConfirmDialogContext has no provider');
-  return requestConfirmation;
+  return useRequiredContext(ConfirmDialogContext, 'ConfirmDialogContext');
 }
 
 const styles = StyleSheet.create({

@@ -1,23 +1,15 @@
-import { createContext, use, type Context } from 'react';
+import { createContext } from 'react';
 import type { AccountScope, AppScope } from '@/services/accountScope';
+import { useRequiredContext } from './useRequiredContext';
 
 export const AppScopeContext = createContext<AppScope | null>(null);
 export const AccountScopeContext = createContext<AccountScope | null>(null);
 
-function useScope<Scope>(
-  context: Context<Scope | null>,
-  contextName: string
-): Scope {
-  const scope = use(context);
-  if (!scope) throw new Error(`${contextName} has no provider`);
-  return scope;
-}
-
 export function useAppScope(): AppScope {
-  return useScope(AppScopeContext, 'AppScopeContext');
+  return useRequiredContext(AppScopeContext, 'AppScopeContext');
 }
 
 /** Available on the screens behind sign-in. */
 export function useAccountScope(): AccountScope {
-  return useScope(AccountScopeContext, 'AccountScopeContext');
+  return useRequiredContext(AccountScopeContext, 'AccountScopeContext');
 }

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
-  use,
   useCallback,
   useEffect,
   useState,
@@ -13,6 +12,7 @@ import { Snackbar } from 'react-native-paper';
 import { useOverlayStore } from '@/stores/overlay.store';
 import { useSessionStore } from '@/stores/session.store';
 import { RADIUS, SPACING } from '@/theme/metrics';
+import { useRequiredContext } from './useRequiredContext';
 
 export interface SnackbarMessage {
   text: string;
@@ -83,15 +83,12 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
 }
 
 export function useSnackbar(): ShowSnackbar {
-  const showSnackbar = use(SnackbarContext);
-  if (!showSnackbar) throw new Error('SnackbarContext has no provider');
-  return showSnackbar;
+  return useRequiredContext(SnackbarContext, 'SnackbarContext');
 }
 
 /** Raises the snackbar by `height` while the calling screen has the focus. */
 export function useSnackbarClearance(height: number): void {
-  const setClearance = use(ClearanceContext);
-  if (!setClearance) throw new Error('ClearanceContext has no provider');
+  const setClearance = useRequiredContext(ClearanceContext, 'ClearanceContext');
   useFocusEffect(
     useCallback(() => {
       setClearance(height);

@@ -3,7 +3,7 @@ import { AppError } from '@/services/errors';
 
 type FallbackKey = 'errors.unknown' | 'errors.saveFailed' | 'errors.loadFailed';
 
-/** Returns a function that words `error` for the user. */
+/** Returns a function that translates `error` to a message for the user. */
 export function useErrorMessage(): (
   error: unknown,
   fallbackKey?: FallbackKey

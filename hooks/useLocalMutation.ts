@@ -14,6 +14,8 @@ interface LocalMutationOptions<Variables, Result> {
     scope: AccountScope,
     variables: Variables
   ) => Result | Promise<Result>;
+  /** The snackbar text that confirms the write. */
+  getMessage?: (variables: Variables, result: Result) => string;
   /** Runs before the queries reload, so a screen can close before its row disappears. */
   onSuccess?: ((result: Result, variables: Variables) => void) | undefined;
   onError?: (() => void) | undefined;
@@ -30,6 +32,7 @@ export interface LocalMutation<Variables> {
 /** Runs a write, reloads the local queries, and reports a failure in the snackbar. */
 export function useLocalMutation<Variables = void, Result = void>({
   write,
+  getMessage,
   onSuccess,
   onError,
 }: LocalMutationOptions<Variables, Result>): LocalMutation<Variables> {
@@ -43,6 +46,7 @@ export function useLocalMutation<Variables = void, Result = void>({
     mutationFn: async (variables: Variables) => write(scope, variables),
     onSuccess: (result, variables) => {
       void impactAsync(ImpactFeedbackStyle.Light);
+      if (getMessage) showSnackbar({ text: getMessage(variables, result) });
       onSuccess?.(result, variables);
       return queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] });
     },

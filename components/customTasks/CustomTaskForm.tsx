@@ -3,7 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
-import { EditorForm } from '@/components/roomEditor/EditorForm';
+import { EditorForm } from '@/components/forms/EditorForm';
 import { Card, ChoiceField, DateField } from '@/components/ui';
 import { getLastTaskDate, type CustomTask } from '@/domain/customTask';
 import {

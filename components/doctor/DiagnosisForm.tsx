@@ -54,9 +54,9 @@ export function DiagnosisForm({
 
   useTemporaryFile(photo.field.value?.uri);
   useTemporaryFile(photo.field.value?.thumbnailUri);
-  const closeForm = useDiscardGuard(photo.field.value !== null);
+  const closeEditor = useDiscardGuard(photo.field.value !== null);
   const request = useAiRequest(form, requestDiagnosis, diagnosisId => {
-    closeForm();
+    closeEditor();
     navigation.navigate('Diagnosis', { diagnosisId });
   });
 

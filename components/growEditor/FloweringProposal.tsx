@@ -6,9 +6,9 @@ import {
   proposeFloweringDate,
 } from '@/domain/dayLength';
 import { useGrowFormField } from '@/hooks/grows/useGrowFormField';
+import { useGrowFormSite } from '@/hooks/grows/useGrowFormSite';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
-import { useGrowFormSite } from '@/hooks/weather/useGrowFormSite';
 
 /** Explains the flowering date of an outdoor grow, and offers it again once the plan differs. */
 export function FloweringProposal() {

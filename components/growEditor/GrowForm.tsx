@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { WriteGuard } from '@/components/billing/WriteGuard';
-import { AppButton, FormBody } from '@/components/ui';
+import { EditorForm } from '@/components/forms/EditorForm';
 import type { Grow } from '@/domain/grow';
 import {
   buildGrowFormSchema,
@@ -41,30 +40,23 @@ export function GrowForm({ grow, preset }: GrowFormProps) {
     },
     mode: 'onTouched',
   });
-  const closeAfterSave = useDiscardGuard(form.formState.isDirty);
+  const closeEditor = useDiscardGuard(form.formState.isDirty);
   const saveGrow = useSaveGrow(grow, growId => {
-    closeAfterSave();
+    closeEditor();
     if (!grow) navigation.navigate('Grow', { growId });
   });
 
   return (
-    <FormProvider {...form}>
-      <FormBody
-        footer={
-          <WriteGuard>
-            <AppButton
-              label={t(grow ? 'growEditor.save' : 'growEditor.create')}
-              isDisabled={saveGrow.isSuccess}
-              onPress={form.handleSubmit(saveGrow.mutate)}
-            />
-          </WriteGuard>
-        }
-      >
-        <PlantFields />
-        <FeedingFields />
-        {!grow && <RoomFields />}
-        <ScheduleFields isNewGrow={!grow} />
-      </FormBody>
-    </FormProvider>
+    <EditorForm
+      form={form}
+      saveLabel={t(grow ? 'growEditor.save' : 'growEditor.create')}
+      isSaved={saveGrow.isSuccess}
+      onSave={saveGrow.mutate}
+    >
+      <PlantFields />
+      <FeedingFields />
+      {!grow && <RoomFields />}
+      <ScheduleFields isNewGrow={!grow} />
+    </EditorForm>
   );
 }

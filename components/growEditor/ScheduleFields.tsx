@@ -12,8 +12,8 @@ import {
   moveStageStart,
 } from '@/domain/stagePlan';
 import { useGrowFormField } from '@/hooks/grows/useGrowFormField';
+import { useGrowFormSite } from '@/hooks/grows/useGrowFormSite';
 import { useToday } from '@/hooks/useToday';
-import { useGrowFormSite } from '@/hooks/weather/useGrowFormSite';
 import { FloweringProposal } from './FloweringProposal';
 
 interface ScheduleFieldsProps {
@@ -47,7 +47,7 @@ export function ScheduleFields({ isNewGrow }: ScheduleFieldsProps) {
     );
   }
 
-  function joinAtStage(stage: ActiveStage, sinceDate: LocalDate): void {
+  function setCurrentStage(stage: ActiveStage, sinceDate: LocalDate): void {
     const durations = getGeneticsDurations({
       strain,
       photoperiod: site.photoperiod,
@@ -73,7 +73,7 @@ export function ScheduleFields({ isNewGrow }: ScheduleFieldsProps) {
             value={currentStage}
             onChange={stage => {
               if (stage !== currentStage && stage !== 'finished')
-                joinAtStage(stage, today);
+                setCurrentStage(stage, today);
             }}
           />
         )}
@@ -86,7 +86,7 @@ export function ScheduleFields({ isNewGrow }: ScheduleFieldsProps) {
               })}
               value={schedule.stagePlan[currentStage]}
               maxDate={today}
-              onChange={date => joinAtStage(currentStage, date)}
+              onChange={date => setCurrentStage(currentStage, date)}
             />
           )}
         <DateField

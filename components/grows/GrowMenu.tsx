@@ -9,7 +9,6 @@ import {
   ListRow,
   Sheet,
 } from '@/components/ui';
-import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
 import type { GrowState } from '@/domain/dayPlan';
 import { isGrowFinished } from '@/domain/progress';
 import {
@@ -17,6 +16,7 @@ import {
   useSetGrowFinished,
 } from '@/hooks/grows/useGrowMutations';
 import { useRepeatGrow } from '@/hooks/harvest/useRepeatGrow';
+import { useDeletionPrompt } from '@/hooks/useDeletionPrompt';
 import { useToday } from '@/hooks/useToday';
 
 interface GrowMenuProps {
@@ -27,7 +27,7 @@ export function GrowMenu({ state }: GrowMenuProps) {
   const { grow } = state;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmDialog();
+  const promptForDeletion = useDeletionPrompt();
   const isFinished = isGrowFinished(grow, useToday());
   const setFinished = useSetGrowFinished(grow);
   const deleteGrow = useDeleteGrow(grow.id, navigation.goBack);
@@ -39,14 +39,12 @@ export function GrowMenu({ state }: GrowMenuProps) {
     action();
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return promptForDeletion({
       title: t('grows.menu.deleteTitle'),
       message: t('grows.menu.deleteMessage', { name: grow.name }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      onConfirm: deleteGrow.mutate,
     });
-    if (isConfirmed) deleteGrow.mutate();
   }
 
   return (

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
-import { EditorForm } from '@/components/roomEditor/EditorForm';
+import { EditorForm } from '@/components/forms/EditorForm';
 import { Card, Notice } from '@/components/ui';
 import type { GrowState } from '@/domain/dayPlan';
 import type { GrowCosts } from '@/domain/harvest';

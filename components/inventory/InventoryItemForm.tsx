@@ -14,7 +14,6 @@ import {
   PickerField,
   Row,
 } from '@/components/ui';
-import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
 import {
   isVolumeUnit,
   STOCK_UNITS,
@@ -33,6 +32,7 @@ import {
   useSaveInventoryItem,
 } from '@/hooks/inventory/useInventory';
 import { useStockFormatter } from '@/hooks/inventory/useStockFormatter';
+import { useDeletionPrompt } from '@/hooks/useDeletionPrompt';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { joinDetails } from '@/locales/formatter';
@@ -46,7 +46,7 @@ interface InventoryItemFormProps {
 export function InventoryItemForm({ item }: InventoryItemFormProps) {
   const { t } = useTranslation();
   const preferences = useUnitPreferences();
-  const requestConfirmation = useConfirmDialog();
+  const promptForDeletion = useDeletionPrompt();
   const { getUnitLabel } = useStockFormatter();
   const { control, formState, getValues, setValue, handleSubmit } = useForm<
     InventoryFormInput,
@@ -73,9 +73,9 @@ export function InventoryItemForm({ item }: InventoryItemFormProps) {
   const { field: unit } = useController({ control, name: 'unit' });
   const { field: product } = useController({ control, name: 'product' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const closeAfterSave = useDiscardGuard(formState.isDirty);
-  const saveItem = useSaveInventoryItem(item?.id ?? null, closeAfterSave);
-  const deleteItem = useDeleteInventoryItem(closeAfterSave);
+  const closeEditor = useDiscardGuard(formState.isDirty);
+  const saveItem = useSaveInventoryItem(item?.id ?? null, closeEditor);
+  const deleteItem = useDeleteInventoryItem(closeEditor);
 
   function selectProduct(selectedProduct: RecipeProduct | null): void {
     product.onChange(selectedProduct);
@@ -84,14 +84,12 @@ export function InventoryItemForm({ item }: InventoryItemFormProps) {
     setIsPickerOpen(false);
   }
 
-  async function confirmDeletion({ id, name }: InventoryItem): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion({ id, name }: InventoryItem): Promise<void> {
+    return promptForDeletion({
       title: t('inventory.delete.title'),
       message: t('inventory.delete.message', { name }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      onConfirm: () => deleteItem.mutate(id),
     });
-    if (isConfirmed) deleteItem.mutate(id);
   }
 
   return (

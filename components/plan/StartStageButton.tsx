@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/ui';
 import type { Grow } from '@/domain/grow';
 import type { Stage } from '@/domain/stage';
-import { useStartStage } from '@/hooks/harvest/useHarvestMutations';
+import { useStartStage } from '@/hooks/plan/useStartStage';
 import { useToday } from '@/hooks/useToday';
 
 interface StartStageButtonProps {

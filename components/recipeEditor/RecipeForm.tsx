@@ -35,9 +35,9 @@ export function RecipeForm({ recipe, draft }: RecipeFormProps) {
     defaultValues: draft ? toRecipeFormInput(draft) : buildNewRecipeInput(),
   });
   const isImport = draft?.source === 'ai_import';
-  const closeAfterSave = useDiscardGuard(form.formState.isDirty || isImport);
+  const closeEditor = useDiscardGuard(form.formState.isDirty || isImport);
   const saveRecipe = useSaveRecipe(({ id }) => {
-    closeAfterSave();
+    closeEditor();
     if (!recipe) navigation.navigate('Recipe', { recipeId: id });
   });
   const submitForm = form.handleSubmit(values =>

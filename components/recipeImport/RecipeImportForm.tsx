@@ -37,11 +37,11 @@ export function RecipeImportForm() {
   useTemporaryFile(photo.field.value?.uri);
   useTemporaryFile(photo.field.value?.thumbnailUri);
   useTemporaryFile(pdf.field.value?.uri);
-  const closeForm = useDiscardGuard(
+  const closeEditor = useDiscardGuard(
     Boolean(photo.field.value || pdf.field.value || text)
   );
   const request = useAiRequest(form, importRecipe, chart => {
-    closeForm();
+    closeEditor();
     navigation.navigate('RecipeEditor', {
       draft: { ...chart, source: 'ai_import' },
     });

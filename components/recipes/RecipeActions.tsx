@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppButton, AppIconButton } from '@/components/ui';
-import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
 import type { Recipe } from '@/domain/recipe';
 import { toRecipeDraft } from '@/domain/recipeDraft';
 import { useDeleteRecipe } from '@/hooks/recipes/useRecipeMutations';
+import { useDeletionPrompt } from '@/hooks/useDeletionPrompt';
 
 interface RecipeActionsProps {
   recipe: Recipe;
@@ -14,7 +14,7 @@ interface RecipeActionsProps {
 export function RecipeActions({ recipe }: RecipeActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmDialog();
+  const promptForDeletion = useDeletionPrompt();
   const deleteRecipe = useDeleteRecipe(navigation.goBack);
 
   function openCopy(): void {
@@ -24,14 +24,12 @@ export function RecipeActions({ recipe }: RecipeActionsProps) {
     });
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return promptForDeletion({
       title: t('recipes.delete.title'),
       message: t('recipes.delete.message', { name: recipe.program }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      onConfirm: () => deleteRecipe.mutate(recipe),
     });
-    if (isConfirmed) deleteRecipe.mutate(recipe);
   }
 
   if (recipe.source === 'official')

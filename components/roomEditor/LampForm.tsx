@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { LampField } from '@/components/catalog/LampField';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
+import { EditorForm } from '@/components/forms/EditorForm';
 import { AppButton, Card } from '@/components/ui';
 import { buildDayPlan } from '@/domain/dayPlan';
 import type { LampSpecification } from '@/domain/room';
@@ -19,7 +20,6 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
-import { EditorForm } from './EditorForm';
 import { PositionFields } from './PositionFields';
 
 export function LampForm({ state, lamp }: LampDetail) {
@@ -39,11 +39,11 @@ export function LampForm({ state, lamp }: LampDetail) {
     },
     mode: 'onTouched',
   });
-  const closeAfterSave = useDiscardGuard(
+  const closeEditor = useDiscardGuard(
     form.formState.isDirty || specification !== lamp
   );
-  const editLamp = useEditLamp(lamp, specification, closeAfterSave);
-  const removeLamp = useRemoveLamp(lamp, closeAfterSave);
+  const editLamp = useEditLamp(lamp, specification, closeEditor);
+  const removeLamp = useRemoveLamp(lamp, closeEditor);
   const isSaved = editLamp.isSuccess || removeLamp.isSuccess;
   const lamps = state.lamps.map(other =>
     other.id === lamp.id ? { ...lamp, ...specification } : other

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
+import { EditorForm } from '@/components/forms/EditorForm';
 import { Card } from '@/components/ui';
 import type { GrowState } from '@/domain/dayPlan';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
@@ -11,7 +12,6 @@ import { useSavePot } from '@/hooks/room/useRoomMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { ContainerFields } from './ContainerFields';
-import { EditorForm } from './EditorForm';
 import { PositionFields } from './PositionFields';
 
 interface PotFormProps {

@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { EditorForm } from '@/components/forms/EditorForm';
 import { AppText, Card } from '@/components/ui';
 import type { Grow } from '@/domain/grow';
 import { buildRoomFormSchema } from '@/domain/roomForms';
 import { useResizeRoom } from '@/hooks/room/useRoomMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
-import { EditorForm } from './EditorForm';
 import { RoomSizeFields } from './RoomSizeFields';
 
 interface RoomFormProps {

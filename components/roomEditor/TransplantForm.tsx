@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { EditorForm } from '@/components/forms/EditorForm';
 import { Card, DateField, Notice } from '@/components/ui';
 import { getLaterDate } from '@/domain/localDate';
 import type { Pot } from '@/domain/room';
@@ -11,7 +12,6 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { ContainerFields } from './ContainerFields';
-import { EditorForm } from './EditorForm';
 
 interface TransplantFormProps {
   pot: Pot;

@@ -17,7 +17,7 @@ import { addDays, type LocalDate } from '@/domain/localDate';
 import type { StageChange } from '@/domain/progress';
 import { STAGE_POSTPONEMENT_DAYS } from '@/domain/stagePlan';
 import { useMoveStage } from '@/hooks/grows/useGrowMutations';
-import { useStartStage } from '@/hooks/harvest/useHarvestMutations';
+import { useStartStage } from '@/hooks/plan/useStartStage';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import type { ThemeColors } from '@/theme/colors';

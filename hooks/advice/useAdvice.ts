@@ -17,7 +17,7 @@ import { useGrowStates } from '../grows/useGrowQueries';
 import { useInventoryItems } from '../inventory/useInventory';
 import { useUndoableMutation, type LocalMutation } from '../useLocalMutation';
 import { useLocalQuery } from '../useLocalQuery';
-import { usePlanChangeText } from './useAdviceText';
+import { usePlanChangeText } from './usePlanChangeText';
 
 interface AdviceResult {
   /** Empty while loading. */

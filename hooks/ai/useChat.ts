@@ -1,10 +1,10 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
 import { useAccountScope } from '@/contexts/ScopeContext';
 import { listChatMessages } from '@/database/chat.repository';
 import type { ChatMessage } from '@/domain/chat';
+import { useDeletionPrompt } from '@/hooks/useDeletionPrompt';
 import {
   clearChatThread,
   queueChatMessage,
@@ -54,17 +54,14 @@ export function useRetryChatMessage(): LocalMutation<string> {
 
 export function useClearChatThread(growId: string): () => Promise<void> {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmDialog();
+  const promptForDeletion = useDeletionPrompt();
   const { mutate } = useLocalMutation({
     write: scope => clearChatThread(scope, growId),
   });
-  return async () => {
-    const isConfirmed = await requestConfirmation({
+  return () =>
+    promptForDeletion({
       title: t('ai.chat.clearTitle'),
       message: t('ai.chat.clearMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      onConfirm: mutate,
     });
-    if (isConfirmed) mutate();
-  };
 }

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
-import { useSnackbar } from '@/contexts/SnackbarContext';
 import {
   findDiagnosis,
   listDiagnoses,
   type DiagnosisDetails,
 } from '@/database/diagnosis.repository';
 import type { Diagnosis } from '@/domain/diagnosis';
+import { useDeletionPrompt } from '@/hooks/useDeletionPrompt';
 import {
   removeDiagnosis,
   saveDiagnosisToJournal,
@@ -33,11 +32,10 @@ export function useSaveDiagnosisToJournal(
   diagnosis: Diagnosis
 ): LocalMutation<string> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: (scope, note: string) =>
       saveDiagnosisToJournal(scope, diagnosis, note),
-    onSuccess: () => showSnackbar({ text: t('ai.diagnosis.saved') }),
+    getMessage: () => t('ai.diagnosis.saved'),
   });
 }
 
@@ -45,22 +43,16 @@ export function useSaveDiagnosisToJournal(
 export function useDeleteDiagnosis(diagnosis: Diagnosis): () => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmDialog();
-  const showSnackbar = useSnackbar();
+  const promptForDeletion = useDeletionPrompt();
   const { mutate } = useLocalMutation({
     write: scope => removeDiagnosis(scope, diagnosis),
-    onSuccess: () => {
-      showSnackbar({ text: t('ai.diagnosis.deleted') });
-      navigation.goBack();
-    },
+    getMessage: () => t('ai.diagnosis.deleted'),
+    onSuccess: navigation.goBack,
   });
-  return async () => {
-    const isConfirmed = await requestConfirmation({
+  return () =>
+    promptForDeletion({
       title: t('ai.diagnosis.deleteTitle'),
       message: t('ai.diagnosis.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      onConfirm: mutate,
     });
-    if (isConfirmed) mutate();
-  };
 }

@@ -1,12 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAppScope } from '@/contexts/ScopeContext';
 import {
   requestSignInCode,
   verifySignInCode,
 } from '@/services/session.service';
+import type { ApiSchemas } from '@/types/api';
 import { useLanguage } from '../useLanguage';
 
-export function useRequestSignInCode() {
+export function useRequestSignInCode(): UseMutationResult<
+  ApiSchemas['SignInCodeResponse'],
+  Error,
+  string
+> {
   const scope = useAppScope();
   const language = useLanguage();
   return useMutation({
@@ -14,7 +19,9 @@ export function useRequestSignInCode() {
   });
 }
 
-export function useVerifySignInCode(email: string) {
+export function useVerifySignInCode(
+  email: string
+): UseMutationResult<void, Error, string> {
   const scope = useAppScope();
   return useMutation({
     mutationFn: (code: string) => verifySignInCode(scope, { email, code }),

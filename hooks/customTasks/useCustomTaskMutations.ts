@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '@/contexts/SnackbarContext';
 import type { CustomTask } from '@/domain/customTask';
 import type { CustomTaskFormValues } from '@/domain/customTaskForm';
 import type { LocalDate } from '@/domain/localDate';
@@ -24,16 +23,13 @@ export function useSaveCustomTask(
   onSaved: () => void
 ): LocalMutation<CustomTaskFormValues> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: (scope, values: CustomTaskFormValues) =>
       task
         ? changeCustomTask(scope, task, values)
         : createCustomTask(scope, growId, values),
-    onSuccess: () => {
-      showSnackbar({ text: t('customTasks.saved') });
-      onSaved();
-    },
+    getMessage: () => t('customTasks.saved'),
+    onSuccess: onSaved,
   });
 }
 

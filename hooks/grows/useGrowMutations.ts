@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '@/contexts/SnackbarContext';
 import type { Grow } from '@/domain/grow';
 import type { GrowFormValues } from '@/domain/growForm';
 import type { LocalDate } from '@/domain/localDate';
@@ -26,19 +25,14 @@ export function useSaveGrow(
   onSaved: (growId: string) => void
 ): LocalMutation<GrowFormValues> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: (scope, values: GrowFormValues) => {
       if (!grow) return createGrow(scope, values);
       editGrow(scope, grow, values);
       return grow.id;
     },
-    onSuccess: growId => {
-      showSnackbar({
-        text: t(grow ? 'growEditor.saved' : 'growEditor.created'),
-      });
-      onSaved(growId);
-    },
+    getMessage: () => t(grow ? 'growEditor.saved' : 'growEditor.created'),
+    onSuccess: onSaved,
   });
 }
 
@@ -84,12 +78,9 @@ export function useDeleteGrow(
   onDeleted: () => void
 ): LocalMutation<void> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: scope => removeGrow(scope, growId),
-    onSuccess: () => {
-      showSnackbar({ text: t('grows.menu.deleted') });
-      onDeleted();
-    },
+    getMessage: () => t('grows.menu.deleted'),
+    onSuccess: onDeleted,
   });
 }

@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '@/contexts/SnackbarContext';
 import {
   findInventoryItem,
   listInventoryItems,
@@ -41,14 +40,11 @@ export function useSaveInventoryItem(
   onSaved: () => void
 ): LocalMutation<InventoryFormValues> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: (scope, values: InventoryFormValues) =>
       saveInventoryItem(scope, itemId, values),
-    onSuccess: () => {
-      showSnackbar({ text: t('inventory.editor.saved') });
-      onSaved();
-    },
+    getMessage: () => t('inventory.editor.saved'),
+    onSuccess: onSaved,
   });
 }
 
@@ -56,13 +52,10 @@ export function useDeleteInventoryItem(
   onDeleted: () => void
 ): LocalMutation<string> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: removeInventoryItem,
-    onSuccess: () => {
-      showSnackbar({ text: t('inventory.delete.done') });
-      onDeleted();
-    },
+    getMessage: () => t('inventory.delete.done'),
+    onSuccess: onDeleted,
   });
 }
 

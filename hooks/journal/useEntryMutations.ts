@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '@/contexts/SnackbarContext';
 import {
   deleteEntry,
   saveEntry,
@@ -13,13 +12,10 @@ import {
 
 export function useSaveEntry(onSaved: () => void): LocalMutation<EntryValues> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: saveEntry,
-    onSuccess: () => {
-      showSnackbar({ text: t('journal.editor.saved') });
-      onSaved();
-    },
+    getMessage: () => t('journal.editor.saved'),
+    onSuccess: onSaved,
   });
 }
 

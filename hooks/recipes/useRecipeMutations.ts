@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
-import { useSnackbar } from '@/contexts/SnackbarContext';
 import type { Grow } from '@/domain/grow';
 import type { Recipe } from '@/domain/recipe';
 import { getToday } from '@/services/accountScope';
@@ -24,7 +23,6 @@ export function useSaveRecipe(
   onSaved: (recipe: Recipe) => void
 ): LocalMutation<RecipeEdit> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   const requestConfirmation = useConfirmDialog();
   return useLocalMutation({
     write: async (scope, edit: RecipeEdit) => {
@@ -45,22 +43,17 @@ export function useSaveRecipe(
         }));
       return saveRecipe(scope, { ...edit, shouldUpdateGrows });
     },
-    onSuccess: recipe => {
-      showSnackbar({ text: t('recipes.editor.saved') });
-      onSaved(recipe);
-    },
+    getMessage: () => t('recipes.editor.saved'),
+    onSuccess: onSaved,
   });
 }
 
 export function useDeleteRecipe(onDeleted: () => void): LocalMutation<Recipe> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: removeRecipe,
-    onSuccess: () => {
-      showSnackbar({ text: t('recipes.delete.done') });
-      onDeleted();
-    },
+    getMessage: () => t('recipes.delete.done'),
+    onSuccess: onDeleted,
   });
 }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '@/contexts/SnackbarContext';
 import type {
   Lamp,
   LampSpecification,
@@ -51,13 +50,10 @@ export function useResizeRoom(
   onSaved: () => void
 ): LocalMutation<Room> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: (scope, room: Room) => resizeRoom(scope, growId, room),
-    onSuccess: () => {
-      showSnackbar({ text: t('room.size.saved') });
-      onSaved();
-    },
+    getMessage: () => t('room.size.saved'),
+    onSuccess: onSaved,
   });
 }
 
@@ -68,19 +64,15 @@ export function useSavePot(
   onSaved: () => void
 ): LocalMutation<PotFormValues> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: (scope, values: PotFormValues) => {
       if (!pot) return addPot(scope, growId, values);
       editPot(scope, pot, values);
       return pot;
     },
-    onSuccess: ({ label }) => {
-      showSnackbar({
-        text: t(pot ? 'room.pot.saved' : 'room.pot.added', { label }),
-      });
-      onSaved();
-    },
+    getMessage: (_values, { label }) =>
+      t(pot ? 'room.pot.saved' : 'room.pot.added', { label }),
+    onSuccess: onSaved,
   });
 }
 
@@ -125,14 +117,11 @@ export function useEditLamp(
   onSaved: () => void
 ): LocalMutation<LampFormValues> {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   return useLocalMutation({
     write: (scope, values: LampFormValues) =>
       editLamp(scope, lamp, specification, values),
-    onSuccess: () => {
-      showSnackbar({ text: t('room.lamp.saved') });
-      onSaved();
-    },
+    getMessage: () => t('room.lamp.saved'),
+    onSuccess: onSaved,
   });
 }
 

@@ -34,8 +34,8 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>) {
   const { remainingSeconds, restartCountdown } =
     useCountdown(resendAfterSeconds);
   const [code, setCode] = useState('');
-  const isCodeRefused = hasErrorCode(verifyCode.error, 'invalid_sign_in_code');
-  const verifyFailure = isCodeRefused ? null : verifyCode.error;
+  const isCodeInvalid = hasErrorCode(verifyCode.error, 'invalid_sign_in_code');
+  const verifyFailure = isCodeInvalid ? null : verifyCode.error;
   const failure = verifyFailure ?? requestCode.error;
 
   function changeCode(nextCode: string): void {
@@ -62,7 +62,7 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>) {
         footer={
           <AppButton
             label={t(verifyFailure ? 'common.retry' : 'auth.code.submit')}
-            isDisabled={code.length < SIGN_IN_CODE_LENGTH || isCodeRefused}
+            isDisabled={code.length < SIGN_IN_CODE_LENGTH || isCodeInvalid}
             isLoading={verifyCode.isPending}
             onPress={() => verifyCode.mutate(code)}
           />
@@ -78,7 +78,7 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>) {
             value={code}
             onChange={changeCode}
             error={
-              isCodeRefused ? getErrorMessage(verifyCode.error) : undefined
+              isCodeInvalid ? getErrorMessage(verifyCode.error) : undefined
             }
           />
         </Card>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { GrowSite } from '@/domain/dayLength';
-import { useGrowFormField } from '../grows/useGrowFormField';
+import { useGrowFormField } from './useGrowFormField';
 
 export function useGrowFormSite(): GrowSite {
   const [setting] = useGrowFormField('setting');
