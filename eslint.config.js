@@ -17,13 +17,17 @@ const FRAMEWORK_PATTERN = {
   regex: '^(@?react|@?expo|drizzle|zustand|@tanstack|axios|i18next)',
   message: 'domain/ must not import a framework.',
 };
+const ZOD_PATTERN = {
+  regex: '^zod(?!/v3$)',
+  message: 'Import zod/v3: the other entry points bundle every zod locale.',
+};
 
 function restrictImports(files, directories, extraPatterns = []) {
   const layerPattern = {
     regex: `^(@|\\.\\.?)(/\\.\\.)*/(${directories.join('|')})/`,
     message: 'Imports run one way: see docs/architecture.md.',
   };
-  const patterns = [layerPattern, ...extraPatterns];
+  const patterns = [layerPattern, ZOD_PATTERN, ...extraPatterns];
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 

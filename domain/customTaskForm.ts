@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {
   getNextDueDate,
   MAX_TASK_INTERVAL_DAYS,
@@ -27,7 +27,7 @@ export function buildCustomTaskFormSchema(preferences: UnitPreferences) {
     title: buildTextSchema(MAX_NAME_LENGTH),
     note: buildOptionalTextSchema(MAX_NOTE_LENGTH),
     potId: z.string().nullable(),
-    scheduledOn: z.iso.date(),
+    scheduledOn: z.string().date(),
   };
   return z
     .discriminatedUnion('isRepeating', [

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { PhotoDraft } from './photo';
 import type { Pot } from './room';
 import { REGIONS } from './settings';
@@ -10,7 +10,10 @@ export const diagnosisFormSchema = z.object({
   growId: z.string(),
   /** Null for the whole grow. */
   pot: z.custom<Pick<Pot, 'id' | 'label'> | null>(),
-  region: z.enum(REGIONS).nullable().pipe(z.enum(REGIONS, 'required')),
+  region: z
+    .enum(REGIONS)
+    .nullable()
+    .pipe(z.enum(REGIONS, { message: 'required' })),
 });
 
 export type DiagnosisFormValues = z.output<typeof diagnosisFormSchema>;

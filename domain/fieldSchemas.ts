@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {
   parseNumberInput,
   type NumberInput,
@@ -13,10 +13,12 @@ export type FieldErrorCode = NumberInputError | 'required' | 'tooLong';
 export function buildOptionalNumberSchema(
   rule: NumberRule,
   preferences: UnitPreferences
-): z.ZodType<number | null, NumberInput> {
+): z.ZodType<number | null, z.ZodTypeDef, NumberInput> {
   return z.custom<NumberInput>().transform((input, context) => {
     const { value, error } = parseNumberInput(input, rule, preferences);
-    if (error) context.addIssue(error);
+    // `fatal` skips the checks that compare this field to others.
+    if (error)
+      context.addIssue({ code: 'custom', message: error, fatal: true });
     return value;
   });
 }
@@ -24,9 +26,9 @@ export function buildOptionalNumberSchema(
 export function buildNumberSchema(
   rule: NumberRule,
   preferences: UnitPreferences
-): z.ZodType<number, NumberInput> {
+): z.ZodType<number, z.ZodTypeDef, NumberInput> {
   return buildOptionalNumberSchema(rule, preferences).pipe(
-    z.number('required')
+    z.number({ message: 'required' })
   );
 }
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { buildOptionalNumberSchema } from './fieldSchemas';
 import { NUMBER_RULES } from './limits';
 import type { NumberRule } from './numberInput';
@@ -24,7 +24,7 @@ export function buildWeightFormSchema(preferences: UnitPreferences) {
             wetWeightG === null ||
             dryWeightG === null ||
             dryWeightG <= wetWeightG,
-          { path: ['dryWeightG'], error: DRY_ABOVE_WET_ERROR }
+          { path: ['dryWeightG'], message: DRY_ABOVE_WET_ERROR }
         )
     ),
   });

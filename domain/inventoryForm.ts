@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { buildNumberSchema, buildTextSchema } from './fieldSchemas';
 import { STOCK_UNITS, type RecipeProduct, type StockUnit } from './inventory';
 import { MAX_NAME_LENGTH } from './limits';

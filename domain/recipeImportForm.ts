@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { buildTextSchema } from './fieldSchemas';
 import type { PhotoDraft } from './photo';
 
@@ -14,7 +14,7 @@ interface RecipeImportFormInput {
   text: string;
 }
 
-const fileSchema = z.object({ uri: z.string() }, 'required');
+const fileSchema = z.object({ uri: z.string() }, { message: 'required' });
 const chartSourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('photo'), photo: fileSchema }),
   z.object({ kind: z.literal('pdf'), pdf: fileSchema }),
@@ -26,7 +26,6 @@ const chartSourceSchema = z.discriminatedUnion('kind', [
 
 export type ChartSource = z.output<typeof chartSourceSchema>;
 
-export const recipeImportFormSchema = z.preprocess(
-  (input: RecipeImportFormInput) => input,
-  chartSourceSchema
-);
+export const recipeImportFormSchema = z
+  .custom<RecipeImportFormInput>()
+  .pipe(chartSourceSchema);

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {
   buildNumberSchema,
   buildOptionalNumberSchema,
@@ -92,7 +92,7 @@ export function buildPotFormSchema(room: Room, preferences: UnitPreferences) {
 
 export function buildTransplantFormSchema(preferences: UnitPreferences) {
   return z.object({
-    date: z.iso.date(),
+    date: z.string().date(),
     container: buildContainerSchema(preferences),
   });
 }

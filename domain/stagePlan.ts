@@ -47,12 +47,12 @@ export function getDefaultDurations(
   };
 }
 
-export function mapStages(
-  getStartDate: (stage: Stage) => LocalDate
-): StagePlan {
+export function mapStages<Value>(
+  getValue: (stage: Stage) => Value
+): Record<Stage, Value> {
   return Object.fromEntries(
-    STAGES.map(stage => [stage, getStartDate(stage)])
-  ) as StagePlan;
+    STAGES.map(stage => [stage, getValue(stage)])
+  ) as Record<Stage, Value>;
 }
 
 export function buildStagePlan(

@@ -106,4 +106,4 @@ export const TASK_RULES = {
 } as const satisfies Record<string, TaskRule>;
 
 export type TaskKey = keyof typeof TASK_RULES;
-export const TASK_KEYS = Object.keys(TASK_RULES) as TaskKey[];
+export const TASK_KEYS = Object.keys(TASK_RULES) as [TaskKey, ...TaskKey[]];

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { ADVICE_KINDS } from '@/domain/advice/dismissal';
 import { AI_ERROR_CODES } from '@/domain/aiFailure';
 import { MAX_TASK_INTERVAL_DAYS } from '@/domain/customTask';
@@ -9,6 +9,7 @@ import { MEDIUMS } from '@/domain/medium';
 import { LAMP_TECHNOLOGIES, POT_SHAPES } from '@/domain/room';
 import { REGIONS } from '@/domain/settings';
 import { GROWING_STAGES, STAGES } from '@/domain/stage';
+import { mapStages } from '@/domain/stagePlan';
 import { TASK_KEYS } from '@/domain/taskRules';
 import type { BackupRow, BackupTableName } from './tables';
 import {
@@ -18,6 +19,8 @@ import {
   feedTargetsSchema,
   idSchema,
   instantSchema,
+  integerSchema,
+  numberSchema,
   photoFilesSchema,
   positiveSchema,
   readingSchema,
@@ -28,7 +31,7 @@ const growChildSchema = z.object({ id: idSchema, growId: idSchema });
 
 /** What a restore accepts. A column added after a release needs a `.default()` for older archives. */
 export const ROW_SCHEMAS: {
-  [Name in BackupTableName]: z.ZodType<BackupRow<Name>>;
+  [Name in BackupTableName]: z.ZodType<BackupRow<Name>, z.ZodTypeDef, unknown>;
 } = {
   grows: z.object({
     id: idSchema,
@@ -45,7 +48,11 @@ export const ROW_SCHEMAS: {
       })
       .nullable(),
     location: z
-      .object({ name: z.string(), latitude: z.number(), longitude: z.number() })
+      .object({
+        name: z.string(),
+        latitude: numberSchema,
+        longitude: numberSchema,
+      })
       .nullable(),
     room: z.object({
       widthCm: positiveSchema,
@@ -55,11 +62,11 @@ export const ROW_SCHEMAS: {
     recipe: recipeSchema.nullable(),
     feedStrengthPct: positiveSchema,
     disabledProducts: z.array(z.string()),
-    wateringIntervals: z.partialRecord(
+    wateringIntervals: z.record(
       z.enum(GROWING_STAGES),
-      z.int().positive()
+      integerSchema.positive()
     ),
-    stagePlan: z.record(z.enum(STAGES), dateSchema),
+    stagePlan: z.object(mapStages(() => dateSchema)),
     confirmedStages: z.array(z.enum(STAGES)),
     createdOn: dateSchema,
     finishedOn: dateSchema.nullable(),
@@ -72,9 +79,9 @@ export const ROW_SCHEMAS: {
       z.object({ date: dateSchema, previousVolumeL: positiveSchema })
     ),
     shape: z.enum(POT_SHAPES),
-    sizeCm: z.number(),
-    xCm: z.number(),
-    yCm: z.number(),
+    sizeCm: numberSchema,
+    xCm: numberSchema,
+    yCm: numberSchema,
     removedOn: dateSchema.nullable(),
   }),
   lamps: growChildSchema.extend({
@@ -85,10 +92,10 @@ export const ROW_SCHEMAS: {
     ppf: positiveSchema,
     footprintWCm: positiveSchema,
     footprintDCm: positiveSchema,
-    xCm: z.number(),
-    yCm: z.number(),
-    heightCm: z.number(),
-    dimmerPct: z.number(),
+    xCm: numberSchema,
+    yCm: numberSchema,
+    heightCm: numberSchema,
+    dimmerPct: numberSchema,
   }),
   taskRecords: z.object({
     growId: idSchema,
@@ -126,9 +133,9 @@ export const ROW_SCHEMAS: {
     id: idSchema,
     name: z.string(),
     unit: z.enum(STOCK_UNITS),
-    quantity: z.number(),
-    lowThreshold: z.number(),
-    packSize: z.number(),
+    quantity: numberSchema,
+    lowThreshold: numberSchema,
+    packSize: numberSchema,
     productLink: z
       .object({ brand: z.string(), name: z.string(), linkedOn: dateSchema })
       .nullable(),
@@ -138,7 +145,7 @@ export const ROW_SCHEMAS: {
     batchId: idSchema,
     itemId: idSchema,
     growId: idSchema,
-    amountMl: z.number(),
+    amountMl: numberSchema,
   }),
   chatMessages: growChildSchema
     .extend({
@@ -158,7 +165,7 @@ export const ROW_SCHEMAS: {
     takenAt: instantSchema.nullable(),
     createdAt: instantSchema,
     stage: z.enum(STAGES),
-    week: z.int(),
+    week: integerSchema,
     region: z.enum(REGIONS),
     result: diagnosisResultSchema,
   }),
@@ -167,7 +174,10 @@ export const ROW_SCHEMAS: {
     title: z.string(),
     note: z.string(),
     scheduledOn: dateSchema,
-    intervalDays: z.int().positive().max(MAX_TASK_INTERVAL_DAYS).nullable(),
+    intervalDays: integerSchema
+      .positive()
+      .max(MAX_TASK_INTERVAL_DAYS)
+      .nullable(),
     completionDates: z.array(dateSchema),
   }),
   harvestWeights: z.object({

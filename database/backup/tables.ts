@@ -36,9 +36,10 @@ export const BACKUP_TABLES = {
 } satisfies Record<string, SQLiteTable>;
 
 export type BackupTableName = keyof typeof BACKUP_TABLES;
-export const BACKUP_TABLE_NAMES = Object.keys(
-  BACKUP_TABLES
-) as BackupTableName[];
+export const BACKUP_TABLE_NAMES = Object.keys(BACKUP_TABLES) as [
+  BackupTableName,
+  ...BackupTableName[],
+];
 
 export type BackupRow<Name extends BackupTableName = BackupTableName> =
   (typeof BACKUP_TABLES)[Name]['$inferSelect'];

@@ -1,14 +1,17 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { MEDIUMS } from '@/domain/medium';
 import { GROWING_STAGES } from '@/domain/stage';
 
 /** An id can become part of a URL, so it has no separator. */
 export const idSchema = z.string().regex(/^[\w-]{1,100}$/);
-export const dateSchema = z.iso.date();
+export const dateSchema = z.string().date();
+/** `JSON.parse` reads `1e999` as `Infinity`. */
+export const numberSchema = z.number().finite();
+export const integerSchema = z.number().int().safe();
 /** Milliseconds since the epoch, within the range of `Date`. */
-export const instantSchema = z.number().min(-8.64e15).max(8.64e15);
-export const positiveSchema = z.number().positive();
-export const readingSchema = z.number().nullable();
+export const instantSchema = numberSchema.min(-8.64e15).max(8.64e15);
+export const positiveSchema = numberSchema.positive();
+export const readingSchema = numberSchema.nullable();
 
 /** A plain file name, which cannot leave the photo directory. */
 const photoPathSchema = z.string().regex(/^[\w-]{1,100}\.jpg$/);
@@ -22,8 +25,8 @@ export const photoFilesSchema = z.object({
 export const dosesSchema = z.array(
   z.object({
     product: z.string(),
-    mlPerL: z.number(),
-    mlPerLMax: z.number().optional(),
+    mlPerL: numberSchema,
+    mlPerLMax: numberSchema.optional(),
   })
 );
 
@@ -37,7 +40,7 @@ export const recipeSchema = z.object({
   weeks: z.array(
     z.object({
       stage: z.enum(GROWING_STAGES),
-      week: z.int().positive(),
+      week: integerSchema.positive(),
       isFlush: z.boolean(),
       ecMin: readingSchema,
       ecMax: readingSchema,
@@ -49,8 +52,8 @@ export const recipeSchema = z.object({
 });
 
 const targetRangeSchema = z.object({
-  min: z.number(),
-  max: z.number(),
+  min: numberSchema,
+  max: numberSchema,
   isTypical: z.boolean(),
 });
 
@@ -88,7 +91,7 @@ export const diagnosisResultSchema = z.object({
   problems: z.array(
     z.object({
       name: z.string(),
-      confidence: z.number(),
+      confidence: numberSchema,
       howToConfirm: z.string(),
       firstAction: z.string(),
       treatments: z.array(treatmentSchema),

@@ -35,8 +35,8 @@ export function useBackupRestore(): BackupOperation {
       formatDate(new Date(createdAt), 'full'),
       ...SUMMARY_TABLE_NAMES.map(name =>
         t(`backup.counts.${name}`, {
-          count: rowCounts[name],
-          formattedCount: formatNumber(rowCounts[name]),
+          count: rowCounts[name] ?? 0,
+          formattedCount: formatNumber(rowCounts[name] ?? 0),
         })
       )
     );

@@ -1,9 +1,10 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {
   BACKUP_TABLE_NAMES,
   type BackupTableName,
   type RowPage,
 } from '@/database/backup/tables';
+import { integerSchema } from '@/database/backup/valueSchemas';
 import { sumBy } from '@/domain/collections';
 import { LANGUAGES, REGIONS, THEME_MODES } from '@/domain/settings';
 import { EC_SCALES, UNIT_SYSTEMS } from '@/domain/units';
@@ -31,23 +32,21 @@ const backupSettingsSchema = z.object({
   themeMode: z.enum(THEME_MODES),
   language: z.enum([...LANGUAGES, 'system']),
   region: z.enum(REGIONS).nullable(),
-  reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
+  reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   isReminderEnabled: z.boolean(),
 });
 
 /** The fields that every version of the manifest has. */
 export const manifestHeaderSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
-  version: z.int().positive(),
+  version: integerSchema.positive(),
 });
 
 export const manifestSchema = manifestHeaderSchema.extend({
-  createdAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
   settings: backupSettingsSchema,
-  rowCounts: z.record(
-    z.enum(BACKUP_TABLE_NAMES),
-    z.int().nonnegative().default(0)
-  ),
+  /** A table without rows is absent. */
+  rowCounts: z.record(z.enum(BACKUP_TABLE_NAMES), integerSchema.nonnegative()),
   /** Files that rows refer to and that the phone did not have. */
   missingPhotoPaths: z.array(z.string()),
 });

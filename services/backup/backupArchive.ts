@@ -1,9 +1,10 @@
 import { strFromU8 } from 'fflate';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { ROW_SCHEMAS } from '@/database/backup/rowSchemas';
 import {
   BACKUP_TABLE_NAMES,
   ROWS_PER_PAGE,
+  type BackupTableName,
   type RowPage,
 } from '@/database/backup/tables';
 import type { FileStorage } from '../adapters/fileStorage';
@@ -71,7 +72,7 @@ async function openArchiveFiles(reader: ZipReader): Promise<ArchiveFiles> {
 async function readJsonFile<Value>(
   files: ArchiveFiles,
   name: string,
-  schema: z.ZodType<Value>
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>
 ): Promise<Value> {
   const bytes = await files.readFile(name);
   return parseArchiveContent(() => schema.parse(JSON.parse(strFromU8(bytes))));
@@ -92,9 +93,10 @@ async function readRowPages(
   options: ProgressOptions
 ): Promise<RowPage[]> {
   assertWithinLimit('rowCount', Object.values(rowCounts));
+  const getRowCount = (tableName: BackupTableName) => rowCounts[tableName] ?? 0;
   const pageFiles = BACKUP_TABLE_NAMES.flatMap(tableName =>
     Array.from(
-      { length: Math.ceil(rowCounts[tableName] / ROWS_PER_PAGE) },
+      { length: Math.ceil(getRowCount(tableName) / ROWS_PER_PAGE) },
       (_, pageIndex) => ({
         tableName,
         pageIndex,
@@ -111,7 +113,7 @@ async function readRowPages(
   const pages: RowPage[] = [];
   for (const { tableName, pageIndex, name } of pageFiles) {
     const rowCount = Math.min(
-      rowCounts[tableName] - pageIndex * ROWS_PER_PAGE,
+      getRowCount(tableName) - pageIndex * ROWS_PER_PAGE,
       ROWS_PER_PAGE
     );
     const rows = await readJsonFile(

@@ -35,7 +35,7 @@ export interface ExportedBackup {
 }
 
 function buildManifest(scope: AccountScope, pages: RowPage[]): Manifest {
-  const rowCounts: Partial<Manifest['rowCounts']> = {};
+  const rowCounts: Manifest['rowCounts'] = {};
   for (const { tableName, rows } of pages)
     rowCounts[tableName] = (rowCounts[tableName] ?? 0) + rows.length;
   // Parsing drops the settings that a backup does not carry.
