@@ -1,3 +1,4 @@
+import { listFileDeletions } from '@/database/fileDeletion.repository';
 import { findGrow, listGrowSummaries } from '@/database/grow.repository';
 import { findGrowState } from '@/database/growState.repository';
 import { entries } from '@/database/schema/entries';
@@ -5,6 +6,7 @@ import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { changeGrow, moveGrowStage, removeGrow } from '@/services/grow.service';
 import { logDueWatering } from '@/services/watering.service';
 import { TODAY } from '../support/builders';
+import { createJournalDevice } from '../support/journalDevice';
 import { createSubscribedDevice, failStatements } from '../support/testDevice';
 
 it('spreads four pots over the room', async () => {
@@ -75,4 +77,14 @@ it('deletes a grow’s entries with it', async () => {
   await removeGrow(scope, growId);
 
   expect(scope.database.select().from(entries).all()).toEqual([]);
+});
+
+it.each([/delete from "grows"/, /^commit/])('queues no photo file for deletion when %s fails', async pattern => {
+  const device = await createJournalDevice();
+  await device.addPhoto();
+  failStatements(device, pattern);
+
+  expect(() => removeGrow(device.scope, device.growId)).toThrow();
+
+  expect(listFileDeletions(device.scope.database)).toEqual([]);
 });
