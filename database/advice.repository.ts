@@ -5,8 +5,10 @@ import type {
   PotEvent,
 } from '@/domain/advice/context';
 import type { AdviceDismissal, AdviceKind } from '@/domain/advice/dismissal';
+import type { EntryType } from '@/domain/entry';
 import type { LocalDate } from '@/domain/localDate';
 import type { Database } from './connection';
+import { memoizeQuery } from './preparedQuery';
 import { adviceDismissals } from './schema/advice';
 import { entries } from './schema/entries';
 import { pots, wateringPostponements } from './schema/grows';
@@ -21,69 +23,71 @@ export interface HistoryWindow {
 
 const { potId, batchId, type, date, loggedAt, ecIn, targets } = entries;
 
-function matchWindow({ growId, startDate, endDate }: HistoryWindow) {
-  return and(eq(entries.growId, growId), between(date, startDate, endDate));
+const WINDOW = {
+  growId: sql.placeholder('growId'),
+  startDate: sql.placeholder('startDate'),
+  endDate: sql.placeholder('endDate'),
+  maxRowCount: sql.placeholder('maxRowCount'),
+};
+const isInWindow = and(eq(entries.growId, WINDOW.growId), between(date, WINDOW.startDate, WINDOW.endDate));
+
+const getReadingQueries = memoizeQuery(database => {
+  const prepareQuery = (field: AdviceField, entryType?: EntryType) =>
+    database
+      .select({ potId, batchId, type, date, ecIn, targets, value: sql<number>`${entries[field]}` })
+      .from(entries)
+      .where(and(isInWindow, entryType && eq(type, entryType), isNotNull(entries[field])))
+      .orderBy(desc(date), desc(loggedAt), desc(batchId))
+      .limit(WINDOW.maxRowCount)
+      .prepare();
+  return {
+    ph: prepareQuery('ph'),
+    runoffEc: prepareQuery('runoffEc'),
+    // The type lets SQLite skip the other entries through an index.
+    rh: prepareQuery('rh', 'climate'),
+    heightCm: prepareQuery('heightCm', 'height'),
+  };
+});
+
+export function listRecentReadings(database: Database, field: AdviceField, window: HistoryWindow): AdviceReading[] {
+  return getReadingQueries(database)[field].all({ ...window });
 }
 
-export function listRecentReadings(
-  database: Database,
-  field: AdviceField,
-  window: HistoryWindow
-): AdviceReading[] {
-  const value = sql<number>`${entries[field]}`;
-  return database
-    .select({ potId, batchId, type, date, ecIn, targets, value })
-    .from(entries)
-    .where(and(matchWindow(window), isNotNull(entries[field])))
-    .orderBy(desc(date), desc(loggedAt), desc(batchId))
-    .limit(window.maxRowCount)
-    .all();
-}
-
-export function listRecentWaterings(
-  database: Database,
-  window: HistoryWindow
-): PotEvent[] {
-  return database
+const getWateringsQuery = memoizeQuery(database =>
+  database
     .selectDistinct({ potId, date })
     .from(entries)
-    .where(and(matchWindow(window), inArray(type, ['watering', 'feed'])))
+    .where(and(isInWindow, inArray(type, ['watering', 'feed'])))
     .orderBy(desc(date))
-    .limit(window.maxRowCount)
-    .all();
+    .limit(WINDOW.maxRowCount)
+    .prepare()
+);
+
+export function listRecentWaterings(database: Database, window: HistoryWindow): PotEvent[] {
+  return getWateringsQuery(database).all({ ...window });
 }
 
-export function listRecentPostponements(
-  database: Database,
-  { growId, startDate, endDate, maxRowCount }: HistoryWindow
-): PotEvent[] {
-  return database
-    .select({
-      potId: wateringPostponements.potId,
-      date: wateringPostponements.date,
-    })
+const getPostponementsQuery = memoizeQuery(database =>
+  database
+    .select({ potId: wateringPostponements.potId, date: wateringPostponements.date })
     .from(wateringPostponements)
     .innerJoin(pots, eq(wateringPostponements.potId, pots.id))
-    .where(
-      and(
-        eq(pots.growId, growId),
-        between(wateringPostponements.date, startDate, endDate)
-      )
-    )
+    .where(and(eq(pots.growId, WINDOW.growId), between(wateringPostponements.date, WINDOW.startDate, WINDOW.endDate)))
     .orderBy(desc(wateringPostponements.date))
-    .limit(maxRowCount)
-    .all();
+    .limit(WINDOW.maxRowCount)
+    .prepare()
+);
+
+export function listRecentPostponements(database: Database, window: HistoryWindow): PotEvent[] {
+  return getPostponementsQuery(database).all({ ...window });
 }
 
-export function listAdviceDismissals(
-  database: Database,
-  growId: string
-): AdviceDismissal[] {
-  return database
-    .select()
-    .from(adviceDismissals)
-    .where(eq(adviceDismissals.growId, growId))
-    .all();
+const getDismissalsQuery = memoizeQuery(database =>
+  database.select().from(adviceDismissals).where(eq(adviceDismissals.growId, sql.placeholder('growId'))).prepare()
+);
+
+export function listAdviceDismissals(database: Database, growId: string): AdviceDismissal[] {
+  return getDismissalsQuery(database).all({ growId });
 }
 
 export function upsertAdviceDismissal(

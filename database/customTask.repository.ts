@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { CustomTask } from '@/domain/customTask';
 import type { Database } from './connection';
 import { customTasks } from './schema/customTasks';
@@ -6,12 +6,12 @@ import { customTasks } from './schema/customTasks';
 /** Returns the tasks in order of creation. */
 export function listCustomTasks(
   database: Database,
-  growId: string
+  ...growIds: string[]
 ): CustomTask[] {
   return database
     .select()
     .from(customTasks)
-    .where(eq(customTasks.growId, growId))
+    .where(inArray(customTasks.growId, growIds))
     .orderBy(sql`rowid`)
     .all();
 }

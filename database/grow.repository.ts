@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Grow } from '@/domain/grow';
 import type { Database } from './connection';
 import { grows } from './schema/grows';
@@ -16,6 +16,11 @@ export function listGrowSummaries(database: Database): GrowSummary[] {
     .from(grows)
     .orderBy(sql`rowid`)
     .all();
+}
+
+/** In order of creation. */
+export function listGrows(database: Database, growIds: string[]): Grow[] {
+  return database.select().from(grows).where(inArray(grows.id, growIds)).orderBy(sql`rowid`).all();
 }
 
 export function findGrow(database: Database, growId: string): Grow | null {

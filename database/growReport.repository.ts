@@ -45,7 +45,7 @@ export function findGrowReport(
       weights: listHarvestWeights(database, growId),
       costs: findGrowCosts(database, growId),
       mixTotals: listMixTotals(database, growId),
-      readings: listReadings(database, { growId }),
+      listReadings: metric => listReadings(database, { growId }, metric),
       photos: listFirstAndLastPhoto(database, growId),
     },
     today

@@ -3,28 +3,35 @@ import type { LocalDate } from '@/domain/localDate';
 import { isGrowFinished } from '@/domain/progress';
 import type { Database } from './connection';
 import { listCustomTasks } from './customTask.repository';
-import { findGrow, listGrowSummaries } from './grow.repository';
+import { listGrows, listGrowSummaries } from './grow.repository';
 import { listLamps } from './room.repository';
 import { listTaskRecords } from './task.repository';
 import { listPotStates } from './watering.repository';
 
 export type GrowFilter = 'active' | 'finished';
 
-export function findGrowState(
-  database: Database,
-  growId: string,
-  today: LocalDate
-): GrowState | null {
-  const grow = findGrow(database, growId);
-  if (!grow) return null;
-  return {
-    grow,
-    pots: listPotStates(database, growId, today),
-    // An outdoor grow keeps its lamp rows, in case it moves indoors again.
-    lamps: grow.setting === 'indoor' ? listLamps(database, growId) : [],
-    taskRecords: listTaskRecords(database, growId),
-    customTasks: listCustomTasks(database, growId),
-  };
+/** Runs one query for each table, for any number of grows. */
+function readGrowStates(database: Database, growIds: string[], today: LocalDate): GrowState[] {
+  const pots = listPotStates(database, growIds, today);
+  const lamps = listLamps(database, ...growIds);
+  const taskRecords = listTaskRecords(database, ...growIds);
+  const customTasks = listCustomTasks(database, ...growIds);
+
+  return listGrows(database, growIds).map(grow => {
+    const isOfGrow = (row: { growId: string }) => row.growId === grow.id;
+    return {
+      grow,
+      pots: pots.filter(isOfGrow),
+      // An outdoor grow keeps its lamp rows, in case it moves indoors again.
+      lamps: grow.setting === 'indoor' ? lamps.filter(isOfGrow) : [],
+      taskRecords: taskRecords.filter(isOfGrow),
+      customTasks: customTasks.filter(isOfGrow),
+    };
+  });
+}
+
+export function findGrowState(database: Database, growId: string, today: LocalDate): GrowState | null {
+  return readGrowStates(database, [growId], today)[0] ?? null;
 }
 
 /** Active grows are in order of creation, and finished grows newest first. */
@@ -45,7 +52,5 @@ export function listGrowStates(
   filter: GrowFilter,
   today: LocalDate
 ): GrowState[] {
-  return groupGrowIds(database, today)[filter].flatMap(
-    growId => findGrowState(database, growId, today) ?? []
-  );
+  return readGrowStates(database, groupGrowIds(database, today)[filter], today);
 }

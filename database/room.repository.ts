@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Lamp, Pot } from '@/domain/room';
 import type { Database } from './connection';
 import { lamps, pots } from './schema/grows';
@@ -15,11 +15,11 @@ export function updatePot(
   database.update(pots).set(changes).where(eq(pots.id, potId)).run();
 }
 
-export function listLamps(database: Database, growId: string): Lamp[] {
+export function listLamps(database: Database, ...growIds: string[]): Lamp[] {
   return database
     .select()
     .from(lamps)
-    .where(eq(lamps.growId, growId))
+    .where(inArray(lamps.growId, growIds))
     .orderBy(sql`rowid`)
     .all();
 }

@@ -1,16 +1,16 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { TaskRecord } from '@/domain/tasks';
 import type { Database } from './connection';
 import { taskRecords } from './schema/grows';
 
 export function listTaskRecords(
   database: Database,
-  growId: string
-): TaskRecord[] {
+  ...growIds: string[]
+): (typeof taskRecords.$inferSelect)[] {
   return database
     .select()
     .from(taskRecords)
-    .where(eq(taskRecords.growId, growId))
+    .where(inArray(taskRecords.growId, growIds))
     .all();
 }
 

@@ -20,7 +20,7 @@ const isWateringEntry = inArray(entries.type, ['watering', 'feed']);
 /** Rows dated after `today` are ignored, so a clock that was set back does not stop watering. */
 export function listPotStates(
   database: Database,
-  growId: string,
+  growIds: string[],
   today: LocalDate
 ): PotState[] {
   const lastWateredOn = database
@@ -46,7 +46,7 @@ export function listPotStates(
       lastPostponedOn: sql<LocalDate | null>`${lastPostponedOn}`,
     })
     .from(pots)
-    .where(eq(pots.growId, growId))
+    .where(inArray(pots.growId, growIds))
     .orderBy(sql`rowid`)
     .all();
 }

@@ -17,9 +17,10 @@ export function buildGalleryRows(
   photos: Photo[],
   stagePlan: StagePlan
 ): GalleryRow[] {
+  const photoStages = photos.map(photo => getStageAtDate(stagePlan, photo.date));
   return [...STAGES].reverse().flatMap(stage => {
     const stagePhotos = photos.filter(
-      photo => getStageAtDate(stagePlan, photo.date) === stage
+      (_, index) => photoStages[index] === stage
     );
     return splitIntoChunks(stagePhotos, GALLERY_COLUMN_COUNT).map(
       (rowPhotos, index) => ({

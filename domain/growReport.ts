@@ -46,7 +46,7 @@ export interface ReportSource {
   weights: HarvestWeight[];
   costs: GrowCosts | null;
   mixTotals: MixTotal[];
-  readings: Reading[];
+  listReadings: (metric: ReadingScore['metric']) => Reading[];
   /** The first photo, then the last one if there are several. */
   photos: Photo[];
 }
@@ -93,13 +93,13 @@ function sumNutrientsMl(mixTotals: MixTotal[]): Map<string, number> {
 }
 
 function listReadingScores(
-  { state, readings }: ReportSource,
+  { state, listReadings }: ReportSource,
   today: LocalDate
 ): ReadingScore[] {
   return SCORED_METRICS.map(metric => {
     const statuses = buildTrendPoints(
       state.grow,
-      readings,
+      listReadings(metric),
       metric,
       today
     ).flatMap(point => point.status ?? []);

@@ -33,6 +33,11 @@ export function countDaysBetween(
   return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
+export function compareDates(first: LocalDate, second: LocalDate): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
 export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
   return first > second ? first : second;
 }

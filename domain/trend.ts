@@ -11,7 +11,7 @@ import { getRangeStatus, type Range, type RangeStatus } from './range';
 import type { StagePlan } from './stagePlan';
 import type { Quantity } from './units';
 
-const TREND_METRICS = [
+export const TREND_METRICS = [
   'ph',
   'ecIn',
   'runoffPh',
@@ -39,8 +39,15 @@ const ADVISORY_METRICS: TrendMetric[] = ['runoffPh', 'runoffEc', 'vpd'];
 
 const MAX_TREND_POINTS = 60;
 
-/** The measured values of one batch. */
-export type Reading = Pick<Entry, ReadingField | 'targets'> & EntryTime;
+/** Measured values of one batch. */
+export type Reading = Partial<Pick<Entry, ReadingField>> & Pick<Entry, 'targets'> & EntryTime;
+
+export interface Trend {
+  measuredMetrics: TrendMetric[];
+  metric: TrendMetric;
+  /** The readings of `metric`, oldest first. */
+  readings: Reading[];
+}
 
 export interface TrendPoint extends EntryTime {
   value: number;
@@ -53,15 +60,9 @@ export function getMetricValue(
   reading: Reading,
   metric: TrendMetric
 ): number | null {
-  if (metric !== 'vpd') return reading[metric];
-  const { tempC, rh } = reading;
+  if (metric !== 'vpd') return reading[metric] ?? null;
+  const { tempC = null, rh = null } = reading;
   return tempC === null || rh === null ? null : calculateVpdKpa(tempC, rh);
-}
-
-export function listMeasuredMetrics(readings: Reading[]): TrendMetric[] {
-  return TREND_METRICS.filter(metric =>
-    readings.some(reading => getMetricValue(reading, metric) !== null)
-  );
 }
 
 function getMetricTarget(

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useQuery,
@@ -13,15 +14,25 @@ export const LOCAL_QUERY_KEY = 'local';
 /** Reads from the account's database. `readData` returns null, not undefined, for no result. */
 export function useLocalQuery<Data>(
   key: QueryKey,
-  readData: (database: Database) => Data
+  readData: (database: Database) => Data,
+  isEnabled = true
 ): UseQueryResult<Data> {
   const { database } = useAccountScope();
   return useQuery({
     queryKey: [LOCAL_QUERY_KEY, ...key],
     queryFn: () => readData(database),
+    enabled: isEnabled,
     staleTime: Infinity,
     // An unused result is dropped, so that a form never opens on stale values.
     gcTime: 0,
     placeholderData: keepPreviousData,
   });
+}
+
+/** For a costly read that no form starts from: on a covered screen it reloads only when the screen returns. */
+export function useFocusedLocalQuery<Data>(
+  key: QueryKey,
+  readData: (database: Database) => Data
+): UseQueryResult<Data> {
+  return useLocalQuery(key, readData, useIsFocused());
 }

@@ -10,7 +10,6 @@ import {
 import type { Database } from '@/database/connection';
 import {
   MAX_READING_AGE_DAYS,
-  type AdviceField,
   type AdviceHistory,
 } from '@/domain/advice/context';
 import type { AdviceDismissal, AdviceKind } from '@/domain/advice/dismissal';
@@ -19,6 +18,7 @@ import type { PlanAdvice } from '@/domain/advice/rules';
 import { WATERING_HISTORY_DAYS } from '@/domain/advice/wateringInterval';
 import type { Grow } from '@/domain/grow';
 import { addDays, type LocalDate } from '@/domain/localDate';
+import type { Stage } from '@/domain/stage';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
 import { changeGrow, moveGrowStage } from './grow.service';
 import { setRoomDimmer } from './lamp.service';
@@ -27,10 +27,12 @@ import type { UndoAction } from './undo';
 /** Bounds each query, so that its result does not grow with the journal. */
 const MAX_ROWS_PER_POT = 16;
 
+/** Reads only the rows that a rule can use in `stage`. */
 export function readAdviceHistory(
   database: Database,
   growId: string,
   potCount: number,
+  stage: Stage,
   today: LocalDate
 ): AdviceHistory & { dismissals: AdviceDismissal[] } {
   const buildWindow = (dayCount: number): HistoryWindow => ({
@@ -39,19 +41,20 @@ export function readAdviceHistory(
     endDate: today,
     maxRowCount: Math.max(potCount, 1) * MAX_ROWS_PER_POT,
   });
-  const readField = (field: AdviceField, dayCount = MAX_READING_AGE_DAYS) =>
-    listRecentReadings(database, field, buildWindow(dayCount));
+  const window = buildWindow(MAX_READING_AGE_DAYS);
   const wateringWindow = buildWindow(WATERING_HISTORY_DAYS);
+  const postponements = listRecentPostponements(database, wateringWindow);
 
   return {
     readings: {
-      ph: readField('ph'),
-      runoffEc: readField('runoffEc'),
-      rh: readField('rh'),
-      heightCm: readField('heightCm', HEIGHT_HISTORY_DAYS),
+      // A batch has at most one row for each pot, so these rows span two batches.
+      ph: listRecentReadings(database, 'ph', { ...window, maxRowCount: potCount + 1 }),
+      runoffEc: listRecentReadings(database, 'runoffEc', window),
+      rh: listRecentReadings(database, 'rh', stage === 'curing' ? window : { ...window, maxRowCount: 1 }),
+      heightCm: stage === 'vegetative' ? listRecentReadings(database, 'heightCm', buildWindow(HEIGHT_HISTORY_DAYS)) : [],
     },
-    waterings: listRecentWaterings(database, wateringWindow),
-    postponements: listRecentPostponements(database, wateringWindow),
+    waterings: postponements.length > 0 ? listRecentWaterings(database, wateringWindow) : [],
+    postponements,
     dismissals: listAdviceDismissals(database, growId),
   };
 }

@@ -1,5 +1,5 @@
 import type { Database } from '@/database/connection';
-import { findGrow, updateGrow } from '@/database/grow.repository';
+import { listGrows, updateGrow } from '@/database/grow.repository';
 import { groupGrowIds } from '@/database/growState.repository';
 import {
   listInventoryItems,
@@ -30,9 +30,7 @@ export interface RecipeSave extends Pick<Recipe, 'id' | 'source'> {
 }
 
 export function listRunningGrows(database: Database, today: LocalDate): Grow[] {
-  return groupGrowIds(database, today).active.flatMap(
-    growId => findGrow(database, growId) ?? []
-  );
+  return listGrows(database, groupGrowIds(database, today).active);
 }
 
 /** Moves inventory links to the renamed products, except links that a running grow still doses. */

@@ -32,11 +32,12 @@ function readAdvice(growId = device.growId) {
   const { database } = device.scope;
   const today = getToday(device.scope);
   const state = findGrowState(database, growId, today)!;
-  const history = readAdviceHistory(database, growId, state.pots.length, today);
+  const dayPlan = buildDayPlan(state, today, today);
+  const history = readAdviceHistory(database, growId, state.pots.length, dayPlan.progress.stage, today);
   const context = {
     ...history,
     state,
-    dayPlan: buildDayPlan(state, today, today),
+    dayPlan,
     inventoryItems: listInventoryItems(database),
     otherStates: [],
   };
@@ -187,6 +188,7 @@ it('refuses a dismissal after the subscription has expired', () => {
 });
 
 it('reads entries and postponements only by an indexed date range', () => {
+  postponeWatering(device.scope, [device.potA]);
   const statements: string[] = [];
   device.adapters.databaseStorage.onStatement = source =>
     statements.push(source);

@@ -60,7 +60,7 @@ it('writes nothing on a second call', async () => {
 it('leaves out a pot that is still wet', async () => {
   const { scope, growId, listEntries } = await createGrowWithTwoPots();
   postponeWatering(scope, [
-    listPotStates(scope.database, growId, TODAY)[0]!.id,
+    listPotStates(scope.database, [growId], TODAY)[0]!.id,
   ]);
 
   logDueWatering(scope, growId);
@@ -82,6 +82,6 @@ it('ignores a watering that lies ahead after the clock was set back', async () =
   logDueWatering(scope, growId);
 
   expect(
-    listPotStates(scope.database, growId, '2027-06-05')[0]?.lastWateredOn
+    listPotStates(scope.database, [growId], '2027-06-05')[0]?.lastWateredOn
   ).toBeNull();
 });

@@ -57,7 +57,7 @@ export async function fillEveryTable(scope: AccountScope) {
   database.insert(recipes).values(recipe).run();
   saveSampleItem(scope, { product: { brand: '', name: 'Grow' } });
   logDueWatering(scope, growId);
-  const potId = listPotStates(database, growId, TODAY)[0]!.id;
+  const potId = listPotStates(database, [growId], TODAY)[0]!.id;
   postponeWatering(scope, [potId]);
   setTaskStatus(scope, growId, 'checkLeaves', 'done');
   insertCustomTask(

@@ -14,14 +14,13 @@ import type { Grow } from '@/domain/grow';
 import {
   buildTrendPoints,
   downsamplePoints,
-  listMeasuredMetrics,
   METRIC_QUANTITIES,
-  type Reading,
+  type Trend,
   type TrendMetric,
   type TrendPoint,
 } from '@/domain/trend';
 import { useDayLabels } from '@/hooks/journal/useDayLabels';
-import { useReadings } from '@/hooks/journal/useJournalQueries';
+import { useTrend } from '@/hooks/journal/useJournalQueries';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { joinDetails } from '@/locales/formatter';
@@ -29,22 +28,18 @@ import { TrendChart } from './TrendChart';
 
 interface ReadingsCardProps {
   grow: Grow;
-  readings: Reading[];
+  trend: Trend;
+  onChangeMetric: (metric: TrendMetric) => void;
 }
 
-function ReadingsCard({ grow, readings }: ReadingsCardProps) {
+function ReadingsCard({ grow, trend: { measuredMetrics, metric, readings }, onChangeMetric }: ReadingsCardProps) {
   const { t } = useTranslation();
   const { formatValue, formatNumber, getUnitSymbol } = useFormatter();
   const { formatDay, formatGrowDay } = useDayLabels();
   const today = useToday();
-  const [selectedMetric, setSelectedMetric] = useState<TrendMetric>('ph');
   const [selectedPoint, setSelectedPoint] = useState<TrendPoint>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const metrics = useMemo(() => listMeasuredMetrics(readings), [readings]);
-  const metric = metrics.includes(selectedMetric)
-    ? selectedMetric
-    : (metrics[0] ?? selectedMetric);
   const points = useMemo(
     () => buildTrendPoints(grow, readings, metric, today),
     [grow, readings, metric, today]
@@ -112,10 +107,10 @@ function ReadingsCard({ grow, readings }: ReadingsCardProps) {
       {isSheetOpen && (
         <ChoiceSheet
           title={t('journal.trend.title')}
-          options={metrics}
+          options={measuredMetrics}
           value={metric}
           getLabel={getMetricLabel}
-          onChange={setSelectedMetric}
+          onChange={onChangeMetric}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
@@ -130,9 +125,10 @@ interface TrendCardProps {
 
 /** Charts one of the measured values over its target band. Without readings it shows nothing. */
 export function TrendCard({ grow, potId }: TrendCardProps) {
+  const [metric, setMetric] = useState<TrendMetric>('ph');
   return (
-    <QueryView query={useReadings(grow.id, potId)}>
-      {readings => <ReadingsCard grow={grow} readings={readings} />}
+    <QueryView query={useTrend(grow.id, potId, metric)}>
+      {trend => <ReadingsCard grow={grow} trend={trend} onChangeMetric={setMetric} />}
     </QueryView>
   );
 }

@@ -8,7 +8,7 @@ import {
   type InventoryItem,
   type RecipeProduct,
 } from '../inventory';
-import { countDaysBetween, type LocalDate } from '../localDate';
+import { compareDates, countDaysBetween, type LocalDate } from '../localDate';
 import { getStageAtDate, resolveStagePlan } from '../progress';
 import { getPotVolumeL, listCurrentPots } from '../room';
 import { isGrowingStage } from '../stage';
@@ -64,6 +64,12 @@ function listPlannedDoses(
   });
 }
 
+function usesAnyItem({ grow: { recipe } }: GrowState, items: InventoryItem[]): boolean {
+  return listBrandedProducts(recipe ? [recipe] : []).some(product =>
+    items.some(item => isLinkedToProduct(item, product))
+  );
+}
+
 /** `doses` must be in date order. */
 function findRunOutDate(
   doses: PlannedDose[],
@@ -90,9 +96,10 @@ export function findStockAdvice({
   );
   if (itemGroups.every(items => items.length === 0)) return null;
 
-  const plannedDoses = [state, ...otherStates]
+  const linkedItems = itemGroups.flat();
+  const plannedDoses = [state, ...otherStates.filter(other => usesAnyItem(other, linkedItems))]
     .flatMap(growState => listPlannedDoses(growState, today))
-    .sort((first, second) => countDaysBetween(second.date, first.date));
+    .sort((first, second) => compareDates(first.date, second.date));
 
   const shortages = itemGroups.flatMap((items): StockAdvice | [] => {
     const [item] = items;

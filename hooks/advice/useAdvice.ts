@@ -16,7 +16,7 @@ import {
 import { useGrowStates } from '../grows/useGrowQueries';
 import { useInventoryItems } from '../inventory/useInventory';
 import { useUndoableMutation, type LocalMutation } from '../useLocalMutation';
-import { useLocalQuery } from '../useLocalQuery';
+import { useFocusedLocalQuery } from '../useLocalQuery';
 import { usePlanChangeText } from './usePlanChangeText';
 
 interface AdviceResult {
@@ -30,9 +30,10 @@ interface AdviceResult {
 export function useAdvice(state: GrowState, dayPlan: DayPlan): AdviceResult {
   const growId = state.grow.id;
   const potCount = state.pots.length;
-  const historyQuery = useLocalQuery(
-    ['adviceHistory', growId, potCount, dayPlan.date],
-    database => readAdviceHistory(database, growId, potCount, dayPlan.date)
+  const { stage } = dayPlan.progress;
+  const historyQuery = useFocusedLocalQuery(
+    ['adviceHistory', growId, potCount, stage, dayPlan.date],
+    database => readAdviceHistory(database, growId, potCount, stage, dayPlan.date)
   );
   const inventoryQuery = useInventoryItems();
   const statesQuery = useGrowStates('active');

@@ -13,7 +13,7 @@ import {
 import type { GrowState } from '@/domain/dayPlan';
 import type { GrowReport } from '@/domain/growReport';
 import type { GrowCosts, HarvestWeight } from '@/domain/harvest';
-import { useLocalQuery } from '../useLocalQuery';
+import { useFocusedLocalQuery, useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
 
 export interface HarvestDetail {
@@ -54,7 +54,7 @@ export function useGrowReport(
   growId: string
 ): UseQueryResult<GrowReport | null> {
   const today = useToday();
-  return useLocalQuery(['growReport', growId, today], database =>
+  return useFocusedLocalQuery(['growReport', growId, today], database =>
     findGrowReport(database, growId, today)
   );
 }
@@ -64,7 +64,7 @@ export function useGrowReports(
   growIds: string[]
 ): UseQueryResult<GrowReport[] | null> {
   const today = useToday();
-  return useLocalQuery(['growReports', growIds, today], database => {
+  return useFocusedLocalQuery(['growReports', growIds, today], database => {
     const reports = growIds.map(id => findGrowReport(database, id, today));
     return reports.every(report => report !== null) ? reports : null;
   });

@@ -12,12 +12,12 @@ import {
   type JournalCursor,
   type JournalFilter,
 } from '@/database/journal.repository';
-import { findLatestClimate, listReadings } from '@/database/reading.repository';
+import { findLatestClimate, readTrend } from '@/database/reading.repository';
 import type { EntryBatch } from '@/domain/entryBatch';
 import type { EntryFormContext } from '@/domain/entryForm';
 import { addDays, getLaterDate, type LocalDate } from '@/domain/localDate';
-import type { Reading } from '@/domain/trend';
-import { LOCAL_QUERY_KEY, useLocalQuery } from '../useLocalQuery';
+import type { Reading, Trend, TrendMetric } from '@/domain/trend';
+import { LOCAL_QUERY_KEY, useFocusedLocalQuery, useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
 
 const MAX_READING_AGE_DAYS = 6;
@@ -39,12 +39,9 @@ export function useJournal(
   });
 }
 
-export function useReadings(
-  growId: string,
-  potId: string | undefined
-): UseQueryResult<Reading[]> {
-  return useLocalQuery(['readings', growId, potId], database =>
-    listReadings(database, { growId, potId })
+export function useTrend(growId: string, potId: string | undefined, metric: TrendMetric): UseQueryResult<Trend> {
+  return useFocusedLocalQuery(['trend', growId, potId, metric], database =>
+    readTrend(database, { growId, potId }, metric)
   );
 }
 
