@@ -29,14 +29,31 @@ const WINDOW = {
   endDate: sql.placeholder('endDate'),
   maxRowCount: sql.placeholder('maxRowCount'),
 };
-const isInWindow = and(eq(entries.growId, WINDOW.growId), between(date, WINDOW.startDate, WINDOW.endDate));
+const isInWindow = and(
+  eq(entries.growId, WINDOW.growId),
+  between(date, WINDOW.startDate, WINDOW.endDate)
+);
 
 const getReadingQueries = memoizeQuery(database => {
   const prepareQuery = (field: AdviceField, entryType?: EntryType) =>
     database
-      .select({ potId, batchId, type, date, ecIn, targets, value: sql<number>`${entries[field]}` })
+      .select({
+        potId,
+        batchId,
+        type,
+        date,
+        ecIn,
+        targets,
+        value: sql<number>`${entries[field]}`,
+      })
       .from(entries)
-      .where(and(isInWindow, entryType && eq(type, entryType), isNotNull(entries[field])))
+      .where(
+        and(
+          isInWindow,
+          entryType && eq(type, entryType),
+          isNotNull(entries[field])
+        )
+      )
       .orderBy(desc(date), desc(loggedAt), desc(batchId))
       .limit(WINDOW.maxRowCount)
       .prepare();
@@ -49,7 +66,11 @@ const getReadingQueries = memoizeQuery(database => {
   };
 });
 
-export function listRecentReadings(database: Database, field: AdviceField, window: HistoryWindow): AdviceReading[] {
+export function listRecentReadings(
+  database: Database,
+  field: AdviceField,
+  window: HistoryWindow
+): AdviceReading[] {
   return getReadingQueries(database)[field].all({ ...window });
 }
 
@@ -63,30 +84,51 @@ const getWateringsQuery = memoizeQuery(database =>
     .prepare()
 );
 
-export function listRecentWaterings(database: Database, window: HistoryWindow): PotEvent[] {
+export function listRecentWaterings(
+  database: Database,
+  window: HistoryWindow
+): PotEvent[] {
   return getWateringsQuery(database).all({ ...window });
 }
 
 const getPostponementsQuery = memoizeQuery(database =>
   database
-    .select({ potId: wateringPostponements.potId, date: wateringPostponements.date })
+    .select({
+      potId: wateringPostponements.potId,
+      date: wateringPostponements.date,
+    })
     .from(wateringPostponements)
     .innerJoin(pots, eq(wateringPostponements.potId, pots.id))
-    .where(and(eq(pots.growId, WINDOW.growId), between(wateringPostponements.date, WINDOW.startDate, WINDOW.endDate)))
+    .where(
+      and(
+        eq(pots.growId, WINDOW.growId),
+        between(wateringPostponements.date, WINDOW.startDate, WINDOW.endDate)
+      )
+    )
     .orderBy(desc(wateringPostponements.date))
     .limit(WINDOW.maxRowCount)
     .prepare()
 );
 
-export function listRecentPostponements(database: Database, window: HistoryWindow): PotEvent[] {
+export function listRecentPostponements(
+  database: Database,
+  window: HistoryWindow
+): PotEvent[] {
   return getPostponementsQuery(database).all({ ...window });
 }
 
 const getDismissalsQuery = memoizeQuery(database =>
-  database.select().from(adviceDismissals).where(eq(adviceDismissals.growId, sql.placeholder('growId'))).prepare()
+  database
+    .select()
+    .from(adviceDismissals)
+    .where(eq(adviceDismissals.growId, sql.placeholder('growId')))
+    .prepare()
 );
 
-export function listAdviceDismissals(database: Database, growId: string): AdviceDismissal[] {
+export function listAdviceDismissals(
+  database: Database,
+  growId: string
+): AdviceDismissal[] {
   return getDismissalsQuery(database).all({ growId });
 }
 

@@ -20,7 +20,12 @@ export function listGrowSummaries(database: Database): GrowSummary[] {
 
 /** In order of creation. */
 export function listGrows(database: Database, growIds: string[]): Grow[] {
-  return database.select().from(grows).where(inArray(grows.id, growIds)).orderBy(sql`rowid`).all();
+  return database
+    .select()
+    .from(grows)
+    .where(inArray(grows.id, growIds))
+    .orderBy(sql`rowid`)
+    .all();
 }
 
 export function findGrow(database: Database, growId: string): Grow | null {

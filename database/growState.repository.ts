@@ -11,7 +11,11 @@ import { listPotStates } from './watering.repository';
 export type GrowFilter = 'active' | 'finished';
 
 /** Runs one query for each table, for any number of grows. */
-function readGrowStates(database: Database, growIds: string[], today: LocalDate): GrowState[] {
+function readGrowStates(
+  database: Database,
+  growIds: string[],
+  today: LocalDate
+): GrowState[] {
   const pots = listPotStates(database, growIds, today);
   const lamps = listLamps(database, ...growIds);
   const taskRecords = listTaskRecords(database, ...growIds);
@@ -30,7 +34,11 @@ function readGrowStates(database: Database, growIds: string[], today: LocalDate)
   });
 }
 
-export function findGrowState(database: Database, growId: string, today: LocalDate): GrowState | null {
+export function findGrowState(
+  database: Database,
+  growId: string,
+  today: LocalDate
+): GrowState | null {
   return readGrowStates(database, [growId], today)[0] ?? null;
 }
 

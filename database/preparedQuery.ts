@@ -1,7 +1,9 @@
 import type { Database } from './connection';
 
 /** Calls `prepareQuery` once for each connection. Drizzle takes longer to build a small query than SQLite to run it. */
-export function memoizeQuery<Query>(prepareQuery: (database: Database) => Query): (database: Database) => Query {
+export function memoizeQuery<Query>(
+  prepareQuery: (database: Database) => Query
+): (database: Database) => Query {
   const queries = new WeakMap<Database, Query>();
   return database => {
     const query = queries.get(database) ?? prepareQuery(database);

@@ -1,7 +1,12 @@
 import { and, between, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Entry } from '@/domain/entry';
 import type { LocalDate } from '@/domain/localDate';
-import { TREND_METRICS, type Reading, type Trend, type TrendMetric } from '@/domain/trend';
+import {
+  TREND_METRICS,
+  type Reading,
+  type Trend,
+  type TrendMetric,
+} from '@/domain/trend';
 import type { Database } from './connection';
 import { matchEntryOwner, type JournalFilter } from './journal.repository';
 import { memoizeQuery } from './preparedQuery';
@@ -11,10 +16,20 @@ const { date, loggedAt, batchId, targets } = entries;
 const { ph, ecIn, runoffPh, runoffEc, tempC, rh, heightCm } = entries;
 
 type ReadingOwner = Omit<JournalFilter, 'type'>;
-type ReadingRow = [date: LocalDate, loggedAt: number, targetsJson: string | null, rh: number | null, value: number];
+type ReadingRow = [
+  date: LocalDate,
+  loggedAt: number,
+  targetsJson: string | null,
+  rh: number | null,
+  value: number,
+];
 
 /** One for each batch that measured `metric`, oldest first. */
-export function listReadings(database: Database, owner: ReadingOwner, metric: TrendMetric): Reading[] {
+export function listReadings(
+  database: Database,
+  owner: ReadingOwner,
+  metric: TrendMetric
+): Reading[] {
   const field = metric === 'vpd' ? 'tempC' : metric;
   const query = database
     .select({ date, loggedAt, targets, rh, value: entries[field] })
@@ -23,16 +38,21 @@ export function listReadings(database: Database, owner: ReadingOwner, metric: Tr
     .groupBy(date, loggedAt, batchId)
     .orderBy(date, loggedAt, batchId);
   // On a long journal, Drizzle's row mapping takes longer than the query.
-  return database.values<ReadingRow>(query).map(([date, loggedAt, targetsJson, rh, value]) => ({
-    date,
-    loggedAt,
-    targets: targetsJson === null ? null : JSON.parse(targetsJson),
-    rh,
-    [field]: value,
-  }));
+  return database
+    .values<ReadingRow>(query)
+    .map(([date, loggedAt, targetsJson, rh, value]) => ({
+      date,
+      loggedAt,
+      targets: targetsJson === null ? null : JSON.parse(targetsJson),
+      rh,
+      [field]: value,
+    }));
 }
 
-function listMeasuredMetrics(database: Database, owner: ReadingOwner): TrendMetric[] {
+function listMeasuredMetrics(
+  database: Database,
+  owner: ReadingOwner
+): TrendMetric[] {
   const counts = database
     .select({
       ph: count(ph),
@@ -52,17 +72,33 @@ function listMeasuredMetrics(database: Database, owner: ReadingOwner): TrendMetr
 }
 
 /** Reads `preferredMetric` if it was measured, and otherwise the first metric that was. */
-export function readTrend(database: Database, owner: ReadingOwner, preferredMetric: TrendMetric): Trend {
+export function readTrend(
+  database: Database,
+  owner: ReadingOwner,
+  preferredMetric: TrendMetric
+): Trend {
   const measuredMetrics = listMeasuredMetrics(database, owner);
-  const metric = measuredMetrics.includes(preferredMetric) ? preferredMetric : (measuredMetrics[0] ?? preferredMetric);
-  return { measuredMetrics, metric, readings: listReadings(database, owner, metric) };
+  const metric = measuredMetrics.includes(preferredMetric)
+    ? preferredMetric
+    : (measuredMetrics[0] ?? preferredMetric);
+  return {
+    measuredMetrics,
+    metric,
+    readings: listReadings(database, owner, metric),
+  };
 }
 
 const getLatestClimateQuery = memoizeQuery(database =>
   database
     .select({ date, loggedAt, targets, tempC, rh })
     .from(entries)
-    .where(and(eq(entries.growId, sql.placeholder('growId')), eq(entries.type, 'climate'), between(date, sql.placeholder('startDate'), sql.placeholder('endDate'))))
+    .where(
+      and(
+        eq(entries.growId, sql.placeholder('growId')),
+        eq(entries.type, 'climate'),
+        between(date, sql.placeholder('startDate'), sql.placeholder('endDate'))
+      )
+    )
     .orderBy(desc(date), desc(loggedAt))
     .limit(1)
     .prepare()
@@ -75,5 +111,7 @@ export function findLatestClimate(
   startDate: LocalDate,
   endDate: LocalDate
 ): (Reading & Pick<Entry, 'tempC' | 'rh'>) | null {
-  return getLatestClimateQuery(database).get({ growId, startDate, endDate }) ?? null;
+  return (
+    getLatestClimateQuery(database).get({ growId, startDate, endDate }) ?? null
+  );
 }

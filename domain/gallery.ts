@@ -17,7 +17,9 @@ export function buildGalleryRows(
   photos: Photo[],
   stagePlan: StagePlan
 ): GalleryRow[] {
-  const photoStages = photos.map(photo => getStageAtDate(stagePlan, photo.date));
+  const photoStages = photos.map(photo =>
+    getStageAtDate(stagePlan, photo.date)
+  );
   return [...STAGES].reverse().flatMap(stage => {
     const stagePhotos = photos.filter(
       (_, index) => photoStages[index] === stage

@@ -40,7 +40,9 @@ const ADVISORY_METRICS: TrendMetric[] = ['runoffPh', 'runoffEc', 'vpd'];
 const MAX_TREND_POINTS = 60;
 
 /** Measured values of one batch. */
-export type Reading = Partial<Pick<Entry, ReadingField>> & Pick<Entry, 'targets'> & EntryTime;
+export type Reading = Partial<Pick<Entry, ReadingField>> &
+  Pick<Entry, 'targets'> &
+  EntryTime;
 
 export interface Trend {
   measuredMetrics: TrendMetric[];

@@ -48,12 +48,29 @@ export function readAdviceHistory(
   return {
     readings: {
       // A batch has at most one row for each pot, so these rows span two batches.
-      ph: listRecentReadings(database, 'ph', { ...window, maxRowCount: potCount + 1 }),
+      ph: listRecentReadings(database, 'ph', {
+        ...window,
+        maxRowCount: potCount + 1,
+      }),
       runoffEc: listRecentReadings(database, 'runoffEc', window),
-      rh: listRecentReadings(database, 'rh', stage === 'curing' ? window : { ...window, maxRowCount: 1 }),
-      heightCm: stage === 'vegetative' ? listRecentReadings(database, 'heightCm', buildWindow(HEIGHT_HISTORY_DAYS)) : [],
+      rh: listRecentReadings(
+        database,
+        'rh',
+        stage === 'curing' ? window : { ...window, maxRowCount: 1 }
+      ),
+      heightCm:
+        stage === 'vegetative'
+          ? listRecentReadings(
+              database,
+              'heightCm',
+              buildWindow(HEIGHT_HISTORY_DAYS)
+            )
+          : [],
     },
-    waterings: postponements.length > 0 ? listRecentWaterings(database, wateringWindow) : [],
+    waterings:
+      postponements.length > 0
+        ? listRecentWaterings(database, wateringWindow)
+        : [],
     postponements,
     dismissals: listAdviceDismissals(database, growId),
   };

@@ -16,14 +16,20 @@ const INITIAL_ROWS = [
 /** The last statement of each migration after the first. */
 const LAST_STATEMENTS = Object.entries(migrations.migrations)
   .slice(1)
-  .map(([name, source]) => [name, source.split('--> statement-breakpoint').at(-1)]);
+  .map(([name, source]) => [
+    name,
+    source.split('--> statement-breakpoint').at(-1),
+  ]);
 
 /** A database with rows, on which only the first migration has run. */
 async function createOutdatedDatabase() {
   const { databaseStorage } = (await createTestDevice()).adapters;
   const client = await databaseStorage.openDatabase('account');
   const database = drizzle(client as SQLiteDatabase);
-  await migrate(database, { ...migrations, journal: { entries: migrations.journal.entries.slice(0, 1) } });
+  await migrate(database, {
+    ...migrations,
+    journal: { entries: migrations.journal.entries.slice(0, 1) },
+  });
   INITIAL_ROWS.forEach(statement => database.run(statement));
 
   async function failMigration(statement: string | undefined) {
@@ -34,18 +40,23 @@ async function createOutdatedDatabase() {
     databaseStorage.onStatement = null;
   }
   const readContent = () =>
-    ['sqlite_schema', '__drizzle_migrations', 'grows', 'entries'].map(table => database.all(`SELECT * FROM ${table}`));
+    ['sqlite_schema', '__drizzle_migrations', 'grows', 'entries'].map(table =>
+      database.all(`SELECT * FROM ${table}`)
+    );
   return { client, database, failMigration, readContent };
 }
 
-it.each(LAST_STATEMENTS)('keeps the schema and rows when migration %s fails at its last statement', async (_name, statement) => {
-  const { failMigration, readContent } = await createOutdatedDatabase();
-  const expectedContent = readContent();
+it.each(LAST_STATEMENTS)(
+  'keeps the schema and rows when migration %s fails at its last statement',
+  async (_name, statement) => {
+    const { failMigration, readContent } = await createOutdatedDatabase();
+    const expectedContent = readContent();
 
-  await failMigration(statement);
+    await failMigration(statement);
 
-  expect(readContent()).toEqual(expectedContent);
-});
+    expect(readContent()).toEqual(expectedContent);
+  }
+);
 
 it('migrates the stored rows on the attempt after a failed one', async () => {
   const { client, database, failMigration } = await createOutdatedDatabase();
@@ -53,5 +64,7 @@ it('migrates the stored rows on the attempt after a failed one', async () => {
 
   await connectDatabase(client);
 
-  expect(database.all('SELECT note FROM entries LEFT JOIN photos USING (batch_id)')).toEqual([{ note: 'Sprouted' }]);
+  expect(
+    database.all('SELECT note FROM entries LEFT JOIN photos USING (batch_id)')
+  ).toEqual([{ note: 'Sprouted' }]);
 });

@@ -1,7 +1,11 @@
 import { sql } from 'drizzle-orm';
 import { readJournalPage } from '@/database/journal.repository';
 import { findNewestPhoto, listPhotos } from '@/database/photo.repository';
-import { findLatestClimate, listReadings, readTrend } from '@/database/reading.repository';
+import {
+  findLatestClimate,
+  listReadings,
+  readTrend,
+} from '@/database/reading.repository';
 import { TODAY } from '../support/builders';
 import {
   createJournalDevice,
@@ -130,17 +134,26 @@ it('lists one reading for a feed of several pots, and none for an entry with no 
 it('offers VPD only when one entry has both temperature and humidity', async () => {
   await device.addEntry({ type: 'climate', tempC: 25 });
   await device.addEntry({ type: 'climate', rh: 60 });
-  expect(readTrend(database, { growId }, 'vpd').measuredMetrics).toEqual(['tempC', 'rh']);
+  expect(readTrend(database, { growId }, 'vpd').measuredMetrics).toEqual([
+    'tempC',
+    'rh',
+  ]);
 });
 
 it('reads the temperature and humidity for the VPD trend', async () => {
   await device.addEntry({ type: 'climate', tempC: 25, rh: 60 });
-  expect(readTrend(database, { growId }, 'vpd')).toMatchObject({ metric: 'vpd', readings: [{ tempC: 25, rh: 60 }] });
+  expect(readTrend(database, { growId }, 'vpd')).toMatchObject({
+    metric: 'vpd',
+    readings: [{ tempC: 25, rh: 60 }],
+  });
 });
 
 it('reads the first measured metric when the preferred one has no reading', async () => {
   await device.addEntry({ type: 'climate', rh: 60 });
-  expect(readTrend(database, { growId }, 'ph')).toMatchObject({ metric: 'rh', readings: [{ rh: 60 }] });
+  expect(readTrend(database, { growId }, 'ph')).toMatchObject({
+    metric: 'rh',
+    readings: [{ rh: 60 }],
+  });
 });
 
 it('ignores a climate entry dated after `endDate`', async () => {

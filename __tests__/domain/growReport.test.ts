@@ -176,12 +176,16 @@ describe('readings on target', () => {
       buildReading({ tempC: 25, rh: 60, date: getDateOfDay(60) }),
     ];
 
-    expect(buildReport({ listReadings: () => readings }).figures.onTargetPct).toBe(75);
+    expect(
+      buildReport({ listReadings: () => readings }).figures.onTargetPct
+    ).toBe(75);
   });
 
   it('ignores values without a target', () => {
     const readings = [buildReading({ ph: 4, heightCm: 30, runoffEc: 5 })];
 
-    expect(buildReport({ listReadings: () => readings }).figures.onTargetPct).toBeNull();
+    expect(
+      buildReport({ listReadings: () => readings }).figures.onTargetPct
+    ).toBeNull();
   });
 });

@@ -33,7 +33,13 @@ function readAdvice(growId = device.growId) {
   const today = getToday(device.scope);
   const state = findGrowState(database, growId, today)!;
   const dayPlan = buildDayPlan(state, today, today);
-  const history = readAdviceHistory(database, growId, state.pots.length, dayPlan.progress.stage, today);
+  const history = readAdviceHistory(
+    database,
+    growId,
+    state.pots.length,
+    dayPlan.progress.stage,
+    today
+  );
   const context = {
     ...history,
     state,

@@ -79,12 +79,15 @@ it('deletes a grow’s entries with it', async () => {
   expect(scope.database.select().from(entries).all()).toEqual([]);
 });
 
-it.each([/delete from "grows"/, /^commit/])('queues no photo file for deletion when %s fails', async pattern => {
-  const device = await createJournalDevice();
-  await device.addPhoto();
-  failStatements(device, pattern);
+it.each([/delete from "grows"/, /^commit/])(
+  'queues no photo file for deletion when %s fails',
+  async pattern => {
+    const device = await createJournalDevice();
+    await device.addPhoto();
+    failStatements(device, pattern);
 
-  expect(() => removeGrow(device.scope, device.growId)).toThrow();
+    expect(() => removeGrow(device.scope, device.growId)).toThrow();
 
-  expect(listFileDeletions(device.scope.database)).toEqual([]);
-});
+    expect(listFileDeletions(device.scope.database)).toEqual([]);
+  }
+);

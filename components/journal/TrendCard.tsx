@@ -32,7 +32,11 @@ interface ReadingsCardProps {
   onChangeMetric: (metric: TrendMetric) => void;
 }
 
-function ReadingsCard({ grow, trend: { measuredMetrics, metric, readings }, onChangeMetric }: ReadingsCardProps) {
+function ReadingsCard({
+  grow,
+  trend: { measuredMetrics, metric, readings },
+  onChangeMetric,
+}: ReadingsCardProps) {
   const { t } = useTranslation();
   const { formatValue, formatNumber, getUnitSymbol } = useFormatter();
   const { formatDay, formatGrowDay } = useDayLabels();
@@ -128,7 +132,9 @@ export function TrendCard({ grow, potId }: TrendCardProps) {
   const [metric, setMetric] = useState<TrendMetric>('ph');
   return (
     <QueryView query={useTrend(grow.id, potId, metric)}>
-      {trend => <ReadingsCard grow={grow} trend={trend} onChangeMetric={setMetric} />}
+      {trend => (
+        <ReadingsCard grow={grow} trend={trend} onChangeMetric={setMetric} />
+      )}
     </QueryView>
   );
 }

@@ -64,7 +64,10 @@ function listPlannedDoses(
   });
 }
 
-function usesAnyItem({ grow: { recipe } }: GrowState, items: InventoryItem[]): boolean {
+function usesAnyItem(
+  { grow: { recipe } }: GrowState,
+  items: InventoryItem[]
+): boolean {
   return listBrandedProducts(recipe ? [recipe] : []).some(product =>
     items.some(item => isLinkedToProduct(item, product))
   );
@@ -97,7 +100,10 @@ export function findStockAdvice({
   if (itemGroups.every(items => items.length === 0)) return null;
 
   const linkedItems = itemGroups.flat();
-  const plannedDoses = [state, ...otherStates.filter(other => usesAnyItem(other, linkedItems))]
+  const plannedDoses = [
+    state,
+    ...otherStates.filter(other => usesAnyItem(other, linkedItems)),
+  ]
     .flatMap(growState => listPlannedDoses(growState, today))
     .sort((first, second) => compareDates(first.date, second.date));
 

@@ -33,7 +33,8 @@ export function useAdvice(state: GrowState, dayPlan: DayPlan): AdviceResult {
   const { stage } = dayPlan.progress;
   const historyQuery = useFocusedLocalQuery(
     ['adviceHistory', growId, potCount, stage, dayPlan.date],
-    database => readAdviceHistory(database, growId, potCount, stage, dayPlan.date)
+    database =>
+      readAdviceHistory(database, growId, potCount, stage, dayPlan.date)
   );
   const inventoryQuery = useInventoryItems();
   const statesQuery = useGrowStates('active');

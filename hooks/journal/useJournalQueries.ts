@@ -17,7 +17,11 @@ import type { EntryBatch } from '@/domain/entryBatch';
 import type { EntryFormContext } from '@/domain/entryForm';
 import { addDays, getLaterDate, type LocalDate } from '@/domain/localDate';
 import type { Reading, Trend, TrendMetric } from '@/domain/trend';
-import { LOCAL_QUERY_KEY, useFocusedLocalQuery, useLocalQuery } from '../useLocalQuery';
+import {
+  LOCAL_QUERY_KEY,
+  useFocusedLocalQuery,
+  useLocalQuery,
+} from '../useLocalQuery';
 import { useToday } from '../useToday';
 
 const MAX_READING_AGE_DAYS = 6;
@@ -39,7 +43,11 @@ export function useJournal(
   });
 }
 
-export function useTrend(growId: string, potId: string | undefined, metric: TrendMetric): UseQueryResult<Trend> {
+export function useTrend(
+  growId: string,
+  potId: string | undefined,
+  metric: TrendMetric
+): UseQueryResult<Trend> {
   return useFocusedLocalQuery(['trend', growId, potId, metric], database =>
     readTrend(database, { growId, potId }, metric)
   );
