@@ -30,3 +30,13 @@ export function splitIntoChunks<Item>(
     (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize)
   );
 }
+
+/** Splits `items` into the fewest chunks of at most `maxChunkSize`: 4 items at a maximum of 3 give 2 and 2. */
+export function splitEvenly<Item>(
+  items: readonly Item[],
+  maxChunkSize: number
+): Item[][] {
+  if (items.length === 0) return [];
+  const chunkCount = Math.ceil(items.length / maxChunkSize);
+  return splitIntoChunks(items, Math.ceil(items.length / chunkCount));
+}

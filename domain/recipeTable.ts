@@ -1,3 +1,4 @@
+import { splitEvenly } from './collections';
 import type { Range } from './range';
 import { listRecipeProducts, type RecipeWeek } from './recipe';
 import { GROWING_STAGES, type GrowingStage } from './stage';
@@ -75,14 +76,10 @@ export function buildRecipeTables(
 ): RecipeTable[] {
   return GROWING_STAGES.flatMap(stage => {
     const stageWeeks = recipeWeeks.filter(week => week.stage === stage);
-    const tableCount = Math.ceil(stageWeeks.length / maxColumnCount);
-    const columnCount = Math.ceil(stageWeeks.length / tableCount);
-    return Array.from({ length: tableCount }, (_, index) => {
-      const weeks = stageWeeks.slice(
-        index * columnCount,
-        (index + 1) * columnCount
-      );
-      return { stage, weeks, rows: buildRows(weeks) };
-    });
+    return splitEvenly(stageWeeks, maxColumnCount).map(weeks => ({
+      stage,
+      weeks,
+      rows: buildRows(weeks),
+    }));
   });
 }

@@ -1,11 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ControlsDisabledContext, Notice } from '@/components/ui';
-import { useCanWrite, useEntitlement } from '@/hooks/billing/useEntitlement';
-import { useManageSubscription } from '@/hooks/billing/useManageSubscription';
-import { SPACING } from '@/theme/metrics';
+import { ControlsDisabledContext } from '@/components/ui';
+import { useCanWrite } from '@/hooks/billing/useEntitlement';
 
 /** Disables the controls inside it while the subscription is expired. */
 export function WriteGuard({ children }: PropsWithChildren) {
@@ -15,47 +10,3 @@ export function WriteGuard({ children }: PropsWithChildren) {
     </ControlsDisabledContext>
   );
 }
-
-export function ReadOnlyNotice() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Notice
-      icon="lock-closed-outline"
-      message={t('billing.readOnly.message')}
-      action={{
-        label: t('billing.readOnly.action'),
-        onPress: () => navigation.navigate('Paywall'),
-      }}
-    />
-  );
-}
-
-/** Goes under the header of every screen that has a `WriteGuard`. It reports expiry and grace. */
-export function SubscriptionBanner() {
-  const { t } = useTranslation();
-  const manageSubscription = useManageSubscription();
-  const canWrite = useCanWrite();
-  const isInGrace = useEntitlement().status === 'grace';
-  if (canWrite && !isInGrace) return null;
-  return (
-    <View style={styles.banner}>
-      {isInGrace ? (
-        <Notice
-          icon="card-outline"
-          message={t('billing.grace.message')}
-          action={{
-            label: t('billing.grace.action'),
-            onPress: manageSubscription,
-          }}
-        />
-      ) : (
-        <ReadOnlyNotice />
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-});

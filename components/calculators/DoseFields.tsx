@@ -5,13 +5,12 @@ import {
   AppText,
   Column,
   NumberField,
+  QuantityText,
   Row,
   TextButton,
-  ValueText,
 } from '@/components/ui';
 import type { CalculatorInputs } from '@/domain/calculators/fields';
 import { DOSE_RULE, MAX_RECIPE_PRODUCTS } from '@/domain/recipeForm';
-import { useFormatter } from '@/hooks/useFormatter';
 import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
 
 const NEW_DOSE = { product: '', mlPerL: 1 };
@@ -26,7 +25,6 @@ interface DoseFieldsProps {
 /** A dose field for each product, beside the amount to measure out. */
 export function DoseFields({ doses, amountsMl, onChange }: DoseFieldsProps) {
   const { t } = useTranslation();
-  const { formatValue, getUnitSymbol } = useFormatter();
 
   function changeDose(changedIndex: number, mlPerL: string): void {
     onChange(
@@ -60,10 +58,7 @@ export function DoseFields({ doses, amountsMl, onChange }: DoseFieldsProps) {
               />
               <Row fill justify="flex-end" style={styles.amount}>
                 {amountMl !== undefined && (
-                  <ValueText
-                    value={formatValue(amountMl, 'doseVolume')}
-                    unit={getUnitSymbol('doseVolume')}
-                  />
+                  <QuantityText value={amountMl} quantity="doseVolume" />
                 )}
                 <AppIconButton
                   icon="remove-circle-outline"

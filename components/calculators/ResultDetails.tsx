@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow, ValueText } from '@/components/ui';
+import { ListCard, ListRow, QuantityText } from '@/components/ui';
 import { OUTPUT_QUANTITIES, type Output } from '@/domain/calculators/result';
-import { useFormatter } from '@/hooks/useFormatter';
 
 interface ResultDetailsProps {
   details: Output[];
@@ -9,7 +8,6 @@ interface ResultDetailsProps {
 
 export function ResultDetails({ details }: ResultDetailsProps) {
   const { t } = useTranslation();
-  const { formatValue, getUnitSymbol } = useFormatter();
   return (
     <ListCard>
       {details.map(({ name, value }) => (
@@ -18,10 +16,7 @@ export function ResultDetails({ details }: ResultDetailsProps) {
           title={t(`calculators.outputs.${name}`)}
           titleColor="muted"
           trailing={
-            <ValueText
-              value={formatValue(value, OUTPUT_QUANTITIES[name])}
-              unit={getUnitSymbol(OUTPUT_QUANTITIES[name])}
-            />
+            <QuantityText value={value} quantity={OUTPUT_QUANTITIES[name]} />
           }
         />
       ))}

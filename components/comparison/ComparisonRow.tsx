@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FigureValue } from '@/components/report/FigureValue';
-import { ValueBar } from '@/components/report/ValueBar';
 import { AppText, Column, Row } from '@/components/ui';
 import type { GrowReport } from '@/domain/growReport';
-import type { Quantity } from '@/domain/units';
-import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
-import { getColumnColor } from './columnColor';
 
-interface ComparisonRowProps {
+export interface ComparisonRowProps {
   label: string;
   reports: GrowReport[];
   /** Null reads "No data". */
@@ -53,44 +48,6 @@ export function ComparisonRow({
         ))}
       </Row>
     </Column>
-  );
-}
-
-interface ComparisonBarRowProps extends Pick<
-  ComparisonRowProps,
-  'label' | 'reports'
-> {
-  quantity: Quantity;
-  getValue: (report: GrowReport) => number | null;
-}
-
-export function ComparisonBarRow({
-  quantity,
-  getValue,
-  ...rowProps
-}: ComparisonBarRowProps) {
-  const { formatQuantity } = useFormatter();
-  const maxValue = Math.max(
-    ...rowProps.reports.map(report => getValue(report) ?? 0)
-  );
-  return (
-    <ComparisonRow
-      {...rowProps}
-      getText={report => {
-        const value = getValue(report);
-        return value === null ? null : formatQuantity(value, quantity);
-      }}
-      renderCell={(report, columnIndex) => (
-        <>
-          <FigureValue value={getValue(report)} quantity={quantity} />
-          <ValueBar
-            value={getValue(report)}
-            maxValue={maxValue}
-            color={getColumnColor(columnIndex)}
-          />
-        </>
-      )}
-    />
   );
 }
 

@@ -11,7 +11,7 @@ import { isGrowFinished } from '@/domain/progress';
 import { ACTIVE_STAGES } from '@/domain/stage';
 import { useFigureLabel } from '@/hooks/harvest/useFigureLabel';
 import { useToday } from '@/hooks/useToday';
-import { ComparisonBarRow } from './ComparisonRow';
+import { ComparisonBarRow } from './ComparisonBarRow';
 import { SetupComparison } from './SetupComparison';
 
 const FIGURE_GROUPS = [

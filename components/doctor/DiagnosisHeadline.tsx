@@ -1,11 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Column, Row, Sheet, Touchable } from '@/components/ui';
-import { useStyles } from '@/contexts/AppThemeContext';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Column,
+  Row,
+  Sheet,
+  Touchable,
+  ValueBar,
+} from '@/components/ui';
 import type { DiagnosisDetails } from '@/database/diagnosis.repository';
 import { useDiagnosisLabels } from '@/hooks/ai/useDiagnosisLabels';
-import type { ThemeColors } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 import { DiagnosisPhoto } from './DiagnosisPhoto';
 
@@ -16,7 +21,6 @@ interface DiagnosisHeadlineProps {
 /** The photo, which opens larger, beside the most likely problem and its confidence. */
 export function DiagnosisHeadline({ diagnosis }: DiagnosisHeadlineProps) {
   const { t } = useTranslation();
-  const styles = useStyles(buildStyles);
   const labels = useDiagnosisLabels(diagnosis);
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
   const { result } = diagnosis;
@@ -50,11 +54,13 @@ export function DiagnosisHeadline({ diagnosis }: DiagnosisHeadlineProps) {
             aria-label={t('ai.diagnosis.confidence')}
             aria-valuetext={labels.formatConfidence(problem)}
           >
-            <Row fill style={styles.track}>
-              <View
-                style={[styles.bar, { width: `${problem.confidence * 100}%` }]}
+            <Column fill>
+              <ValueBar
+                value={problem.confidence}
+                maxValue={1}
+                color="primary"
               />
-            </Row>
+            </Column>
             <AppText variant="label">
               {labels.formatConfidence(problem)}
             </AppText>
@@ -73,13 +79,6 @@ export function DiagnosisHeadline({ diagnosis }: DiagnosisHeadlineProps) {
   );
 }
 
-const buildStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    photo: { borderRadius: RADIUS.control },
-    track: { borderRadius: RADIUS.pill, backgroundColor: colors.border },
-    bar: {
-      height: 6,
-      borderRadius: RADIUS.pill,
-      backgroundColor: colors.primary,
-    },
-  });
+const styles = StyleSheet.create({
+  photo: { borderRadius: RADIUS.control },
+});

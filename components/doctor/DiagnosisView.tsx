@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import {
-  SubscriptionBanner,
-  WriteGuard,
-} from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
+import { WriteGuard } from '@/components/billing/WriteGuard';
 import {
   AppIconButton,
   AppText,

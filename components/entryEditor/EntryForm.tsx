@@ -3,10 +3,8 @@ import { useEffect } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  SubscriptionBanner,
-  WriteGuard,
-} from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
+import { WriteGuard } from '@/components/billing/WriteGuard';
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
 import { AppButton, Card, FormBody, Row, ScreenHeader } from '@/components/ui';
 import { useAppScope } from '@/contexts/ScopeContext';

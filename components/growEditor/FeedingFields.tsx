@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RecipePickerSheet } from '@/components/catalog/RecipePickerSheet';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
+import { RecipePickerSheet } from '@/components/recipes/RecipePickerSheet';
 import {
   AppText,
   Card,

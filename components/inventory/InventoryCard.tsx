@@ -10,6 +10,7 @@ import {
   Row,
   StatusChip,
   Touchable,
+  ValueBar,
   ValueText,
   type IconChipProps,
 } from '@/components/ui';
@@ -59,8 +60,7 @@ export function InventoryCard({
   const stepLabel = { name, amount: formatStock(step, unit) };
   const isLow = isLowStock(item);
   // Twice the threshold is the least that counts as full, so a low item never looks full.
-  const levelPct =
-    (100 * quantity) / Math.max(quantity, packSize, 2 * lowThreshold, 1);
+  const fullQuantity = Math.max(quantity, packSize, 2 * lowThreshold, 1);
 
   function adjustQuantity(amount: number): void {
     onAdjust();
@@ -91,13 +91,11 @@ export function InventoryCard({
         }
         onPress={onEdit}
       />
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.level,
-            isLow && styles.lowLevel,
-            { width: `${levelPct}%` },
-          ]}
+      <View style={styles.level}>
+        <ValueBar
+          value={quantity}
+          maxValue={fullQuantity}
+          color={isLow ? 'accent' : 'green'}
         />
       </View>
       <WriteGuard>
@@ -141,18 +139,7 @@ export function InventoryCard({
 const buildStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     card: { paddingTop: 2, paddingBottom: 10 },
-    track: {
-      height: 6,
-      marginBottom: SPACING.xs,
-      borderRadius: RADIUS.pill,
-      backgroundColor: colors.border,
-    },
-    level: {
-      flex: 1,
-      borderRadius: RADIUS.pill,
-      backgroundColor: colors.green,
-    },
-    lowLevel: { backgroundColor: colors.accent },
+    level: { marginBottom: SPACING.xs },
     stepper: { marginLeft: -SPACING.xs },
     quantity: { minWidth: 84, alignItems: 'center' },
     restock: {

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FilterPill } from '@/components/catalog/FilterPill';
-import { AppButton, Column, EmptyView, Row } from '@/components/ui';
+import { AppButton, Column, EmptyView, FilterPill, Row } from '@/components/ui';
 import type { JournalFilter } from '@/database/journal.repository';
 import type { GrowState } from '@/domain/dayPlan';
 import { ENTRY_TYPES } from '@/domain/entry';

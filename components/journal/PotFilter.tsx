@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FilterPill } from '@/components/catalog/FilterPill';
+import { FilterPill } from '@/components/ui';
 import type { Pot } from '@/domain/room';
 import { useFormatter } from '@/hooks/useFormatter';
 

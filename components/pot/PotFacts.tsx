@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LightReading } from '@/components/room/LightReading';
-import { IconChip, ListCard, ListRow, ValueText } from '@/components/ui';
+import { IconChip, ListCard, ListRow, QuantityText } from '@/components/ui';
 import type { DayPlan } from '@/domain/dayPlan';
 import type { Grow } from '@/domain/grow';
 import { estimatePotLight } from '@/domain/potLight';
@@ -19,13 +19,8 @@ interface PotFactsProps {
 export function PotFacts({ grow, pot, lamps, dayPlan }: PotFactsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const {
-    formatDate,
-    formatQuantity,
-    formatRelativeDate,
-    formatValue,
-    getUnitSymbol,
-  } = useFormatter();
+  const { formatDate, formatQuantity, formatRelativeDate, formatValue } =
+    useFormatter();
   const { date: today, stagePlan, light: lightPlan } = dayPlan;
   const watering = findNextWatering(grow, stagePlan, pot, today);
   const light = estimatePotLight(pot, lamps, lightPlan);
@@ -36,16 +31,6 @@ export function PotFacts({ grow, pot, lamps, dayPlan }: PotFactsProps) {
     })
   );
 
-  function renderVolume(volumeL: number) {
-    return (
-      <ValueText
-        variant="section"
-        value={formatValue(volumeL, 'volume')}
-        unit={getUnitSymbol('volume')}
-      />
-    );
-  }
-
   return (
     <ListCard>
       {watering && (
@@ -55,7 +40,13 @@ export function PotFacts({ grow, pot, lamps, dayPlan }: PotFactsProps) {
             date: formatRelativeDate(watering.date, today),
           })}
           leading={<IconChip icon="water-outline" tone="blue" />}
-          trailing={renderVolume(watering.waterL)}
+          trailing={
+            <QuantityText
+              variant="section"
+              value={watering.waterL}
+              quantity="volume"
+            />
+          }
         />
       )}
       <ListRow
@@ -67,7 +58,13 @@ export function PotFacts({ grow, pot, lamps, dayPlan }: PotFactsProps) {
           })
         }
         leading={<IconChip icon="leaf-outline" tone="green" />}
-        trailing={renderVolume(pot.volumeL)}
+        trailing={
+          <QuantityText
+            variant="section"
+            value={pot.volumeL}
+            quantity="volume"
+          />
+        }
       />
       {light && lightPlan && (
         <ListRow

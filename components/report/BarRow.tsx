@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Column, Row } from '@/components/ui';
-import { ValueBar, type ValueBarProps } from './ValueBar';
+import {
+  AppText,
+  Column,
+  Row,
+  ValueBar,
+  type ValueBarProps,
+} from '@/components/ui';
 
 interface BarRowProps extends ValueBarProps {
   label: string;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, ValueText } from '@/components/ui';
+import { AppText, QuantityText } from '@/components/ui';
 import type { Quantity } from '@/domain/units';
-import { useFormatter } from '@/hooks/useFormatter';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
 interface FigureValueProps {
@@ -17,7 +16,6 @@ export function FigureValue({
   variant = 'section',
 }: FigureValueProps) {
   const { t } = useTranslation();
-  const { formatValue, getUnitSymbol } = useFormatter();
   if (value === null)
     return (
       <AppText
@@ -27,11 +25,5 @@ export function FigureValue({
         {t('harvest.noData')}
       </AppText>
     );
-  return (
-    <ValueText
-      variant={variant}
-      value={formatValue(value, quantity)}
-      unit={getUnitSymbol(quantity)}
-    />
-  );
+  return <QuantityText variant={variant} value={value} quantity={quantity} />;
 }

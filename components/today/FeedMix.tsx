@@ -3,9 +3,9 @@ import {
   AppText,
   Column,
   Notice,
+  QuantityText,
   Row,
   StatusChip,
-  ValueText,
 } from '@/components/ui';
 import { calculateDoseMl, type TargetRange } from '@/domain/dosing';
 import { scaleRange } from '@/domain/range';
@@ -23,8 +23,7 @@ interface FeedMixProps {
 /** What goes into the can: litres where pots differ, each product's dose, and the targets. */
 export function FeedMix({ watering, stage, hasRecipe }: FeedMixProps) {
   const { t } = useTranslation();
-  const { formatValue, formatQuantity, formatReading, getUnitSymbol } =
-    useFormatter();
+  const { formatQuantity, formatReading } = useFormatter();
   const { feed, pots, totalWaterL, runoffL } = watering;
   const { ph, ec, isEcAdded } = feed.targets;
   const distinctAmountsL = [...new Set(pots.map(({ waterL }) => waterL))];
@@ -51,10 +50,10 @@ export function FeedMix({ watering, stage, hasRecipe }: FeedMixProps) {
                   count: labels.length,
                 })}
               </AppText>
-              <ValueText
+              <QuantityText
                 variant="section"
-                value={formatValue(amountL, 'volume')}
-                unit={getUnitSymbol('volume')}
+                value={amountL}
+                quantity="volume"
               />
             </Row>
           );
@@ -80,13 +79,10 @@ export function FeedMix({ watering, stage, hasRecipe }: FeedMixProps) {
                   )}
                 </AppText>
               </Column>
-              <ValueText
+              <QuantityText
                 variant="section"
-                value={formatValue(
-                  calculateDoseMl(dose, totalWaterL),
-                  'doseVolume'
-                )}
-                unit={getUnitSymbol('doseVolume')}
+                value={calculateDoseMl(dose, totalWaterL)}
+                quantity="doseVolume"
               />
             </Row>
           ))}

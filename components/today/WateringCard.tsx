@@ -8,8 +8,8 @@ import {
   CheckCircle,
   Column,
   IconChip,
+  QuantityText,
   Row,
-  ValueText,
 } from '@/components/ui';
 import type { Grow } from '@/domain/grow';
 import type { LocalDate } from '@/domain/localDate';
@@ -37,13 +37,7 @@ export function WateringCard({
   date,
 }: WateringCardProps) {
   const { t } = useTranslation();
-  const {
-    formatValue,
-    formatQuantity,
-    formatRelativeDate,
-    formatPotName,
-    getUnitSymbol,
-  } = useFormatter();
+  const { formatQuantity, formatRelativeDate, formatPotName } = useFormatter();
   const today = useToday();
   const logWatering = useLogDueWatering(grow.id, watering);
   const { status, pots, lastWateredOn, nextDueDate } = watering;
@@ -100,10 +94,10 @@ export function WateringCard({
               {subtitle}
             </AppText>
           </Column>
-          <ValueText
+          <QuantityText
             variant="title"
-            value={formatValue(watering.totalWaterL, 'volume')}
-            unit={getUnitSymbol('volume')}
+            value={watering.totalWaterL}
+            quantity="volume"
           />
         </Row>
         <Divider bold />

@@ -29,13 +29,10 @@ export function Card({ children, gap = 'md', onPress, style }: CardProps) {
 }
 
 /** A card of rows with a divider between them. */
-export function ListCard({
-  children,
-  style,
-}: Pick<CardProps, 'children' | 'style'>) {
+export function ListCard({ children }: PropsWithChildren) {
   const styles = useStyles(buildStyles);
   return (
-    <Card gap="none" style={[styles.list, style]}>
+    <Card gap="none" style={styles.list}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <Divider bold />}

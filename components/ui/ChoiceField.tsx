@@ -1,5 +1,5 @@
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { PillGroup, type PillGroupProps } from './Pill';
+import { PillGroup, type PillGroupProps } from './PillGroup';
 
 interface ChoiceFieldProps<Value> extends FieldProps, PillGroupProps<Value> {}
 

@@ -20,15 +20,18 @@ export function CollapsibleCard({
   shouldOpen = false,
   children,
 }: CollapsibleCardProps) {
-  const [state, setState] = useState({ isOpen: shouldOpen, shouldOpen });
-  const isOpen = state.isOpen || (shouldOpen && !state.shouldOpen);
-  if (state.shouldOpen !== shouldOpen) setState({ isOpen, shouldOpen });
+  const [isOpen, setIsOpen] = useState(shouldOpen);
+  const [previousShouldOpen, setPreviousShouldOpen] = useState(shouldOpen);
+  if (shouldOpen !== previousShouldOpen) {
+    setPreviousShouldOpen(shouldOpen);
+    if (shouldOpen) setIsOpen(true);
+  }
 
   return (
     <Card gap="none" style={styles.card}>
       <Touchable
         aria-expanded={isOpen}
-        onPress={() => setState({ isOpen: !isOpen, shouldOpen })}
+        onPress={() => setIsOpen(!isOpen)}
         style={styles.header}
       >
         <AppText variant="bodyStrong" style={styles.title}>

@@ -7,7 +7,7 @@ import {
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { SPACING } from '@/theme/metrics';
-import { FooterBar } from './Screen';
+import { FooterBar } from './FooterBar';
 
 /** Room under the caret for the rest of the field and its message. */
 const FIELD_CLEARANCE = 56;

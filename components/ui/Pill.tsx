@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStyles } from '@/contexts/AppThemeContext';
 import type { ThemeColors } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
@@ -9,7 +9,7 @@ import type { LabelledAction } from './TextButton';
 import { Touchable } from './Touchable';
 
 /** A count after the label, hidden at 0. Screen readers get `label` instead. */
-interface PillBadge {
+export interface PillBadge {
   count: number;
   label: string;
 }
@@ -76,56 +76,6 @@ export function Pill({
   );
 }
 
-export interface PillGroupProps<Value> {
-  options: readonly Value[];
-  value: Value;
-  onChange: (value: Value) => void;
-  getLabel: (value: Value) => string;
-  getBadge?: (value: Value) => PillBadge;
-  /** `choices` wraps, `tabs` scrolls sideways, and `filledTabs` first shares the screen's width. */
-  layout?: 'choices' | 'tabs' | 'filledTabs';
-}
-
-export function PillGroup<Value>({
-  options,
-  value,
-  onChange,
-  getLabel,
-  getBadge,
-  layout = 'choices',
-}: PillGroupProps<Value>) {
-  const styles = useStyles(buildStyles);
-  const pills = options.map((option, index) => (
-    <Pill
-      key={index}
-      role={layout === 'choices' ? 'radio' : 'tab'}
-      fill={layout === 'filledTabs'}
-      label={getLabel(option)}
-      badge={getBadge?.(option)}
-      isSelected={option === value}
-      onPress={() => onChange(option)}
-    />
-  ));
-  if (layout === 'choices')
-    return (
-      <Row wrap role="radiogroup" style={styles.choices}>
-        {pills}
-      </Row>
-    );
-  return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.tabs}
-    >
-      {pills}
-    </ScrollView>
-  );
-}
-
 const buildStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     target: {
@@ -157,12 +107,4 @@ const buildStyles = (colors: ThemeColors) =>
     fill: { flexGrow: 1 },
     fillPill: { paddingHorizontal: SPACING.sm },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-    choices: { columnGap: 6 },
-    scroller: { flexGrow: 0, flexShrink: 0 },
-    tabs: {
-      flexGrow: 1,
-      gap: 6,
-      paddingHorizontal: SPACING.lg,
-      paddingBottom: SPACING.xs,
-    },
   });

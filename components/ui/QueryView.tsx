@@ -1,52 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
-import { useAppTheme } from '@/contexts/AppThemeContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { SPACING } from '@/theme/metrics';
-import { AppButton } from './AppButton';
 import { EmptyView } from './EmptyView';
-
-export function LoadingView() {
-  const { t } = useTranslation();
-  const { colors } = useAppTheme();
-  return (
-    <ActivityIndicator
-      accessible
-      accessibilityLabel={t('common.loading')}
-      size="large"
-      color={colors.primary}
-      style={styles.loading}
-    />
-  );
-}
-
-interface ErrorViewProps extends PropsWithChildren {
-  title?: string;
-  message: string;
-  onRetry: () => void;
-}
-
-export function ErrorView({
-  title,
-  message,
-  onRetry,
-  children,
-}: ErrorViewProps) {
-  const { t } = useTranslation();
-  return (
-    <EmptyView
-      illustration={<SpotIllustration name="alert" size={156} />}
-      title={title ?? t('errors.title')}
-      message={message}
-    >
-      <AppButton icon="refresh" label={t('common.retry')} onPress={onRetry} />
-      {children}
-    </EmptyView>
-  );
-}
+import { ErrorView } from './ErrorView';
+import { LoadingView } from './LoadingView';
 
 interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data | null>, 'data' | 'error'> & {
@@ -88,7 +46,3 @@ export function QueryView<Data>({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  loading: { flexGrow: 1, padding: SPACING.xl },
-});

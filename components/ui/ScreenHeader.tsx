@@ -47,35 +47,6 @@ export function ScreenHeader({
   );
 }
 
-interface TabHeaderProps extends PropsWithChildren {
-  title: string;
-  overline?: string;
-}
-
-/** The large header of a tab. `children` are its actions. */
-export function TabHeader({ title, overline, children }: TabHeaderProps) {
-  return (
-    <Row align="flex-end" style={styles.tabHeader}>
-      <Column fill>
-        {overline ? (
-          <AppText variant="overline" color="muted">
-            {overline}
-          </AppText>
-        ) : null}
-        <AppText variant="title" role="heading">
-          {title}
-        </AppText>
-      </Column>
-      {children}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { paddingHorizontal: 6, paddingBottom: SPACING.xs },
-  tabHeader: {
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
-  },
 });

@@ -1,31 +1,22 @@
 import { StyleSheet } from 'react-native';
-import type { ColorRole } from '@/theme/colors';
 import type { TextVariant } from '@/theme/typography';
 import { AppText } from './AppText';
 
-interface ValueTextProps {
+export interface ValueTextProps {
   value: string;
   unit?: string | undefined;
   variant?: TextVariant;
-  color?: ColorRole;
-  unitColor?: ColorRole;
 }
 
 /** A heavy number followed by its small unit. */
-export function ValueText({
-  value,
-  unit,
-  variant = 'value',
-  color = 'text',
-  unitColor = 'muted',
-}: ValueTextProps) {
+export function ValueText({ value, unit, variant = 'value' }: ValueTextProps) {
   return (
-    <AppText variant={variant} color={color} style={styles.value}>
+    <AppText variant={variant} style={styles.value}>
       {value}
       {unit ? (
         <AppText
           variant={variant === 'section' ? 'small' : 'label'}
-          color={unitColor}
+          color="muted"
           style={styles.unit}
         >
           {` ${unit}`}

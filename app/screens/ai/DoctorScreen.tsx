@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AiGuard } from '@/components/ai/AiGuard';
 import { FeatureIntro } from '@/components/ai/FeatureIntro';
-import { PremiumFeatureList } from '@/components/billing/PremiumGuard';
+import { PremiumFeatureList } from '@/components/billing/PremiumFeatureList';
 import { DiagnosisCard } from '@/components/doctor/DiagnosisCard';
 import { PhotoTips } from '@/components/doctor/PhotoTips';
 import { StageIllustration } from '@/components/illustrations/StageIllustration';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { CustomTaskForm } from '@/components/customTasks/CustomTaskForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
 import { buildNewCustomTaskInput } from '@/domain/customTaskForm';

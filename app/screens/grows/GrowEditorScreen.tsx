@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { GrowForm } from '@/components/growEditor/GrowForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
 import type { GrowFormInput } from '@/domain/growForm';

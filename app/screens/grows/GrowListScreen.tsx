@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { TrialBadge } from '@/components/billing/TrialBadge';
-import {
-  SubscriptionBanner,
-  WriteGuard,
-} from '@/components/billing/WriteGuard';
+import { WriteGuard } from '@/components/billing/WriteGuard';
 import { GrowCard } from '@/components/grows/GrowCard';
 import { NoGrowsView } from '@/components/grows/NoGrowsView';
 import {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { GrowHeader } from '@/components/grows/GrowHeader';
 import { JournalSection } from '@/components/journal/JournalSection';
 import { PhotosSection } from '@/components/photos/PhotosSection';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { CostForm } from '@/components/harvest/CostForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
 import { useHarvestDetail } from '@/hooks/harvest/useHarvestQueries';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { ReportSection } from '@/components/report/ReportSection';
 import { Screen, ScreenHeader } from '@/components/ui';
 import { useGrowState } from '@/hooks/grows/useGrowQueries';

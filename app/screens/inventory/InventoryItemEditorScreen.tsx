@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { InventoryItemForm } from '@/components/inventory/InventoryItemForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
 import { useInventoryItem } from '@/hooks/inventory/useInventory';

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  SubscriptionBanner,
-  WriteGuard,
-} from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
+import { WriteGuard } from '@/components/billing/WriteGuard';
 import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
 import { InventoryList } from '@/components/inventory/InventoryList';
 import {

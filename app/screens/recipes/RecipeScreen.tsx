@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  SubscriptionBanner,
-  WriteGuard,
-} from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
+import { WriteGuard } from '@/components/billing/WriteGuard';
 import { AssignRecipeButton } from '@/components/recipes/AssignRecipeButton';
 import { RecipeActions } from '@/components/recipes/RecipeActions';
 import { RecipeChart } from '@/components/recipes/RecipeChart';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { LampForm } from '@/components/roomEditor/LampForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
 import { useLampDetail } from '@/hooks/room/useRoomQueries';

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  SubscriptionBanner,
-  WriteGuard,
-} from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
+import { WriteGuard } from '@/components/billing/WriteGuard';
 import { Timeline } from '@/components/journal/Timeline';
 import { PotEntryButton } from '@/components/pot/PotEntryButton';
 import { PotFacts } from '@/components/pot/PotFacts';

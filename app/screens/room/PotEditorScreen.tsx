@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { PotForm } from '@/components/roomEditor/PotForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
 import { useGrowState } from '@/hooks/grows/useGrowQueries';

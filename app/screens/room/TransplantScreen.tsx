@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { TransplantForm } from '@/components/roomEditor/TransplantForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
 import { usePotDetail } from '@/hooks/room/useRoomQueries';

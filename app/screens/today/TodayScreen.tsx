@@ -1,4 +1,4 @@
-import { SubscriptionBanner } from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { NotificationBanner } from '@/components/reminders/NotificationBanner';
 import { GrowDayTabs } from '@/components/today/GrowDayTabs';
 import { QueryView, Screen } from '@/components/ui';

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  SubscriptionBanner,
-  WriteGuard,
-} from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
+import { WriteGuard } from '@/components/billing/WriteGuard';
 import { AddLampButton } from '@/components/catalog/AddLampButton';
 import { LampFigures } from '@/components/catalog/LampFigures';
 import { LampRoomList } from '@/components/catalog/LampRoomList';

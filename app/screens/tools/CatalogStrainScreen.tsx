@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  SubscriptionBanner,
-  WriteGuard,
-} from '@/components/billing/WriteGuard';
+import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
+import { WriteGuard } from '@/components/billing/WriteGuard';
 import { CatalogHero } from '@/components/catalog/CatalogHero';
 import { SourceNote } from '@/components/catalog/SourceNote';
 import { StageIllustration } from '@/components/illustrations/StageIllustration';

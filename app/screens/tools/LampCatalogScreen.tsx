@@ -2,8 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CatalogList } from '@/components/catalog/CatalogList';
 import { CatalogToolbar } from '@/components/catalog/CatalogToolbar';
-import { FilterPill } from '@/components/catalog/FilterPill';
-import { AppButton, IconChip, Screen, ScreenHeader } from '@/components/ui';
+import {
+  AppButton,
+  FilterPill,
+  IconChip,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
 import { formatLampName } from '@/domain/catalog';
 import {
   filterLamps,

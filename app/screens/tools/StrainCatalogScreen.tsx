@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { CatalogList } from '@/components/catalog/CatalogList';
 import { CatalogToolbar } from '@/components/catalog/CatalogToolbar';
-import { FilterPill } from '@/components/catalog/FilterPill';
 import {
   AppButton,
+  FilterPill,
   IconChip,
   Screen,
   ScreenHeader,

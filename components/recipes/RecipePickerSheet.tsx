@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SearchSheet } from '@/components/catalog/SearchSheet';
 import { IconChip, ListCard, ListRow, SwitchRow } from '@/components/ui';
 import { toRecipe } from '@/domain/catalog';
 import type { Medium } from '@/domain/medium';
@@ -8,7 +9,6 @@ import { useOwnRecipes } from '@/hooks/recipes/useRecipeQueries';
 import { useRecipeSummary } from '@/hooks/recipes/useRecipeSummary';
 import { joinDetails } from '@/locales/formatter';
 import { programCatalog } from '@/services/catalog.service';
-import { SearchSheet } from './SearchSheet';
 
 interface RecipePickerSheetProps {
   medium: Medium;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceSheet, Pill } from '@/components/ui';
+import { ChoiceSheet } from './ChoiceSheet';
+import { Pill } from './Pill';
 
 interface FilterPillProps<Value> {
   title: string;
