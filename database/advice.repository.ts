@@ -5,7 +5,7 @@ import type {
   PotEvent,
 } from '@/domain/advice/context';
 import type { AdviceDismissal, AdviceKind } from '@/domain/advice/dismissal';
-import type { EntryType } from '@/domain/entry';
+import { WATERING_ENTRY_TYPES, type EntryType } from '@/domain/entry';
 import type { LocalDate } from '@/domain/localDate';
 import type { Database } from './connection';
 import { memoizeQuery } from './preparedQuery';
@@ -78,7 +78,7 @@ const getWateringsQuery = memoizeQuery(database =>
   database
     .selectDistinct({ potId, date })
     .from(entries)
-    .where(and(isInWindow, inArray(type, ['watering', 'feed'])))
+    .where(and(isInWindow, inArray(type, WATERING_ENTRY_TYPES)))
     .orderBy(desc(date))
     .limit(WINDOW.maxRowCount)
     .prepare()

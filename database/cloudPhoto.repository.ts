@@ -68,7 +68,7 @@ export function trackCloudPhoto(
     .run();
 }
 
-/** An upload that was never attempted has left no copy, so it is only forgotten. */
+/** An upload that was never attempted has no cloud copy, so only its row is deleted. */
 function queueDeletions(database: Database, condition: SQL): void {
   database
     .delete(cloudPhotos)
@@ -115,13 +115,13 @@ export function findNextTransfer(
 ): PhotoTransfer | null {
   const isUpload = and(hasStatus('uploadQueued'), isNotNull(photos.id));
   // A deleted photo's files stay queued until Undo has passed, and its copy may be the only one.
-  const isUndoOver = notInArray(
+  const isUndoExpired = notInArray(
     sql`${cloudPhotos.photoId} || '.jpg'`,
     database.select({ path: fileDeletions.path }).from(fileDeletions)
   );
   const isDeletion = and(
     hasStatus('deletionQueued'),
-    or(isNotNull(photos.id), isUndoOver)
+    or(isNotNull(photos.id), isUndoExpired)
   );
   return (
     database

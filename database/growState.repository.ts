@@ -1,4 +1,5 @@
 import type { GrowState } from '@/domain/dayPlan';
+import type { Grow } from '@/domain/grow';
 import type { LocalDate } from '@/domain/localDate';
 import { isGrowFinished } from '@/domain/progress';
 import type { Database } from './connection';
@@ -61,4 +62,8 @@ export function listGrowStates(
   today: LocalDate
 ): GrowState[] {
   return readGrowStates(database, groupGrowIds(database, today)[filter], today);
+}
+
+export function listActiveGrows(database: Database, today: LocalDate): Grow[] {
+  return listGrows(database, groupGrowIds(database, today).active);
 }

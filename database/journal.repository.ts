@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { Entry, EntryType } from '@/domain/entry';
 import type { EntryBatch } from '@/domain/entryBatch';
 import type { Database } from './connection';
@@ -22,7 +22,7 @@ export interface JournalPage {
 }
 
 /** A pot implies its grow; a single condition makes SQLite choose the matching index. */
-export function matchEntryOwner({ growId, potId }: JournalFilter) {
+export function matchEntryOwner({ growId, potId }: JournalFilter): SQL {
   return potId ? eq(entries.potId, potId) : eq(entries.growId, growId);
 }
 

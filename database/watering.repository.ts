@@ -9,13 +9,14 @@ import {
   max,
   sql,
 } from 'drizzle-orm';
+import { WATERING_ENTRY_TYPES } from '@/domain/entry';
 import type { LocalDate } from '@/domain/localDate';
 import type { PotState } from '@/domain/watering';
 import type { Database } from './connection';
 import { entries } from './schema/entries';
 import { pots, wateringPostponements } from './schema/grows';
 
-const isWateringEntry = inArray(entries.type, ['watering', 'feed']);
+const isWateringEntry = inArray(entries.type, WATERING_ENTRY_TYPES);
 
 /** Rows dated after `today` are ignored, so a clock that was set back does not stop watering. */
 export function listPotStates(

@@ -56,7 +56,7 @@ export const DEFAULT_LEAF_OFFSET_C = 2;
 /** Coefficients of the Tetens equation. */
 const TETENS = { kPa: 0.6108, slope: 17.27, offsetC: 237.3 };
 
-export function calculateSaturationPressureKpa(tempC: number): number {
+function calculateSaturationPressureKpa(tempC: number): number {
   return (
     TETENS.kPa * Math.exp((TETENS.slope * tempC) / (tempC + TETENS.offsetC))
   );

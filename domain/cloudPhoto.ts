@@ -1,7 +1,7 @@
 import { sumBy } from './collections';
 
 /** Error codes with which the server refuses a photo on every attempt. */
-export const UPLOAD_REFUSAL_CODES = [
+export const PERMANENT_UPLOAD_ERROR_CODES = [
   'photo_quota_exceeded',
   'body_too_large',
   'unsupported_file_type',
@@ -13,7 +13,7 @@ export interface CloudPhoto {
   status: 'uploadQueued' | 'uploaded' | 'refused' | 'deletionQueued';
   /** The requests started for this photo. */
   attemptCount: number;
-  errorCode: (typeof UPLOAD_REFUSAL_CODES)[number] | null;
+  errorCode: (typeof PERMANENT_UPLOAD_ERROR_CODES)[number] | null;
 }
 
 export interface CloudPhotoCount extends Pick<

@@ -18,7 +18,7 @@ export interface FeedTargets {
   isEcAdded: boolean;
 }
 
-export type FeedKind = 'recipe' | 'flush' | 'quarterDose' | 'plainWater';
+type FeedKind = 'recipe' | 'flush' | 'quarterDose' | 'plainWater';
 
 export interface FeedPlan {
   kind: FeedKind;

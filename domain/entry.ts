@@ -13,6 +13,8 @@ export const ENTRY_TYPES = [
 ] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
 
+export const WATERING_ENTRY_TYPES: EntryType[] = ['watering', 'feed'];
+
 /** A journal entry for one pot, or for the whole grow. Null means not measured. */
 export interface Entry {
   id: string;
@@ -38,4 +40,8 @@ export interface Entry {
   /** Copied from the plan, so that later changes to it do not alter history. */
   doses: Dose[] | null;
   targets: FeedTargets | null;
+}
+
+export function getWateringEntryType(doses: Dose[]): EntryType {
+  return doses.length > 0 ? 'feed' : 'watering';
 }

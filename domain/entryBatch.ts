@@ -1,5 +1,5 @@
 import { buildFeedPlan, type FeedTargets } from './dosing';
-import type { Entry, EntryType } from './entry';
+import { WATERING_ENTRY_TYPES, type Entry, type EntryType } from './entry';
 import type { Grow } from './grow';
 import { toLocalDate, type LocalDate } from './localDate';
 import type { Photo } from './photo';
@@ -30,7 +30,7 @@ interface ReadingAlert {
 }
 
 export function isWateringType(type: EntryType): boolean {
-  return type === 'watering' || type === 'feed';
+  return WATERING_ENTRY_TYPES.includes(type);
 }
 
 export function toEntryTime(instant: Date): EntryTime {

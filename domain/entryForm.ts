@@ -1,6 +1,6 @@
 import * as z from 'zod/v3';
 import { buildDayPlan, type GrowState } from './dayPlan';
-import { ENTRY_TYPES, type EntryType } from './entry';
+import { ENTRY_TYPES, getWateringEntryType, type EntryType } from './entry';
 import {
   isWateringType,
   listBatchPotIds,
@@ -137,7 +137,7 @@ export function getDefaultEntryType({
 }: EntryFormContext): EntryType {
   const { watering } = buildDayPlan(state, today, today);
   if (!watering) return 'note';
-  return watering.feed.doses.length > 0 ? 'feed' : 'watering';
+  return getWateringEntryType(watering.feed.doses);
 }
 
 /** `preset` applies to a new entry only. */

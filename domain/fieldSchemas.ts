@@ -2,13 +2,11 @@ import * as z from 'zod/v3';
 import {
   parseNumberInput,
   type NumberInput,
-  type NumberInputError,
   type NumberRule,
 } from './numberInput';
 import type { UnitPreferences } from './units';
 
-/** Issue messages are these codes, which the field components translate. */
-export type FieldErrorCode = NumberInputError | 'required' | 'tooLong';
+// An issue's message is a code, which the field components translate.
 
 export function buildOptionalNumberSchema(
   rule: NumberRule,

@@ -144,7 +144,7 @@ export function isPartlyWeighed({
   return dryWeighedPotCount > 0 && dryWeighedPotCount < potYields.length;
 }
 
-/** A running grow is reported up to and including `today`. */
+/** An active grow is reported up to and including `today`. */
 export function buildGrowReport(
   source: ReportSource,
   today: LocalDate

@@ -134,7 +134,7 @@ function serializeDosing(entries: DosedEntry[]): string {
     .join();
 }
 
-/** Whether two batches pour the same volumes with the same doses. */
+/** Whether two batches have equal volumes and doses. */
 export function hasSameDosing(
   first: DosedEntry[],
   second: DosedEntry[]

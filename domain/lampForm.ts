@@ -38,7 +38,7 @@ export function estimatePpf({
 }
 
 /** Returns the lamp's name, or "LED 200 W" when it has none. */
-export function getLampTitle({
+export function formatLampTitle({
   name,
   technology,
   watts,

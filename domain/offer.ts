@@ -10,16 +10,16 @@ import {
 
 const MONTHS_PER_YEAR = 12;
 
-export interface Plan {
+export interface SubscriptionPlan {
   tier: PaidTier;
   period: BillingPeriod;
 }
 
-export const PLANS: Plan[] = PAID_TIERS.flatMap(tier =>
+export const PLANS: SubscriptionPlan[] = PAID_TIERS.flatMap(tier =>
   BILLING_PERIODS.map(period => ({ tier, period }))
 );
 
-export interface Offer extends Plan {
+export interface Offer extends SubscriptionPlan {
   /** Formatted by the store, in the user's currency. */
   displayPrice: string;
   price: number;
@@ -43,7 +43,7 @@ export function getOfferAction(
 /** Returns the offer for `plan`, or the closest one where the store does not sell it. */
 export function findClosestOffer(
   offers: Offer[],
-  plan: Plan
+  plan: SubscriptionPlan
 ): Offer | undefined {
   return (
     offers.find(offer => isSamePlan(offer, plan)) ??

@@ -1,10 +1,16 @@
 import { isRecipeForMedium, type Recipe } from './recipe';
 
-export const RECIPE_FILTERS = ['all', 'own', 'soil', 'coco', 'hydro'] as const;
+export const RECIPE_FILTERS = [
+  'all',
+  'custom',
+  'soil',
+  'coco',
+  'hydro',
+] as const;
 export type RecipeFilter = (typeof RECIPE_FILTERS)[number];
 
 export interface RecipeGroup {
-  /** Null for the grower's own recipes. */
+  /** Null for the grower's custom recipes. */
   brand: string | null;
   recipes: Recipe[];
 }
@@ -20,7 +26,7 @@ export function groupRecipes(
 ): RecipeGroup[] {
   const matches = recipes.filter(recipe => {
     if (filter === 'all') return true;
-    return filter === 'own'
+    return filter === 'custom'
       ? recipe.source !== 'official'
       : isRecipeForMedium(recipe, filter);
   });

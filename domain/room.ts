@@ -16,7 +16,7 @@ export interface Position {
 export const POT_SHAPES = ['round', 'square'] as const;
 export type PotShape = (typeof POT_SHAPES)[number];
 
-export interface Transplant {
+interface Transplant {
   date: LocalDate;
   previousVolumeL: number;
 }
@@ -86,23 +86,4 @@ export function buildPotLabel(index: number): string {
 /** Returns the diameter of a cylinder of `volumeL` that is as tall as it is wide. */
 export function estimatePotSizeCm(volumeL: number): number {
   return Math.round(Math.cbrt((4000 * volumeL) / Math.PI));
-}
-
-/** Spreads `itemCount` positions evenly over `room`, centring a partial last row. */
-export function listGridPositions(room: Room, itemCount: number): Position[] {
-  const idealRowCount = Math.round(
-    Math.sqrt((itemCount * room.depthCm) / room.widthCm)
-  );
-  const columnCount = Math.ceil(itemCount / Math.max(idealRowCount, 1));
-  const rowCount = Math.ceil(itemCount / columnCount);
-  return Array.from({ length: itemCount }, (_, index) => {
-    const rowIndex = Math.floor(index / columnCount);
-    const rowLength = Math.min(columnCount, itemCount - rowIndex * columnCount);
-    return {
-      xCm: Math.round(
-        (((index % columnCount) + 0.5) * room.widthCm) / rowLength
-      ),
-      yCm: Math.round(((rowIndex + 0.5) * room.depthCm) / rowCount),
-    };
-  });
 }

@@ -6,7 +6,6 @@ export type Size = Pick<Room, 'widthCm' | 'depthCm'>;
 /** An axis-aligned rectangle around its position. */
 export interface Bounds extends Position, Size {}
 
-const CANDIDATE_STEP_COUNT = 24;
 /** The catalog has no housing sizes, so a lamp is drawn in proportion to its footprint. */
 const HOUSING_SHARE = { width: 0.28, depth: 0.2 };
 /** Footprints that share less than this only touch. */
@@ -59,7 +58,10 @@ export function clampToRoom(
 }
 
 /** Returns the gap to the nearest obstacle: negative on overlap, Infinity with no obstacle. */
-function calculateClearanceCm(item: Bounds, obstacles: Bounds[]): number {
+export function calculateClearanceCm(
+  item: Bounds,
+  obstacles: Bounds[]
+): number {
   return obstacles.reduce(
     (clearanceCm, obstacle) =>
       Math.min(
@@ -75,95 +77,13 @@ function calculateClearanceCm(item: Bounds, obstacles: Bounds[]): number {
   );
 }
 
-/** Returns the free position nearest the centre, or the one with the least overlap in a full room. */
-function findFreePosition(
-  room: Size,
-  size: Size,
-  obstacles: Bounds[]
-): Position {
-  const center = getRoomCenter(room);
-  const shares = Array.from(
-    { length: CANDIDATE_STEP_COUNT + 1 },
-    (_, index) => index / CANDIDATE_STEP_COUNT
-  );
-  const candidates = shares.flatMap(depthShare =>
-    shares.map(widthShare => {
-      const position = clampToRoom(
-        {
-          xCm: Math.round(room.widthCm * widthShare),
-          yCm: Math.round(room.depthCm * depthShare),
-        },
-        size,
-        room
-      );
-      return {
-        position,
-        overlapCm: Math.max(
-          -calculateClearanceCm(toBounds(position, size), obstacles),
-          0
-        ),
-        distanceCm: Math.hypot(
-          position.xCm - center.xCm,
-          position.yCm - center.yCm
-        ),
-      };
-    })
-  );
-  return candidates.reduce((best, candidate) =>
-    (candidate.overlapCm - best.overlapCm ||
-      candidate.distanceCm - best.distanceCm) < 0
-      ? candidate
-      : best
-  ).position;
-}
-
-/** Avoids the other pots and, where there is space, the lamp housings that would cover it. */
-export function findPotPosition(
-  room: Size,
-  pot: Pick<Pot, 'sizeCm'>,
-  pots: Pot[],
-  lamps: Lamp[]
-): Position {
-  const size = getPotSize(pot);
-  const potBounds = pots.map(other => toBounds(other, getPotSize(other)));
-  const position = findFreePosition(room, size, [
-    ...potBounds,
-    ...listHousingBounds(room, lamps),
-  ]);
-  return calculateClearanceCm(toBounds(position, size), potBounds) >= 0
-    ? position
-    : findFreePosition(room, size, potBounds);
-}
-
-/** Overlaps the other footprints as little as possible, and keeps the housings apart. */
-export function findLampPosition(
-  room: Size,
-  lamp: LampSpecification,
-  lamps: Lamp[]
-): Position {
-  const size = getHousingSize(lamp, room);
-  const housings = listHousingBounds(room, lamps);
-  const position = findFreePosition(
-    room,
-    getFootprintSize(lamp),
-    listFootprintBounds(lamps)
-  );
-  return calculateClearanceCm(toBounds(position, size), housings) >= 0
-    ? position
-    : findFreePosition(room, size, housings);
-}
-
-function listHousingBounds(room: Size, lamps: Lamp[]): Bounds[] {
-  return lamps.map(lamp => toBounds(lamp, getHousingSize(lamp, room)));
-}
-
-function listFootprintBounds(lamps: Lamp[]): Bounds[] {
+export function listFootprintBounds(lamps: Lamp[]): Bounds[] {
   return lamps.map(lamp => toBounds(lamp, getFootprintSize(lamp)));
 }
 
 /**
  * Returns `items` positioned inside `room`. They stay where they are if all fit, and
- * otherwise close up in proportion, so that they do not pile up against a wall.
+ * are otherwise scaled toward the origin, since clamping alone would make them overlap.
  */
 export function fitItemsToRoom<Item extends Bounds>(
   items: Item[],
@@ -196,7 +116,7 @@ export function toPotItem(pot: Pot): LayoutItem {
   return { kind: 'pot', id: pot.id, ...toBounds(pot, getPotSize(pot)) };
 }
 
-export function toLampItem(lamp: Lamp, room: Size): LayoutItem {
+function toLampItem(lamp: Lamp, room: Size): LayoutItem {
   return {
     kind: 'lamp',
     id: lamp.id,

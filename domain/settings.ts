@@ -1,7 +1,7 @@
 import type { UnitPreferences } from './units';
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
-export type ThemeMode = (typeof THEME_MODES)[number];
+type ThemeMode = (typeof THEME_MODES)[number];
 
 export const LANGUAGES = ['en', 'es', 'de', 'nl'] as const;
 export type Language = (typeof LANGUAGES)[number];

@@ -10,7 +10,7 @@ import {
   type TaskRule,
 } from './taskRules';
 
-export type TaskOutcome = 'done' | 'skipped';
+type TaskOutcome = 'done' | 'skipped';
 
 /** The grower's answer to a task, with the date on which it was given. */
 export interface TaskRecord {

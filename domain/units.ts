@@ -4,7 +4,7 @@ export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 export const EC_SCALES = ['mS', 'ppm500', 'ppm700'] as const;
-export type EcScale = (typeof EC_SCALES)[number];
+type EcScale = (typeof EC_SCALES)[number];
 
 export interface UnitPreferences {
   unitSystem: UnitSystem;

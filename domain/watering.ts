@@ -27,7 +27,7 @@ export interface PotState extends Pot {
   lastPostponedOn: LocalDate | null;
 }
 
-export interface PotWatering {
+interface PotWatering {
   pot: PotState;
   waterL: number;
 }

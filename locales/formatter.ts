@@ -128,6 +128,14 @@ export function createFormatter(
     return `${t(`common.${quantity}`)}\u00a0${formatValue(value, quantity)}`;
   }
 
+  /** "pH 6.4 · EC 1.2", without a value that was not measured. */
+  function formatPhAndEc(ph?: number | null, ec?: number | null): string {
+    return joinDetails(
+      typeof ph === 'number' && formatReading(ph, 'ph'),
+      typeof ec === 'number' && formatReading(ec, 'ec')
+    );
+  }
+
   function formatDate(date: LocalDate | Date, style: DateStyle): string {
     const instant = typeof date === 'string' ? parseLocalDate(date) : date;
     return format(instant, t(`common.datePatterns.${style}`), {
@@ -180,6 +188,7 @@ export function createFormatter(
     formatEditableValue,
     formatQuantity,
     formatReading,
+    formatPhAndEc,
     formatDate,
     formatRelativeDate,
     formatPotName,

@@ -7,7 +7,7 @@ import {
   resolveEntitlement,
   type Entitlement,
 } from '@/domain/entitlement';
-import type { Plan } from '@/domain/offer';
+import type { SubscriptionPlan } from '@/domain/offer';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useSessionStore } from '@/stores/session.store';
 import type { ApiSchemas } from '@/types/api';
@@ -77,7 +77,7 @@ async function isSubscribedElsewhere(scope: AppScope): Promise<boolean> {
 
 export async function purchasePlan(
   scope: AccountScope,
-  plan: Plan
+  plan: SubscriptionPlan
 ): Promise<PurchaseOutcome> {
   if (await isSubscribedElsewhere(scope))
     throw new AppError('subscribed_elsewhere');

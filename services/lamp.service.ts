@@ -17,11 +17,8 @@ import {
   type Pot,
 } from '@/domain/room';
 import { getDimmerRule, type LampFormValues } from '@/domain/roomForms';
-import {
-  clampToRoom,
-  findLampPosition,
-  getHousingSize,
-} from '@/domain/roomLayout';
+import { clampToRoom, getHousingSize } from '@/domain/roomLayout';
+import { findLampPosition } from '@/domain/roomPlacement';
 import { isGrowingStage } from '@/domain/stage';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
 import { AppError } from './errors';

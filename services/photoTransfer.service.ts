@@ -7,7 +7,10 @@ import {
   updateCloudPhoto,
   type PhotoTransfer,
 } from '@/database/cloudPhoto.repository';
-import { UPLOAD_REFUSAL_CODES, type CloudPhoto } from '@/domain/cloudPhoto';
+import {
+  PERMANENT_UPLOAD_ERROR_CODES,
+  type CloudPhoto,
+} from '@/domain/cloudPhoto';
 import { THUMBNAIL_EDGE_PX, type Photo } from '@/domain/photo';
 import type { AccountScope } from './accountScope';
 import { isCloudMode } from './cloudPhoto.service';
@@ -91,7 +94,7 @@ async function uploadPhoto(
     });
     updateCloudPhoto(database, cloudPhoto, { status: 'uploaded' });
   } catch (error) {
-    const errorCode = UPLOAD_REFUSAL_CODES.find(code =>
+    const errorCode = PERMANENT_UPLOAD_ERROR_CODES.find(code =>
       hasErrorCode(error, code)
     );
     if (!errorCode) throw error;

@@ -6,11 +6,11 @@ import {
   buildPotLabel,
   estimatePotSizeCm,
   listCurrentPots,
-  listGridPositions,
   type Pot,
 } from '@/domain/room';
 import type { PotFormValues, TransplantFormValues } from '@/domain/roomForms';
-import { clampToRoom, findPotPosition, getPotSize } from '@/domain/roomLayout';
+import { clampToRoom, getPotSize } from '@/domain/roomLayout';
+import { findPotPosition, listGridPositions } from '@/domain/roomPlacement';
 import { getToday, type AccountScope } from './accountScope';
 import { AppError } from './errors';
 import { runRoomWrite } from './room.service';

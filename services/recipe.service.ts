@@ -1,6 +1,6 @@
 import type { Database } from '@/database/connection';
-import { listGrows, updateGrow } from '@/database/grow.repository';
-import { groupGrowIds } from '@/database/growState.repository';
+import { updateGrow } from '@/database/grow.repository';
+import { listActiveGrows } from '@/database/growState.repository';
 import {
   listInventoryItems,
   updateInventoryItem,
@@ -10,30 +10,43 @@ import {
   findRecipe,
   upsertRecipe,
 } from '@/database/recipe.repository';
+import { toRecipe } from '@/domain/catalog';
 import type { Grow } from '@/domain/grow';
 import { isLinkedToProduct, listBrandedProducts } from '@/domain/inventory';
 import type { LocalDate } from '@/domain/localDate';
-import { listRecipeProducts, type Recipe } from '@/domain/recipe';
+import {
+  listRecipeProducts,
+  searchRecipes,
+  type Recipe,
+} from '@/domain/recipe';
 import {
   getRenamedProduct,
   toRecipeWeeks,
   type RecipeFormValues,
 } from '@/domain/recipeForm';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
+import { programCatalog } from './catalog.service';
 import { changeGrow } from './grow.service';
 import type { UndoAction } from './undo';
 
 export interface RecipeSave extends Pick<Recipe, 'id' | 'source'> {
   values: RecipeFormValues;
-  /** Whether the running grows that use the recipe get the new version. */
+  /** Whether the active grows that use the recipe get the new version. */
   shouldUpdateGrows: boolean;
 }
 
-export function listRunningGrows(database: Database, today: LocalDate): Grow[] {
-  return listGrows(database, groupGrowIds(database, today).active);
+/** Returns the matching `customRecipes`, then the matching programs of the catalog. */
+export function searchAllRecipes(
+  customRecipes: Recipe[],
+  query: string
+): Recipe[] {
+  return [
+    ...searchRecipes(customRecipes, query),
+    ...programCatalog.search(query).map(toRecipe),
+  ];
 }
 
-/** Moves inventory links to the renamed products, except links that a running grow still doses. */
+/** Moves inventory links to the renamed products, except links that an active grow still doses. */
 function renameProductLinks(
   transaction: Database,
   previousRecipe: Recipe,
@@ -42,7 +55,7 @@ function renameProductLinks(
 ): void {
   const previousProducts = listBrandedProducts([previousRecipe]);
   const dosedProducts = listBrandedProducts(
-    listRunningGrows(transaction, today).flatMap(grow => grow.recipe ?? [])
+    listActiveGrows(transaction, today).flatMap(grow => grow.recipe ?? [])
   );
   for (const item of listInventoryItems(transaction)) {
     if (
@@ -81,7 +94,7 @@ export function saveRecipe(
     const previousRecipe = findRecipe(transaction, id);
     upsertRecipe(transaction, recipe);
     if (!previousRecipe) return;
-    for (const grow of listRunningGrows(transaction, today)) {
+    for (const grow of listActiveGrows(transaction, today)) {
       if (!shouldUpdateGrows || grow.recipe?.id !== id) continue;
       const disabledProducts = grow.disabledProducts
         .map(product => getRenamedProduct(values, product))

@@ -6,6 +6,7 @@ import {
   insertPostponements,
 } from '@/database/watering.repository';
 import { buildDayPlan } from '@/domain/dayPlan';
+import { getWateringEntryType } from '@/domain/entry';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
 import { addEntryBatch, removeEntryBatch } from './entryBatch.service';
 import type { UndoAction } from './undo';
@@ -33,7 +34,7 @@ export function logDueWatering(
       growId,
       potId: pot.id,
       batchId,
-      type: doses.length > 0 ? 'feed' : 'watering',
+      type: getWateringEntryType(doses),
       loggedAt,
       date: today,
       volumeL: waterL,

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ApiSchemas } from '@/types/api';
 
-export type Account = ApiSchemas['AccountResponse'];
+type Account = ApiSchemas['AccountResponse'];
 
 interface SessionState {
   isAgeConfirmed: boolean;

@@ -21,7 +21,7 @@ const RECIPE = buildRecipe([
   buildRecipeWeek({ doses: DOSES, phMin: 6, phMax: 6.4 }),
 ]);
 
-/** Starts the app with one own recipe and one soil grow. */
+/** Starts the app with one custom recipe and one soil grow. */
 async function startApp(growFields: Partial<SampleGrow> = {}) {
   const device = await createSubscribedDevice();
   const { database } = device.scope;
@@ -46,12 +46,12 @@ async function openRecipe(query: string, name: RegExp) {
   await pressControl(name);
 }
 
-async function openOwnRecipe() {
+async function openCustomRecipe() {
   await openRecipe('test recipe', /^Test recipe/);
 }
 
 async function openEditor() {
-  await openOwnRecipe();
+  await openCustomRecipe();
   await pressControl('Edit recipe');
 }
 
@@ -87,7 +87,7 @@ describe('a brand’s program', () => {
     expect(getGrowRecipe()?.id).toBe('canna-aqua');
   });
 
-  it('is copied to an own recipe', async () => {
+  it('is copied to a custom recipe', async () => {
     const { getWeeks } = await startApp();
     await openRecipe('canna terra', /^Terra/);
 
@@ -198,7 +198,7 @@ describe('the recipe editor', () => {
     ['Update grow', 5],
     ['Save recipe only', 2],
   ])(
-    'after "%s" leaves the running grow at %d ml/L',
+    'after "%s" leaves the active grow at %d ml/L',
     async (answer, expected) => {
       const { getGrowRecipe } = await startApp({ recipe: RECIPE });
       await openEditor();
@@ -214,9 +214,9 @@ describe('the recipe editor', () => {
   );
 });
 
-it('deletes an own recipe after confirmation', async () => {
+it('deletes a custom recipe after confirmation', async () => {
   const { getWeeks } = await startApp();
-  await openOwnRecipe();
+  await openCustomRecipe();
 
   await pressControl('Delete recipe');
   await pressControl('Delete');
@@ -226,7 +226,7 @@ it('deletes an own recipe after confirmation', async () => {
 });
 
 describe('the grow editor', () => {
-  it('offers an own recipe', async () => {
+  it('offers a custom recipe', async () => {
     await startApp();
     await openGrowEditor();
 

@@ -73,7 +73,7 @@ describe('days per stage', () => {
     ]);
   });
 
-  it('counts a running grow up to and including today', () => {
+  it('counts an active grow up to and including today', () => {
     expect([...buildReport({}, {}, 20).daysByStage.values()]).toEqual([
       3, 14, 3,
     ]);
@@ -136,7 +136,7 @@ describe('electricity and costs', () => {
     expect(buildReport({}, { lamps }).figures.energyKwh).toBeCloseTo(304.92);
   });
 
-  it('estimates 10 seedling days of 90 W and 18 h in a running grow', () => {
+  it('estimates 10 seedling days of 90 W and 18 h in an active grow', () => {
     expect(buildReport({}, {}, 13).figures.energyKwh).toBeCloseTo(16.2);
   });
 

@@ -2,7 +2,7 @@ import { groupRecipes, type RecipeFilter } from '@/domain/recipeGroups';
 import { buildRecipe } from '../support/builders';
 
 const RECIPES = [
-  buildRecipe(undefined, { id: 'own', brand: 'CANNA' }),
+  buildRecipe(undefined, { id: 'custom', brand: 'CANNA' }),
   buildRecipe(undefined, {
     id: 'terra',
     source: 'official',
@@ -23,14 +23,14 @@ function groupIds(filter: RecipeFilter) {
   );
 }
 
-it('groups own recipes apart from the programs of their brand', () => {
-  expect(groupIds('all')).toEqual([['own'], ['terra', 'coco']]);
+it('groups custom recipes apart from the programs of their brand', () => {
+  expect(groupIds('all')).toEqual([['custom'], ['terra', 'coco']]);
 });
 
 it('keeps recipes for any medium under a medium filter', () => {
-  expect(groupIds('coco')).toEqual([['own'], ['coco']]);
+  expect(groupIds('coco')).toEqual([['custom'], ['coco']]);
 });
 
-it('drops every program under the own filter', () => {
-  expect(groupIds('own')).toEqual([['own']]);
+it('drops every program under the custom filter', () => {
+  expect(groupIds('custom')).toEqual([['custom']]);
 });

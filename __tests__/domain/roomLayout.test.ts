@@ -1,14 +1,13 @@
 import fc from 'fast-check';
 import {
   clampToRoom,
-  findLampPosition,
-  findPotPosition,
   fitItemsToRoom,
   isItemCovered,
   listLampOverlaps,
   listLayoutItems,
   toPotItem,
 } from '@/domain/roomLayout';
+import { findLampPosition, findPotPosition } from '@/domain/roomPlacement';
 import { buildLamp, buildPot } from '../support/builders';
 
 const ROOM = { widthCm: 120, depthCm: 120 };

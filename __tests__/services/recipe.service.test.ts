@@ -68,13 +68,13 @@ async function setUpRecipe(growFields: Partial<SampleGrow> = {}) {
 }
 
 describe('saveRecipe', () => {
-  it('gives a running grow the new version on request', async () => {
+  it('gives an active grow the new version on request', async () => {
     const { saveEdit, getGrowDoses } = await setUpRecipe();
     saveEdit();
     expect(getGrowDoses()).toEqual(EDITED_DOSES);
   });
 
-  it('leaves a running grow unchanged otherwise', async () => {
+  it('leaves an active grow unchanged otherwise', async () => {
     const { saveEdit, getGrowDoses } = await setUpRecipe();
     saveEdit({ shouldUpdateGrows: false });
     expect(getGrowDoses()).toEqual(ORIGINAL_DOSES);
@@ -116,7 +116,7 @@ describe('saveRecipe', () => {
     expect(getLinkedName()).toBe('Vega');
   });
 
-  it('keeps an inventory link that a running grow still doses', async () => {
+  it('keeps an inventory link that an active grow still doses', async () => {
     const { saveEdit, getLinkedName } = await setUpRecipe();
     saveEdit({ shouldUpdateGrows: false });
     expect(getLinkedName()).toBe('Grow');

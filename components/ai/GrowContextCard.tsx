@@ -27,8 +27,13 @@ interface GrowContextCardProps {
 /** Shows every field of `context`, in the user's units. */
 export function GrowContextCard({ context }: GrowContextCardProps) {
   const { t } = useTranslation();
-  const { formatDate, formatPotName, formatQuantity, formatReading } =
-    useFormatter();
+  const {
+    formatDate,
+    formatPhAndEc,
+    formatPotName,
+    formatQuantity,
+    formatReading,
+  } = useFormatter();
   const { day, week, daysToHarvest, photoperiod, recipeWeek } = context;
 
   function formatTarget(
@@ -40,13 +45,6 @@ export function GrowContextCard({ context }: GrowContextCardProps) {
       isMeasured(min) &&
       isMeasured(max) &&
       formatReading({ min, max }, quantity)
-    );
-  }
-
-  function formatPhAndEc(ph: Measurement, ec: Measurement): string {
-    return joinDetails(
-      isMeasured(ph) && formatReading(ph, 'ph'),
-      isMeasured(ec) && formatReading(ec, 'ec')
     );
   }
 

@@ -6,7 +6,7 @@ import { BILLING_PERIODS } from '@/domain/entitlement';
 import {
   calculateYearlySavingPct,
   type Offer,
-  type Plan,
+  type SubscriptionPlan,
 } from '@/domain/offer';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ThemeColors } from '@/theme/colors';
@@ -15,8 +15,8 @@ import { TierCard } from './TierCard';
 
 interface OfferPickerProps {
   offers: Offer[];
-  value: Plan;
-  onChange: (plan: Plan) => void;
+  value: SubscriptionPlan;
+  onChange: (plan: SubscriptionPlan) => void;
 }
 
 export function OfferPicker({ offers, value, onChange }: OfferPickerProps) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '@/components/ui';
-import { getLampTitle } from '@/domain/lampForm';
+import { formatLampTitle } from '@/domain/lampForm';
 import type { LampSpecification } from '@/domain/room';
 import { useFormatter } from '@/hooks/useFormatter';
 import { LampPickerSheet } from './LampPickerSheet';
@@ -25,7 +25,7 @@ export function LampField({ lamp, onChange }: LampFieldProps) {
     <>
       <PickerField
         label={t('growEditor.lamp')}
-        value={getLampTitle(lamp)}
+        value={formatLampTitle(lamp)}
         hint={formatLampRating(lamp)}
         onPress={() => setIsPickerOpen(true)}
       />

@@ -37,14 +37,14 @@ export function ComparisonTable({ reports }: ComparisonTableProps) {
 
   function renderCaveat(report: GrowReport) {
     const { grow } = report.state;
-    const isRunning = !isGrowFinished(grow, today);
-    if (!isRunning && !isPartlyWeighed(report)) return null;
+    const isActive = !isGrowFinished(grow, today);
+    if (!isActive && !isPartlyWeighed(report)) return null;
     return (
       <Notice
         key={grow.id}
         tone="primary"
         message={t(
-          `harvest.comparison.${isRunning ? 'running' : 'partlyWeighed'}`,
+          `harvest.comparison.${isActive ? 'running' : 'partlyWeighed'}`,
           { name: grow.name }
         )}
       />

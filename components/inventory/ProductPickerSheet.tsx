@@ -4,10 +4,8 @@ import { SearchSheet } from '@/components/catalog/SearchSheet';
 import { ListCard, ListRow } from '@/components/ui';
 import { listBrandedProducts, type RecipeProduct } from '@/domain/inventory';
 import { buildSearchIndex, searchItems } from '@/domain/search';
-import {
-  useOwnRecipes,
-  useRunningGrows,
-} from '@/hooks/recipes/useRecipeQueries';
+import { useActiveGrows } from '@/hooks/grows/useGrowQueries';
+import { useCustomRecipes } from '@/hooks/recipes/useRecipeQueries';
 import { programCatalog } from '@/services/catalog.service';
 
 interface ProductPickerSheetProps {
@@ -17,19 +15,19 @@ interface ProductPickerSheetProps {
   onClose: () => void;
 }
 
-/** Lists the products of running grows first, then those of own recipes and of every brand. */
+/** Lists the products of active grows first, then those of custom recipes and of every brand. */
 export function ProductPickerSheet({
   selectedProduct,
   onSelect,
   onClose,
 }: ProductPickerSheetProps) {
   const { t } = useTranslation();
-  const { data: grows } = useRunningGrows();
-  const { data: ownRecipes } = useOwnRecipes();
+  const { data: grows } = useActiveGrows();
+  const { data: customRecipes } = useCustomRecipes();
   const searchProducts = useMemo(() => {
     const products = listBrandedProducts([
       ...(grows ?? []).flatMap(grow => grow.recipe ?? []),
-      ...(ownRecipes ?? []),
+      ...(customRecipes ?? []),
       ...programCatalog.search(''),
     ]);
     const index = buildSearchIndex(
@@ -37,7 +35,7 @@ export function ProductPickerSheet({
       ({ name, brand }) => `${name} ${brand}`
     );
     return (query: string) => searchItems(index, query);
-  }, [grows, ownRecipes]);
+  }, [grows, customRecipes]);
 
   return (
     <SearchSheet

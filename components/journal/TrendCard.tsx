@@ -6,9 +6,9 @@ import {
   ChipButton,
   ChoiceSheet,
   Column,
+  QuantityText,
   QueryView,
   Row,
-  ValueText,
 } from '@/components/ui';
 import type { Grow } from '@/domain/grow';
 import {
@@ -38,7 +38,7 @@ function ReadingsCard({
   onChangeMetric,
 }: ReadingsCardProps) {
   const { t } = useTranslation();
-  const { formatValue, formatNumber, getUnitSymbol } = useFormatter();
+  const { formatValue, formatNumber } = useFormatter();
   const { formatDay, formatGrowDay } = useDayLabels();
   const today = useToday();
   const [selectedPoint, setSelectedPoint] = useState<TrendPoint>();
@@ -54,9 +54,30 @@ function ReadingsCard({
   if (!shownPoint) return null;
 
   const quantity = METRIC_QUANTITIES[metric];
-  const statuses = points.flatMap(point => point.status ?? []);
   const getMetricLabel = (option: TrendMetric) =>
     t(`journal.trend.metrics.${option}`);
+
+  function formatScore(): string {
+    const statuses = points.flatMap(point => point.status ?? []);
+    if (statuses.length === 0)
+      return t('journal.trend.readingCount', { count: points.length });
+    const onTargetCount = statuses.filter(
+      status => status === 'inRange'
+    ).length;
+    return t('journal.trend.onTarget', {
+      onTarget: formatNumber(onTargetCount),
+      total: formatNumber(statuses.length),
+    });
+  }
+
+  function formatSummary({ target }: TrendPoint): string {
+    if (points.length === 1) return t('journal.trend.needsMore');
+    return joinDetails(
+      target &&
+        t('journal.editor.target', { range: formatValue(target, quantity) }),
+      formatScore()
+    );
+  }
 
   return (
     <Card gap="xs">
@@ -68,10 +89,10 @@ function ReadingsCard({
               formatGrowDay(grow, shownPoint.date)
             )}
           </AppText>
-          <ValueText
+          <QuantityText
             variant="title"
-            value={formatValue(shownPoint.value, quantity)}
-            unit={getUnitSymbol(quantity)}
+            value={shownPoint.value}
+            quantity={quantity}
           />
         </Column>
         <ChipButton
@@ -91,22 +112,7 @@ function ReadingsCard({
         />
       )}
       <AppText variant="caption" color="muted">
-        {points.length > 1
-          ? joinDetails(
-              shownPoint.target &&
-                t('journal.editor.target', {
-                  range: formatValue(shownPoint.target, quantity),
-                }),
-              statuses.length > 0
-                ? t('journal.trend.onTarget', {
-                    onTarget: formatNumber(
-                      statuses.filter(status => status === 'inRange').length
-                    ),
-                    total: formatNumber(statuses.length),
-                  })
-                : t('journal.trend.readingCount', { count: points.length })
-            )
-          : t('journal.trend.needsMore')}
+        {formatSummary(shownPoint)}
       </AppText>
       {isSheetOpen && (
         <ChoiceSheet

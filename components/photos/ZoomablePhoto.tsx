@@ -27,14 +27,14 @@ interface ZoomablePhotoProps {
 export function ZoomablePhoto({ photo, onSwipe, style }: ZoomablePhotoProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const centre = useSharedValue({ x: 0, y: 0 });
+  const center = useSharedValue({ x: 0, y: 0 });
   const transform = useSharedValue({ x: 0, y: 0, scale: 1 });
 
   /** Limits the offset so that the scaled photo still covers its frame. */
   function buildTransform(x: number, y: number, scale: number) {
     'worklet';
-    const maxX = centre.get().x * (scale - 1);
-    const maxY = centre.get().y * (scale - 1);
+    const maxX = center.get().x * (scale - 1);
+    const maxY = center.get().y * (scale - 1);
     return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY), scale };
   }
 
@@ -45,8 +45,8 @@ export function ZoomablePhoto({ photo, onSwipe, style }: ZoomablePhotoProps) {
     const newScale = clamp(scale * factor, 1, MAX_SCALE);
     const ratio = newScale / scale;
     return buildTransform(
-      x * ratio + (focalX - centre.get().x) * (1 - ratio),
-      y * ratio + (focalY - centre.get().y) * (1 - ratio),
+      x * ratio + (focalX - center.get().x) * (1 - ratio),
+      y * ratio + (focalY - center.get().y) * (1 - ratio),
       newScale
     );
   }
@@ -87,7 +87,7 @@ export function ZoomablePhoto({ photo, onSwipe, style }: ZoomablePhotoProps) {
         aria-label={t('photos.label', { date: formatDate(photo.date, 'full') })}
         collapsable={false}
         onLayout={({ nativeEvent: { layout } }) =>
-          centre.set({ x: layout.width / 2, y: layout.height / 2 })
+          center.set({ x: layout.width / 2, y: layout.height / 2 })
         }
         style={[styles.frame, style]}
       >

@@ -16,20 +16,20 @@ import {
   isRecipeForMedium,
   type Recipe,
 } from '@/domain/recipe';
+import { useActiveGrows } from '@/hooks/grows/useGrowQueries';
 import { useAssignRecipe } from '@/hooks/recipes/useRecipeMutations';
-import { useRunningGrows } from '@/hooks/recipes/useRecipeQueries';
 import { joinDetails } from '@/locales/formatter';
 
 interface AssignRecipeButtonProps {
   recipe: Recipe;
 }
 
-/** Opens a sheet that gives `recipe` to a running grow or starts a new grow with it. */
+/** Opens a sheet that gives `recipe` to an active grow or starts a new grow with it. */
 export function AssignRecipeButton({ recipe }: AssignRecipeButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmDialog();
-  const growsQuery = useRunningGrows();
+  const growsQuery = useActiveGrows();
   const [isOpen, setIsOpen] = useState(false);
   const assignRecipe = useAssignRecipe(recipe, () => setIsOpen(false));
 

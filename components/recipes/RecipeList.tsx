@@ -13,9 +13,8 @@ import {
   SectionHeader,
   type IconChipProps,
 } from '@/components/ui';
-import { toRecipe } from '@/domain/catalog';
 import type { Medium } from '@/domain/medium';
-import { searchRecipes, type Recipe } from '@/domain/recipe';
+import type { Recipe } from '@/domain/recipe';
 import {
   groupRecipes,
   type RecipeFilter,
@@ -24,7 +23,7 @@ import {
 import { useRecipeSummary } from '@/hooks/recipes/useRecipeSummary';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { joinDetails } from '@/locales/formatter';
-import { programCatalog } from '@/services/catalog.service';
+import { searchAllRecipes } from '@/services/recipe.service';
 
 const MEDIUM_APPEARANCE: Record<Medium | 'any', IconChipProps> = {
   soil: { icon: 'leaf-outline', tone: 'green' },
@@ -40,7 +39,7 @@ function RecipeGroupCard({ brand, recipes }: RecipeGroup) {
   const getSummary = useRecipeSummary();
   return (
     <Column gap="md">
-      <SectionHeader title={brand ?? t('recipes.ownRecipes')} />
+      <SectionHeader title={brand ?? t('recipes.customRecipes')} />
       <ListCard>
         {recipes.map(recipe => (
           <ListRow
@@ -64,39 +63,35 @@ function RecipeGroupCard({ brand, recipes }: RecipeGroup) {
 }
 
 interface RecipeListProps {
-  ownRecipes: Recipe[];
+  customRecipes: Recipe[];
   query: string;
   filter: RecipeFilter;
   onReset: () => void;
 }
 
 export function RecipeList({
-  ownRecipes,
+  customRecipes,
   query,
   filter,
   onReset,
 }: RecipeListProps) {
   const { t } = useTranslation();
   const padding = useContentPadding({ hasFab: true });
-  const groups = groupRecipes(
-    [
-      ...searchRecipes(ownRecipes, query),
-      ...programCatalog.search(query).map(toRecipe),
-    ],
-    filter
-  );
+  const groups = groupRecipes(searchAllRecipes(customRecipes, query), filter);
 
   if (groups.length === 0) {
-    const hasNoOwnRecipe = filter === 'own' && ownRecipes.length === 0;
+    const hasNoCustomRecipe = filter === 'custom' && customRecipes.length === 0;
     return (
       <EmptyView
         icon="search-outline"
         illustration={
-          hasNoOwnRecipe ? <SpotIllustration name="chart" size={156} /> : null
+          hasNoCustomRecipe ? (
+            <SpotIllustration name="chart" size={156} />
+          ) : null
         }
-        title={t(hasNoOwnRecipe ? 'recipes.empty.title' : 'common.noMatch')}
+        title={t(hasNoCustomRecipe ? 'recipes.empty.title' : 'common.noMatch')}
         message={t(
-          hasNoOwnRecipe ? 'recipes.empty.message' : 'recipes.noMatch'
+          hasNoCustomRecipe ? 'recipes.empty.message' : 'recipes.noMatch'
         )}
       >
         <AppButton
@@ -111,7 +106,7 @@ export function RecipeList({
     <FlashList
       key={filter}
       data={groups}
-      keyExtractor={group => group.brand ?? 'own'}
+      keyExtractor={group => group.brand ?? 'custom'}
       renderItem={({ item }) => <RecipeGroupCard {...item} />}
       ItemSeparatorComponent={ListGap}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -8,7 +8,7 @@ import {
   StatusChip,
 } from '@/components/ui';
 import type { Recipe } from '@/domain/recipe';
-import { useRunningGrows } from '@/hooks/recipes/useRecipeQueries';
+import { useActiveGrows } from '@/hooks/grows/useGrowQueries';
 import { useRecipeSummary } from '@/hooks/recipes/useRecipeSummary';
 import { joinDetails } from '@/locales/formatter';
 import { programCatalog } from '@/services/catalog.service';
@@ -24,7 +24,7 @@ export function RecipeOverview({ recipe }: RecipeOverviewProps) {
   const program = programCatalog.findById(recipe.id);
   const origin =
     recipe.source === 'official' ? program?.provenance : recipe.source;
-  const { data: grows = [] } = useRunningGrows();
+  const { data: grows = [] } = useActiveGrows();
 
   return (
     <Column gap="sm">

@@ -2,13 +2,12 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchSheet } from '@/components/catalog/SearchSheet';
 import { IconChip, ListCard, ListRow, SwitchRow } from '@/components/ui';
-import { toRecipe } from '@/domain/catalog';
 import type { Medium } from '@/domain/medium';
-import { isRecipeForMedium, searchRecipes, type Recipe } from '@/domain/recipe';
-import { useOwnRecipes } from '@/hooks/recipes/useRecipeQueries';
+import { isRecipeForMedium, type Recipe } from '@/domain/recipe';
+import { useCustomRecipes } from '@/hooks/recipes/useRecipeQueries';
 import { useRecipeSummary } from '@/hooks/recipes/useRecipeSummary';
 import { joinDetails } from '@/locales/formatter';
-import { programCatalog } from '@/services/catalog.service';
+import { searchAllRecipes } from '@/services/recipe.service';
 
 interface RecipePickerSheetProps {
   medium: Medium;
@@ -26,17 +25,14 @@ export function RecipePickerSheet({
 }: RecipePickerSheetProps) {
   const { t } = useTranslation();
   const [includesOtherMediums, setIncludesOtherMediums] = useState(false);
-  const { data: ownRecipes } = useOwnRecipes();
+  const { data: customRecipes } = useCustomRecipes();
   const getSummary = useRecipeSummary();
   const searchOptions = useCallback(
     (query: string) =>
-      [
-        ...searchRecipes(ownRecipes ?? [], query),
-        ...programCatalog.search(query).map(toRecipe),
-      ].filter(
+      searchAllRecipes(customRecipes ?? [], query).filter(
         recipe => includesOtherMediums || isRecipeForMedium(recipe, medium)
       ),
-    [includesOtherMediums, medium, ownRecipes]
+    [includesOtherMediums, medium, customRecipes]
   );
 
   return (

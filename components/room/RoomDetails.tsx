@@ -9,7 +9,7 @@ import {
   ListRow,
 } from '@/components/ui';
 import type { GrowState } from '@/domain/dayPlan';
-import { getLampTitle } from '@/domain/lampForm';
+import { formatLampTitle } from '@/domain/lampForm';
 import type { LightPlan } from '@/domain/light';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
@@ -41,7 +41,7 @@ export function RoomDetails({
         {lamps.map(lamp => (
           <ListRow
             key={lamp.id}
-            title={getLampTitle(lamp)}
+            title={formatLampTitle(lamp)}
             subtitle={t('room.lamp.summary', {
               height: formatQuantity(lamp.heightCm, 'roundedLength'),
               dimmer: formatQuantity(lamp.dimmerPct, 'percent'),

@@ -1,7 +1,7 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Recipe } from '@/domain/recipe';
 
-/** The grower's own recipes. A grow holds a copy, never a reference. */
+/** The grower's custom recipes. A grow holds a copy, never a reference. */
 export const recipes = sqliteTable('recipes', {
   id: text().primaryKey(),
   source: text().$type<Recipe['source']>().notNull(),

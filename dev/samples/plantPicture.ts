@@ -45,14 +45,14 @@ function drawBackground(bitmap: Bitmap, isOutdoor: boolean): void {
 
 function drawEllipse(
   bitmap: Bitmap,
-  centre: Point,
+  center: Point,
   radiusX: number,
   radiusY: number,
   color: Color
 ): void {
   bitmap.drawShape(
-    movePoint(centre, 0, radiusY),
-    movePoint(centre, 0, -radiusY),
+    movePoint(center, 0, radiusY),
+    movePoint(center, 0, -radiusY),
     color,
     1,
     position => radiusX * 2 * Math.sqrt(position * (1 - position))
@@ -95,12 +95,12 @@ function drawLeaf(
   }
 }
 
-function drawBud(bitmap: Bitmap, centre: Point, size: number): void {
-  drawEllipse(bitmap, centre, size * 0.55, size, COLORS.bud);
+function drawBud(bitmap: Bitmap, center: Point, size: number): void {
+  drawEllipse(bitmap, center, size * 0.55, size, COLORS.bud);
   for (let index = 0; index < size; index += 1) {
     const start = {
-      x: centre.x + Math.sin(index * 2.4) * size * 0.4,
-      y: centre.y + (index * 1.7 - size * 0.85),
+      x: center.x + Math.sin(index * 2.4) * size * 0.4,
+      y: center.y + (index * 1.7 - size * 0.85),
     };
     bitmap.drawShape(
       start,

@@ -2,6 +2,7 @@ import { listGrowStates } from '@/database/growState.repository';
 import { CLIMATE_TARGETS } from '@/domain/climate';
 import type { GrowState } from '@/domain/dayPlan';
 import { buildFeedPlan } from '@/domain/dosing';
+import { getWateringEntryType } from '@/domain/entry';
 import { buildEntryTime } from '@/domain/entryForm';
 import {
   countDaysBetween,
@@ -58,7 +59,7 @@ function buildWatering(
     targets.ec && addNoise(getMidpoint(targets.ec), 0.1, dayNumber + 1);
   return {
     hour: 8,
-    type: doses.length > 0 ? 'feed' : 'watering',
+    type: getWateringEntryType(doses),
     volumes: state.pots.map(pot => {
       const volumeL = calculateWaterVolumeL(
         pot.volumeL,

@@ -52,7 +52,7 @@ function buildSampleTasks(
   ];
 }
 
-/** Adds own tasks to each indoor grow that has none. */
+/** Adds custom tasks to each indoor grow that has none. */
 export function loadSampleTasks(scope: AccountScope): void {
   const today = getToday(scope);
   const tasks = (['active', 'finished'] as const)

@@ -1,4 +1,4 @@
-import type { EntryType } from '../entry';
+import { getWateringEntryType, type EntryType } from '../entry';
 import { getRangeStatus, type Range, type RangeStatus } from '../range';
 import {
   filterRecent,
@@ -45,6 +45,6 @@ export function findPhAdvice({
     status,
     readings: lastReadings,
     target,
-    entryType: watering.feed.doses.length > 0 ? 'feed' : 'watering',
+    entryType: getWateringEntryType(watering.feed.doses),
   };
 }

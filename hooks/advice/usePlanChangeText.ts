@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { PlanAdvice } from '@/domain/advice/rules';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '../useFormatter';
 
 /** Returns a function that formats a change to the plan: as a button for `action`, as a confirmation for `applied`. */
 export function usePlanChangeText(): (

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@/contexts/ScopeContext';
 import { listChatMessages } from '@/database/chat.repository';
 import type { ChatMessage } from '@/domain/chat';
-import { useDeletionPrompt } from '@/hooks/useDeletionPrompt';
 import {
   clearChatThread,
   queueChatMessage,
   retryChatMessage,
   startChatQueue,
 } from '@/services/chat.service';
+import { useDeletionPrompt } from '../useDeletionPrompt';
 import { useLocalMutation, type LocalMutation } from '../useLocalMutation';
 import { LOCAL_QUERY_KEY, useLocalQuery } from '../useLocalQuery';
 

@@ -7,11 +7,11 @@ import {
   type DiagnosisDetails,
 } from '@/database/diagnosis.repository';
 import type { Diagnosis } from '@/domain/diagnosis';
-import { useDeletionPrompt } from '@/hooks/useDeletionPrompt';
 import {
   removeDiagnosis,
   saveDiagnosisToJournal,
 } from '@/services/diagnosis.service';
+import { useDeletionPrompt } from '../useDeletionPrompt';
 import { useLocalMutation, type LocalMutation } from '../useLocalMutation';
 import { useLocalQuery } from '../useLocalQuery';
 

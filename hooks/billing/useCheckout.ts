@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@/contexts/ScopeContext';
 import { hasWriteAccess, isSamePlan } from '@/domain/entitlement';
-import type { Plan } from '@/domain/offer';
+import type { SubscriptionPlan } from '@/domain/offer';
 import {
   purchasePlan,
   restorePurchases,
@@ -12,10 +12,10 @@ import {
 } from '@/services/billing.service';
 import { useEntitlement } from './useEntitlement';
 
-type CheckoutRequest = Plan | 'restore';
+type CheckoutRequest = SubscriptionPlan | 'restore';
 
 export interface Checkout {
-  startPurchase: (plan: Plan) => void;
+  startPurchase: (plan: SubscriptionPlan) => void;
   startRestore: () => void;
   isPurchasing: boolean;
   isRestoring: boolean;

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listGrowStates } from '@/database/growState.repository';
+import { listActiveGrows } from '@/database/growState.repository';
 import type { Grow } from '@/domain/grow';
 import { useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
@@ -8,8 +8,6 @@ import { useToday } from '../useToday';
 export function useIndoorGrows(): UseQueryResult<Grow[]> {
   const today = useToday();
   return useLocalQuery(['indoorGrows', today], database =>
-    listGrowStates(database, 'active', today)
-      .map(({ grow }) => grow)
-      .filter(grow => grow.setting === 'indoor')
+    listActiveGrows(database, today).filter(grow => grow.setting === 'indoor')
   );
 }

@@ -2,10 +2,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   findGrowState,
   groupGrowIds,
+  listActiveGrows,
   listGrowStates,
   type GrowFilter,
 } from '@/database/growState.repository';
 import type { GrowState } from '@/domain/dayPlan';
+import type { Grow } from '@/domain/grow';
 import { useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
 
@@ -28,5 +30,12 @@ export function useGrowState(growId: string): UseQueryResult<GrowState | null> {
   const today = useToday();
   return useLocalQuery(['growState', growId, today], database =>
     findGrowState(database, growId, today)
+  );
+}
+
+export function useActiveGrows(): UseQueryResult<Grow[]> {
+  const today = useToday();
+  return useLocalQuery(['activeGrows', today], database =>
+    listActiveGrows(database, today)
   );
 }

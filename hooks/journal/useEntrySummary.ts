@@ -20,7 +20,7 @@ export function useEntrySummary(
   potId: string | undefined
 ): EntrySummary {
   const { t } = useTranslation();
-  const { formatDate, formatPotName, formatQuantity, formatReading } =
+  const { formatDate, formatPhAndEc, formatPotName, formatQuantity } =
     useFormatter();
   const { tempC, rh, heightCm, previousHeight } = batch;
 
@@ -30,13 +30,6 @@ export function useEntrySummary(
       return t('common.potCount', { count: potIds.length });
     const pot = pots.find(({ id }) => id === potIds[0]);
     return pot ? formatPotName(pot) : null;
-  }
-
-  function formatWaterReadings(ph: number | null, ec: number | null): string {
-    return joinDetails(
-      ph !== null && formatReading(ph, 'ph'),
-      ec !== null && formatReading(ec, 'ec')
-    );
   }
 
   function formatVpd(): string | null {
@@ -68,14 +61,14 @@ export function useEntrySummary(
         sumBy(volumesL, volumeL => volumeL),
         'volume'
       ),
-    formatWaterReadings(batch.ph, batch.ecIn),
+    formatPhAndEc(batch.ph, batch.ecIn),
     tempC !== null && formatQuantity(tempC, 'temperature'),
     rh !== null && formatQuantity(rh, 'percent'),
     formatVpd(),
     formatHeight(),
     batch.type === 'photo' && t('photos.count', { count: batch.photos.length })
   );
-  const runoff = formatWaterReadings(batch.runoffPh, batch.runoffEc);
+  const runoff = formatPhAndEc(batch.runoffPh, batch.runoffEc);
 
   return {
     title: joinDetails(

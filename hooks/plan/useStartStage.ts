@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Grow } from '@/domain/grow';
 import type { LocalDate } from '@/domain/localDate';
 import type { Stage } from '@/domain/stage';
-import { useMoveStage } from '@/hooks/grows/useGrowMutations';
+import { useMoveStage } from '../grows/useGrowMutations';
 
 /** Returns a function that starts `stage`. After a harvest or jarring it opens the weight editor. */
 export function useStartStage(

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
+import { listActiveGrows } from '@/database/growState.repository';
 import type { Grow } from '@/domain/grow';
 import type { Recipe } from '@/domain/recipe';
 import { getToday } from '@/services/accountScope';
 import {
   assignRecipe,
-  listRunningGrows,
   removeRecipe,
   saveRecipe,
   type RecipeSave,
@@ -18,7 +18,7 @@ import {
 
 type RecipeEdit = Omit<RecipeSave, 'shouldUpdateGrows'>;
 
-/** Asks first whether the running grows that use the recipe should get the new version. */
+/** Asks first whether the active grows that use the recipe should get the new version. */
 export function useSaveRecipe(
   onSaved: (recipe: Recipe) => void
 ): LocalMutation<RecipeEdit> {
@@ -26,7 +26,7 @@ export function useSaveRecipe(
   const requestConfirmation = useConfirmDialog();
   return useLocalMutation({
     write: async (scope, edit: RecipeEdit) => {
-      const growNames = listRunningGrows(scope.database, getToday(scope))
+      const growNames = listActiveGrows(scope.database, getToday(scope))
         .filter(grow => grow.recipe?.id === edit.id)
         .map(grow => grow.name);
       const count = growNames.length;

@@ -3,7 +3,7 @@ import {
   type BillingPeriod,
   type PaidTier,
 } from '@/domain/entitlement';
-import type { Offer, Plan } from '@/domain/offer';
+import type { Offer, SubscriptionPlan } from '@/domain/offer';
 import type {
   NativePurchase,
   NativePurchaseRequest,
@@ -96,7 +96,7 @@ export class StoreBilling implements Billing {
   }
 
   private async buildRequest(
-    plan: Plan,
+    plan: SubscriptionPlan,
     accountId: string
   ): Promise<NativePurchaseRequest> {
     const offers = await mapFailure(this.nativeModule.listOffers(PRODUCT_IDS));

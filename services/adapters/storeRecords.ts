@@ -1,7 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
 import { sumBy } from '@/domain/collections';
 import { NO_ENTITLEMENT, type Entitlement } from '@/domain/entitlement';
-import { PLANS, type Offer, type Plan } from '@/domain/offer';
+import { PLANS, type Offer, type SubscriptionPlan } from '@/domain/offer';
 import type {
   AppStorePurchase,
   NativeOffer,
@@ -32,13 +32,13 @@ interface DatedEntitlement {
   entitlement: StoreEntitlement;
 }
 
-function getProductId({ tier, period }: Plan): string {
+function getProductId({ tier, period }: SubscriptionPlan): string {
   return `canoplan.${tier}.${period}`;
 }
 
 export const PRODUCT_IDS = PLANS.map(getProductId);
 
-function parseProductId(productId: string): Plan {
+function parseProductId(productId: string): SubscriptionPlan {
   const plan = PLANS[PRODUCT_IDS.indexOf(productId)];
   if (!plan) throw new Error(`productId "${productId}" is unknown`);
   return plan;
@@ -56,7 +56,7 @@ function countTrialDays({ introductoryPhase }: NativeOffer): number {
 /** Google Play can list several offers for a plan. The longest free trial wins. */
 export function findBestOffer(
   nativeOffers: NativeOffer[],
-  plan: Plan
+  plan: SubscriptionPlan
 ): NativeOffer | undefined {
   return nativeOffers
     .filter(offer => offer.productId === getProductId(plan))

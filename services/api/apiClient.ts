@@ -51,7 +51,7 @@ export class ApiClient {
       'apiTransport' | 'clock' | 'secureStorage'
     >,
     /** Called when the server ends the session. A network failure never calls it. */
-    private readonly onSessionRefused: (error: AppError) => Promise<void>
+    private readonly onSessionRevoked: (error: AppError) => Promise<void>
   ) {
     this.http = create({
       baseURL: adapters.apiTransport.baseUrl,
@@ -99,7 +99,7 @@ export class ApiClient {
     } catch (error) {
       if (hasErrorCode(error, 'invalid_refresh_token', 'account_deleted')) {
         await this.requireTokens(tokens.accountId);
-        await this.onSessionRefused(error);
+        await this.onSessionRevoked(error);
       }
       throw error;
     }

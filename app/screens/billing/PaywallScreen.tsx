@@ -16,7 +16,11 @@ import {
 } from '@/components/ui';
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import { hasWriteAccess } from '@/domain/entitlement';
-import { findClosestOffer, getOfferAction, type Plan } from '@/domain/offer';
+import {
+  findClosestOffer,
+  getOfferAction,
+  type SubscriptionPlan,
+} from '@/domain/offer';
 import { useCheckout } from '@/hooks/billing/useCheckout';
 import { useEntitlement } from '@/hooks/billing/useEntitlement';
 import { useOffers } from '@/hooks/billing/useOffers';
@@ -37,7 +41,7 @@ export function PaywallScreen({
     showSnackbar({ text });
     navigation.goBack();
   });
-  const [plan, setPlan] = useState<Plan>({
+  const [plan, setPlan] = useState<SubscriptionPlan>({
     tier: 'premium',
     period: isSubscribed ? entitlement.period : 'yearly',
   });

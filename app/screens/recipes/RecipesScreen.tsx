@@ -15,13 +15,13 @@ import {
   SearchField,
 } from '@/components/ui';
 import { RECIPE_FILTERS, type RecipeFilter } from '@/domain/recipeGroups';
-import { useOwnRecipes } from '@/hooks/recipes/useRecipeQueries';
+import { useCustomRecipes } from '@/hooks/recipes/useRecipeQueries';
 import { SPACING } from '@/theme/metrics';
 
 export function RecipesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ownRecipesQuery = useOwnRecipes();
+  const customRecipesQuery = useCustomRecipes();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<RecipeFilter>('all');
 
@@ -48,7 +48,7 @@ export function RecipesScreen() {
         options={RECIPE_FILTERS}
         getLabel={option =>
           t(
-            option === 'all' || option === 'own'
+            option === 'all' || option === 'custom'
               ? `recipes.filters.${option}`
               : `common.mediums.${option}`
           )
@@ -56,10 +56,10 @@ export function RecipesScreen() {
         value={filter}
         onChange={setFilter}
       />
-      <QueryView query={ownRecipesQuery}>
-        {ownRecipes => (
+      <QueryView query={customRecipesQuery}>
+        {customRecipes => (
           <RecipeList
-            ownRecipes={ownRecipes}
+            customRecipes={customRecipes}
             query={query}
             filter={filter}
             onReset={resetFilters}
