@@ -141,7 +141,7 @@ describe('Today', () => {
     await openToday(await createOutdoorDevice());
     expect(await screen.findByText(CREDIT)).toBeOnTheScreen();
     expect(screen.getAllByLabelText(/ · Low /)).toHaveLength(7);
-    expect(screen.getByText(/^Sun: down to 0 °C/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Sunday: down to 0 °C/)).toBeOnTheScreen();
   });
 
   it('leaves out values that the forecast lacks', async () => {
@@ -154,7 +154,7 @@ describe('Today', () => {
     useSettingsStore.setState({ unitSystem: 'imperial' });
     await openToday(device);
     expect(
-      await screen.findByText(/^Mon: gusts up to 36 mph/)
+      await screen.findByText(/^Monday: gusts up to 36 mph/)
     ).toBeOnTheScreen();
   });
 

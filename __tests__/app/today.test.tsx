@@ -120,3 +120,9 @@ it('says that an outdoor grow germinates indoors', async () => {
 
   expect(await screen.findByText(/^Start the seed indoors/)).toBeOnTheScreen();
 });
+
+it('counts germination in days', async () => {
+  await openTodayOnDay(2);
+
+  expect(await screen.findByText('Germination, day 2 of 3')).toBeOnTheScreen();
+});

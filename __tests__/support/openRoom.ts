@@ -6,6 +6,6 @@ import { createTestRoom } from './testRoom';
 export async function openRoom(fields?: Partial<SampleGrow>) {
   const room = await createTestRoom(fields);
   await renderApp(room.device);
-  await openGrow('Tent', 'Room');
+  await openGrow('Tent', fields?.setting === 'outdoor' ? 'Plot' : 'Room');
   return room;
 }

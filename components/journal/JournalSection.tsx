@@ -5,7 +5,9 @@ import { AppButton, Column, EmptyView, FilterPill, Row } from '@/components/ui';
 import type { JournalFilter } from '@/database/journal.repository';
 import type { GrowState } from '@/domain/dayPlan';
 import { ENTRY_TYPES } from '@/domain/entry';
+import { useJournal } from '@/hooks/journal/useJournalQueries';
 import { SPACING } from '@/theme/metrics';
+import { EmptyJournalView } from './EmptyJournalView';
 import { LogFab } from './LogFab';
 import { PotFilter } from './PotFilter';
 import { Timeline } from './Timeline';
@@ -18,6 +20,7 @@ interface JournalSectionProps {
 export function JournalSection({ state: { grow, pots } }: JournalSectionProps) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<Omit<JournalFilter, 'growId'>>({});
+  const isJournalEmpty = useJournal({ growId: grow.id }).data?.length === 0;
 
   const header = (
     <Column gap="sm" style={styles.header}>
@@ -54,13 +57,17 @@ export function JournalSection({ state: { grow, pots } }: JournalSectionProps) {
 
   return (
     <>
-      <Timeline
-        {...filter}
-        growId={grow.id}
-        header={header}
-        emptyView={filter.potId || filter.type ? noMatchView : undefined}
-        hasFab
-      />
+      {isJournalEmpty ? (
+        <EmptyJournalView />
+      ) : (
+        <Timeline
+          {...filter}
+          growId={grow.id}
+          header={header}
+          emptyView={filter.potId || filter.type ? noMatchView : undefined}
+          hasFab
+        />
+      )}
       <LogFab {...filter} growId={grow.id} />
     </>
   );

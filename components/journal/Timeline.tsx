@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, EmptyView, QueryView } from '@/components/ui';
+import { AppText, QueryView } from '@/components/ui';
 import type { JournalFilter } from '@/database/journal.repository';
 import { useGrowState } from '@/hooks/grows/useGrowQueries';
 import { useDayLabels } from '@/hooks/journal/useDayLabels';
@@ -10,6 +9,7 @@ import { useJournal } from '@/hooks/journal/useJournalQueries';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { joinDetails } from '@/locales/formatter';
 import { SPACING } from '@/theme/metrics';
+import { EmptyJournalView } from './EmptyJournalView';
 import { EntryRow } from './EntryRow';
 
 interface TimelineProps extends JournalFilter {
@@ -26,7 +26,6 @@ export function Timeline({
   hasFab = false,
   ...filter
 }: TimelineProps) {
-  const { t } = useTranslation();
   const { formatDay, formatGrowDay } = useDayLabels();
   const padding = useContentPadding({ hasFab });
   const journal = useJournal(filter);
@@ -39,16 +38,7 @@ export function Timeline({
 
   const footer = (
     <QueryView query={journal}>
-      {({ length }) =>
-        length === 0 &&
-        (emptyView ?? (
-          <EmptyView
-            icon="book-outline"
-            title={t('journal.empty.title')}
-            message={t('journal.empty.message')}
-          />
-        ))
-      }
+      {({ length }) => length === 0 && (emptyView ?? <EmptyJournalView />)}
     </QueryView>
   );
 

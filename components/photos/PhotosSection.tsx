@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { PotFilter } from '@/components/journal/PotFilter';
 import { Row } from '@/components/ui';
 import type { GrowState } from '@/domain/dayPlan';
+import { useNewestPhoto } from '@/hooks/photos/usePhotoQueries';
 import { SPACING } from '@/theme/metrics';
 import { Gallery } from './Gallery';
 
@@ -12,9 +13,10 @@ interface PhotosSectionProps {
 
 export function PhotosSection({ state: { grow, pots } }: PhotosSectionProps) {
   const [potId, setPotId] = useState<string>();
+  const hasPhotos = useNewestPhoto(grow.id) !== null;
   return (
     <>
-      {pots.length > 1 && (
+      {hasPhotos && pots.length > 1 && (
         <Row style={styles.filters}>
           <PotFilter pots={pots} potId={potId} onChange={setPotId} />
         </Row>

@@ -26,7 +26,7 @@ import { CanvasPot } from './CanvasPot';
 import { RoomOutline } from './RoomOutline';
 
 /** The page gutter and the card's border, on both sides. */
-const HORIZONTAL_INSET = 2 * (SPACING.lg + 1);
+export const CANVAS_HORIZONTAL_INSET = 2 * (SPACING.lg + 1);
 /** Leaves part of the page free for scrolling, however full the room is. */
 const MAX_WINDOW_HEIGHT_SHARE = 0.45;
 
@@ -50,7 +50,7 @@ export function RoomCanvas({
   const gridStepCm = getGridStepCm(room, useUnitPreferences().unitSystem);
   const layout = buildCanvasLayout(
     room,
-    windowSize.width - HORIZONTAL_INSET,
+    windowSize.width - CANVAS_HORIZONTAL_INSET,
     windowSize.height * MAX_WINDOW_HEIGHT_SHARE
   );
   const { width, height, origin, pointsPerCm } = layout;

@@ -1,26 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EditorForm } from '@/components/forms/EditorForm';
 import { AppText, Card } from '@/components/ui';
-import type { Grow } from '@/domain/grow';
+import type { GrowState } from '@/domain/dayPlan';
 import { buildRoomFormSchema } from '@/domain/roomForms';
 import { useResizeRoom } from '@/hooks/room/useRoomMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import { RoomPreview } from './RoomPreview';
 import { RoomSizeFields } from './RoomSizeFields';
 
 interface RoomFormProps {
-  grow: Grow;
+  state: GrowState;
 }
 
-export function RoomForm({ grow }: RoomFormProps) {
+export function RoomForm({ state }: RoomFormProps) {
   const { t } = useTranslation();
+  const { grow } = state;
+  const schema = buildRoomFormSchema(useUnitPreferences());
   const form = useForm({
-    resolver: zodResolver(buildRoomFormSchema(useUnitPreferences())),
+    resolver: zodResolver(schema),
     defaultValues: { room: grow.room },
     mode: 'onTouched',
   });
+  const { data: validValues } = schema.safeParse(
+    useWatch({ control: form.control })
+  );
   const resizeRoom = useResizeRoom(
     grow.id,
     useDiscardGuard(form.formState.isDirty)
@@ -39,6 +45,7 @@ export function RoomForm({ grow }: RoomFormProps) {
           {t('room.size.hint')}
         </AppText>
       </Card>
+      <RoomPreview state={state} room={validValues?.room ?? grow.room} />
     </EditorForm>
   );
 }

@@ -1,19 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { AdviceSection } from '@/components/advice/AdviceSection';
 import { AddTaskButton } from '@/components/customTasks/AddTaskButton';
 import { CustomTaskRow } from '@/components/customTasks/CustomTaskRow';
 import { HarvestCard } from '@/components/harvest/HarvestCard';
 import { LogButton } from '@/components/journal/LogButton';
-import { Column, ListCard, Notice, Row } from '@/components/ui';
+import { Column, ListCard, Row } from '@/components/ui';
 import { OutdoorSection } from '@/components/weather/OutdoorSection';
 import type { GrowState } from '@/domain/dayPlan';
 import type { LocalDate } from '@/domain/localDate';
-import { isGrowingStage } from '@/domain/stage';
 import { useDayPlan } from '@/hooks/today/useDayPlan';
 import { useToday } from '@/hooks/useToday';
 import { DayHero } from './DayHero';
 import { PlanTaskRow } from './PlanTaskRow';
 import { StageChangeCard } from './StageChangeCard';
+import { StageNote } from './StageNote';
 import { TargetSection } from './TargetSection';
 import { WateringCard } from './WateringCard';
 
@@ -30,13 +29,11 @@ export function DayCard({
   date: requestedDate,
   onOpenGrow,
 }: DayCardProps) {
-  const { t } = useTranslation();
   const { grow } = state;
   const dayPlan = useDayPlan(state, requestedDate);
   const { date, stageChange, tasks, customTasks, watering } = dayPlan;
-  const { stage, daysUntilStart } = dayPlan.progress;
+  const { stage } = dayPlan.progress;
   const isToday = date === useToday();
-  const stageNote = isGrowingStage(stage) ? 'noPots' : stage;
 
   return (
     <Column gap="md">
@@ -75,12 +72,7 @@ export function DayCard({
           date={date}
         />
       ) : (
-        <Notice
-          tone="primary"
-          message={t(
-            `today.notes.${daysUntilStart > 0 ? 'notStarted' : stageNote}`
-          )}
-        />
+        <StageNote growId={grow.id} progress={dayPlan.progress} />
       )}
       <TargetSection grow={grow} dayPlan={dayPlan} />
       {(stage === 'drying' || stage === 'curing') && (

@@ -21,7 +21,7 @@ export function DayHero({ grow, dayPlan, onPress }: DayHeroProps) {
     <HeroCard hasGlow onPress={onPress}>
       <Row gap="sm" align="flex-start">
         <Column fill>
-          <AppText variant="overline" color="onHeroMuted">
+          <AppText variant="overline" color="onHeroMuted" numberOfLines={2}>
             {joinDetails(grow.name, formatDate(date, 'medium'))}
           </AppText>
           <AppText

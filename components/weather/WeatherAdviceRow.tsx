@@ -18,7 +18,7 @@ export function WeatherAdviceRow({ advice }: WeatherAdviceRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatQuantity } = useFormatter();
   const days = advice.dates
-    .map(date => formatDate(date, 'shortWeekday'))
+    .map(date => formatDate(date, 'inlineWeekday'))
     .join(', ');
 
   function formatMessage(): string {

@@ -72,7 +72,7 @@ test('balcony cycle in imperial units', async ({ app }) => {
   await app.pressControl('Log');
   await captureScreen(app, 'balcony-entry-editor');
   await app.pressControl('Close');
-  await app.pressControl('Room', 'tab');
+  await app.pressControl('Plot', 'tab');
   await captureScreen(app, 'balcony-plot');
   await app.pressControl(/^Pot A/);
   await captureScreen(app, 'balcony-pot');

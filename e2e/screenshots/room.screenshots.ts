@@ -27,6 +27,8 @@ test('room layout and lamps', async ({ app }) => {
   await captureScreen(app, 'room-overlap');
 
   await app.pressControl(/^Room size/);
+  await app.fillField('Width', '80');
+  await captureScreen(app, 'room-editor');
   await app.fillField('Width', '5');
   await app.pressControl('Save size');
   await captureScreen(app, 'room-editor-error');
@@ -60,7 +62,7 @@ test('pot detail and editors', async ({ app, page }) => {
 
 test('outdoor plot', async ({ app }) => {
   await app.startWithSampleGrows();
-  await app.openGrow('Balcony', 'Room');
+  await app.openGrow('Balcony', 'Plot');
   await app.pressControl('Add pot');
   await app.pressControl('Square', 'radio');
   await app.pressControl('Save pot');

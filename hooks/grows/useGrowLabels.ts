@@ -4,6 +4,7 @@ import type { Grow } from '@/domain/grow';
 import { countDaysBetween } from '@/domain/localDate';
 import { getStageChangeKind } from '@/domain/progress';
 import { isManualStage, NEXT_STAGE } from '@/domain/stage';
+import { countStageDays } from '@/domain/stagePlan';
 import { useFormatter } from '../useFormatter';
 
 interface GrowLabels {
@@ -13,7 +14,7 @@ interface GrowLabels {
   stage: string;
   /** "Vegetative · week 2" */
   stageWeek: string;
-  /** "Vegetative, week 2 of 4" */
+  /** "Vegetative, week 2 of 4", or "Drying, day 8 of 10". */
   stageWeekOfTotal: string;
   /** "Harvest in 24 days" */
   nextMilestone: string;
@@ -59,6 +60,15 @@ export function useGrowLabels(
   const milestone = isManualStage(nextStage)
     ? t(`tasks.stageChanges.${getStageChangeKind(grow, nextStage)}.milestone`)
     : t(`common.stages.${nextStage}`);
+  // These two stages are too short to count in weeks.
+  const stagePosition =
+    progress.stage === 'germination' || progress.stage === 'drying'
+      ? t('grows.stageDayOfTotal', {
+          stage,
+          day: progress.dayInStage,
+          dayCount: countStageDays(stagePlan, progress.stage),
+        })
+      : t('grows.stageWeekOfTotal', { stage, week, weekCount });
   // Flowering runs past its plan until the harvest is confirmed, so it has no total then.
   const completedWeeks =
     progress.stage === 'flowering' && date >= grow.stagePlan.drying && week > 1
@@ -68,8 +78,7 @@ export function useGrowLabels(
     day: t('common.dayNumber', { day: dayNumber }),
     stage,
     stageWeek: completedWeeks ?? t('grows.stageWeek', { stage, week }),
-    stageWeekOfTotal:
-      completedWeeks ?? t('grows.stageWeekOfTotal', { stage, week, weekCount }),
+    stageWeekOfTotal: completedWeeks ?? stagePosition,
     nextMilestone: stageChange
       ? t('grows.milestoneDue', {
           milestone: t(`tasks.stageChanges.${stageChange.kind}.milestone`),

@@ -8,6 +8,7 @@ import { ReportSection } from '@/components/report/ReportSection';
 import { RoomSection } from '@/components/room/RoomSection';
 import { TodaySection } from '@/components/today/TodaySection';
 import { PillGroup, QueryView, Screen, ScreenHeader } from '@/components/ui';
+import type { Grow } from '@/domain/grow';
 import { isGrowFinished } from '@/domain/progress';
 import { useGrowState } from '@/hooks/grows/useGrowQueries';
 import { useToday } from '@/hooks/useToday';
@@ -19,6 +20,15 @@ export function GrowScreen({ navigation, route }: RootScreenProps<'Grow'>) {
   const { growId, section = 'today' } = route.params;
   const { t } = useTranslation();
   const today = useToday();
+
+  function getSectionLabel(grow: Grow, option: GrowSection): string {
+    if (option === 'today' && isGrowFinished(grow, today))
+      return t('harvest.report.tab');
+    if (option === 'room' && grow.setting === 'outdoor')
+      return t('grows.sections.plot');
+    return t(`grows.sections.${option}`);
+  }
+
   return (
     <Screen>
       <QueryView query={useGrowState(growId)} fallbackHeader={<ScreenHeader />}>
@@ -28,11 +38,7 @@ export function GrowScreen({ navigation, route }: RootScreenProps<'Grow'>) {
             <PillGroup
               layout="filledTabs"
               options={SECTIONS}
-              getLabel={option =>
-                option === 'today' && isGrowFinished(state.grow, today)
-                  ? t('harvest.report.tab')
-                  : t(`grows.sections.${option}`)
-              }
+              getLabel={option => getSectionLabel(state.grow, option)}
               value={section}
               onChange={option => navigation.setParams({ section: option })}
             />

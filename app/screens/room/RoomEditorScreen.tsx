@@ -16,9 +16,7 @@ export function RoomEditorScreen({ route }: RootScreenProps<'RoomEditor'>) {
         title={t(`room.size.titles.${query.data?.grow.setting ?? 'indoor'}`)}
       />
       <SubscriptionBanner />
-      <QueryView query={query}>
-        {({ grow }) => <RoomForm grow={grow} />}
-      </QueryView>
+      <QueryView query={query}>{state => <RoomForm state={state} />}</QueryView>
     </Screen>
   );
 }
