@@ -12,9 +12,7 @@ import {
 } from './support/photoFiles';
 
 async function createGrowWithPhoto(app: AppDriver): Promise<void> {
-  await app.pressControl('Create your first grow');
-  await app.fillField('Name', 'Tent');
-  await app.pressControl('Create grow');
+  await app.createFirstGrow('Tent');
   await app.pressControl('Photos', 'tab');
   await pickPhoto(app, await createGeotaggedJpeg(app.page));
   await app.pressControl('Save entry');

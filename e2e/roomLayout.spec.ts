@@ -6,9 +6,7 @@ test('a dragged pot is where it was dropped after a reload', async ({
   page,
 }) => {
   await app.startTrial();
-  await app.pressControl('Create your first grow');
-  await app.fillField('Name', 'Tent');
-  await app.pressControl('Create grow');
+  await app.createFirstGrow('Tent');
   await app.pressControl('Room', 'tab');
   const start = await getPotCenter(app, 'C');
 

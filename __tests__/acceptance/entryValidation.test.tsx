@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createJournalDevice } from '../support/journalDevice';
-import { fillField, pressControl, renderApp } from '../support/renderApp';
+import { fillField, pressControl, renderAppOnTab } from '../support/renderApp';
 
 it('blocks an entry with pH 15 and shows the range', async () => {
   const device = await createJournalDevice();
-  await renderApp(device);
-  await pressControl('Today', 'tab');
+  await renderAppOnTab(device, 'Today');
   await pressControl('Log');
 
   await fillField('pH', '15');

@@ -2,12 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { saveSampleItem } from '@/dev/samples/sampleInventory';
 import {
   fillField,
+  openTool,
   pressControl,
   renderApp,
   restartApp,
 } from '../support/renderApp';
 import { createSubscribedDevice } from '../support/testDevice';
-import { openTool } from '../support/toolNavigation';
 
 const NOTIFICATION = {
   title: 'Running low: Sticky traps',

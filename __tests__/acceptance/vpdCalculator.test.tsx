@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, renderApp } from '../support/renderApp';
+import { fillField, openTool, renderApp } from '../support/renderApp';
 import { createSubscribedDevice } from '../support/testDevice';
-import { openTool } from '../support/toolNavigation';
 
 it('shows 0.91 kPa for 25 °C and 60 % with the default leaf offset of 2 °C', async () => {
   await renderApp(await createSubscribedDevice());

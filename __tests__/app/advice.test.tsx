@@ -1,16 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { saveSampleItem } from '@/dev/samples/sampleInventory';
-import {
-  createJournalDevice,
-  getTimeDaysAgo,
-  type JournalDevice,
-} from '../support/journalDevice';
+import { createJournalDevice, getTimeDaysAgo } from '../support/journalDevice';
 import {
   fillField,
   openGrow,
   pressControl,
   renderApp,
+  renderAppOnTab,
 } from '../support/renderApp';
 import { failStatements, setEntitlement } from '../support/testDevice';
 
@@ -23,23 +20,18 @@ async function createHighRunoffDevice() {
   return device;
 }
 
-async function openToday(device: JournalDevice) {
-  await renderApp(device);
-  await pressControl('Today', 'tab');
-}
-
 async function expectRemoved(text: string | RegExp) {
   await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 it('names the readings behind the advice', async () => {
-  await openToday(await createHighRunoffDevice());
+  await renderAppOnTab(await createHighRunoffDevice(), 'Today');
 
   expect(await screen.findByText('1.2 → 2.6')).toBeOnTheScreen();
 });
 
-it("weakens today's mix on a tap", async () => {
-  await openToday(await createHighRunoffDevice());
+it("lowers today's doses when the advice is applied", async () => {
+  await renderAppOnTab(await createHighRunoffDevice(), 'Today');
 
   await pressControl('Feed at 75 %');
 
@@ -47,7 +39,7 @@ it("weakens today's mix on a tap", async () => {
 });
 
 it('restores dismissed advice on Undo', async () => {
-  await openToday(await createHighRunoffDevice());
+  await renderAppOnTab(await createHighRunoffDevice(), 'Today');
   await pressControl(`Dismiss: ${RUNOFF_TITLE}`);
   await expectRemoved(RUNOFF_TITLE);
 
@@ -56,10 +48,10 @@ it('restores dismissed advice on Undo', async () => {
   expect(await screen.findByText(RUNOFF_TITLE)).toBeOnTheScreen();
 });
 
-it('drops the mould advice after a lower reading', async () => {
+it('removes the mould advice after a lower reading', async () => {
   const device = await createJournalDevice({ dayNumber: 60 });
   await device.addEntry({ type: 'climate', rh: 68, time: getTimeDaysAgo(1) });
-  await openToday(device);
+  await renderAppOnTab(device, 'Today');
 
   await pressControl('Measure again');
   await fillField('Humidity', '48');
@@ -69,14 +61,14 @@ it('drops the mould advice after a lower reading', async () => {
   await expectRemoved('Mould risk in the room');
 });
 
-it('drops the stock advice after a restock', async () => {
+it('removes the stock advice after a restock', async () => {
   const device = await createJournalDevice();
   saveSampleItem(device.scope, {
     product: { brand: '', name: 'Grow' },
     quantity: 40,
     lowThreshold: 5,
   });
-  await openToday(device);
+  await renderAppOnTab(device, 'Today');
   await screen.findByText('Grow runs out on 24 Jun');
 
   await pressControl('Restock');
@@ -110,18 +102,18 @@ it('disables the action after the subscription has expired', async () => {
   const device = await createHighRunoffDevice();
   setEntitlement(device, 'premium', 'expired');
 
-  await openToday(device);
+  await renderAppOnTab(device, 'Today');
 
   expect(
     await screen.findByRole('button', { name: 'Feed at 75 %' })
   ).toBeDisabled();
 });
 
-it('says so when the advice cannot be read', async () => {
+it('shows an error when the advice cannot be read', async () => {
   const device = await createJournalDevice();
   failStatements(device, /from "advice_dismissals"/);
 
-  await openToday(device);
+  await renderAppOnTab(device, 'Today');
 
   expect(
     await screen.findByText('Today’s advice could not be loaded.')

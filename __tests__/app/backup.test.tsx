@@ -6,12 +6,11 @@ import {
   createFreshDevice,
   exportArchive,
 } from '../support/backup';
-import { pressControl, renderApp } from '../support/renderApp';
+import { pressControl, renderAppOnTab } from '../support/renderApp';
 import { setEntitlement, type TestDevice } from '../support/testDevice';
 
 async function pressSettingsRow(device: TestDevice, title: string) {
-  await renderApp(device);
-  await pressControl('Settings', 'tab');
+  await renderAppOnTab(device, 'Settings');
   await pressControl(title);
 }
 

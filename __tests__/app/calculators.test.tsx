@@ -3,9 +3,13 @@ import { createSampleGrow, type SampleGrow } from '@/dev/samples/sampleGrow';
 import type { UnitSystem } from '@/domain/units';
 import { useSettingsStore } from '@/stores/settings.store';
 import { buildRecipe } from '../support/builders';
-import { fillField, pressControl, renderApp } from '../support/renderApp';
+import {
+  fillField,
+  openTool,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import { createSubscribedDevice } from '../support/testDevice';
-import { openTool } from '../support/toolNavigation';
 
 const TENT: SampleGrow = {
   name: 'Tent',

@@ -3,13 +3,17 @@ import { listGrowStates } from '@/database/growState.repository';
 import { listLamps } from '@/database/room.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { TODAY } from '../support/builders';
-import { fillField, pressControl, renderApp } from '../support/renderApp';
+import {
+  fillField,
+  openTool,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import {
   createSubscribedDevice,
   setEntitlement,
   type TestDevice,
 } from '../support/testDevice';
-import { openTool } from '../support/toolNavigation';
 
 async function searchCatalog(
   device: TestDevice,

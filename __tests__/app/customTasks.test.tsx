@@ -42,7 +42,7 @@ it('refuses a task without a title', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Fill this in');
 });
 
-it('ticks a task', async () => {
+it('completes a task', async () => {
   await openGrowWithTask();
 
   await pressControl('Clean the filter', 'checkbox');
@@ -77,7 +77,7 @@ it('renames a task', async () => {
   expect(await screen.findByText('Replace the filter')).toBeOnTheScreen();
 });
 
-it('brings a deleted task back on Undo', async () => {
+it('restores a deleted task on Undo', async () => {
   await openGrowWithTask('Plan');
   await pressControl('Clean the filter');
   await pressControl('Delete task');

@@ -9,7 +9,12 @@ import {
 } from '../support/aiDevice';
 import { openDiagnosisForm, submitLeafPhoto } from '../support/aiScreens';
 import { buildErrorResponse } from '../support/fakeApiServer';
-import { pressControl, renderApp, setOffline } from '../support/renderApp';
+import {
+  pressControl,
+  renderApp,
+  renderAppOnTab,
+  setOffline,
+} from '../support/renderApp';
 import { setEntitlement } from '../support/testDevice';
 
 const ROUTE = 'POST /ai/diagnose';
@@ -98,8 +103,7 @@ it('opens a past diagnosis offline and expired', async () => {
 
 it('deletes a diagnosis after confirmation', async () => {
   await createDiagnosis(device);
-  await renderApp(device);
-  await pressControl('Doctor', 'tab');
+  await renderAppOnTab(device, 'Doctor');
   await pressControl(/^Powdery mildew/);
 
   await pressControl('Delete diagnosis');

@@ -9,11 +9,11 @@ import {
 import {
   fillField,
   openGrow,
+  openTool,
   pressControl,
   renderApp,
 } from '../support/renderApp';
 import { failStatements, setEntitlement } from '../support/testDevice';
-import { openTool } from '../support/toolNavigation';
 
 /** A finished grow of 200 g that cost 100. */
 async function createHarvestedDevice() {

@@ -4,9 +4,13 @@ import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { saveSampleItem } from '@/dev/samples/sampleInventory';
 import type { InventoryFormInput } from '@/domain/inventoryForm';
 import { buildRecipe } from '../support/builders';
-import { fillField, pressControl, renderApp } from '../support/renderApp';
+import {
+  fillField,
+  openTool,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import { createSubscribedDevice, setEntitlement } from '../support/testDevice';
-import { openTool } from '../support/toolNavigation';
 
 async function openInventory(...items: Partial<InventoryFormInput>[]) {
   const device = await createSubscribedDevice();

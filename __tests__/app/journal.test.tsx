@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useSettingsStore } from '@/stores/settings.store';
 import {
   createJournalDevice,
@@ -10,6 +10,7 @@ import {
   openGrow,
   pressControl,
   renderApp,
+  renderAppOnTab,
 } from '../support/renderApp';
 import { setEntitlement } from '../support/testDevice';
 
@@ -54,25 +55,21 @@ it('changes no untouched value when an entry is edited in imperial units', async
   ]);
 });
 
-it('back-dates an entry to 00:30 when the clock reports hour 24', async () => {
+it('back-dates an entry to 00:30', async () => {
   await openJournal();
   await pressControl('Log');
   await pressControl('When: Today, 07:00');
   await pressControl('Time: 07:00');
-  await act(async () =>
-    fireEvent(
-      screen.UNSAFE_getByProps({ use24HourClock: true, visible: true }),
-      'confirm',
-      { hours: 24, minutes: 30 }
-    )
-  );
+  await pressControl('Hour: 0', 'radio');
+  await pressControl('Minute: 30', 'radio');
+  await pressControl('Set to 00:30');
   await pressControl('Done');
   await pressControl('Save entry');
 
   expect(await screen.findByText('00:30')).toBeOnTheScreen();
 });
 
-it('deletes an entry and brings it back with Undo', async () => {
+it('deletes an entry and restores it with Undo', async () => {
   await device.addEntry({ type: 'note', note: 'New fan' });
   await openJournal();
   await pressControl(/^Note/);
@@ -106,8 +103,7 @@ it('counts the readings of the chosen chart that are on target', async () => {
 });
 
 it('shows a logged reading beside its target on Today', async () => {
-  await renderApp(device);
-  await pressControl('Today', 'tab');
+  await renderAppOnTab(device, 'Today');
   await pressControl('Log a reading');
   await fillField('Temperature', '31');
   await pressControl('Save entry');

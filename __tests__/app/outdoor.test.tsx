@@ -10,9 +10,10 @@ import {
   openGrow,
   pressControl,
   renderApp,
+  renderAppOnTab,
   setOffline,
 } from '../support/renderApp';
-import { createSubscribedDevice, type TestDevice } from '../support/testDevice';
+import { createSubscribedDevice } from '../support/testDevice';
 import { createTestRoom } from '../support/testRoom';
 
 const BERLIN = { name: 'Berlin', latitude: 52.52437, longitude: 13.41053 };
@@ -132,27 +133,22 @@ describe('Today', () => {
     return device;
   }
 
-  async function openToday(device: TestDevice) {
-    await renderApp(device);
-    await pressControl('Today', 'tab');
-  }
-
   it('shows seven days with their advice and the credit', async () => {
-    await openToday(await createOutdoorDevice());
+    await renderAppOnTab(await createOutdoorDevice(), 'Today');
     expect(await screen.findByText(CREDIT)).toBeOnTheScreen();
     expect(screen.getAllByLabelText(/ · Low /)).toHaveLength(7);
     expect(screen.getByText(/^Sunday: down to 0 °C/)).toBeOnTheScreen();
   });
 
   it('leaves out values that the forecast lacks', async () => {
-    await openToday(await createOutdoorDevice());
+    await renderAppOnTab(await createOutdoorDevice(), 'Today');
     expect(await screen.findByLabelText('Tuesday · Low 14°')).toBeOnTheScreen();
   });
 
   it('gives the advice in imperial units', async () => {
     const device = await createOutdoorDevice();
     useSettingsStore.setState({ unitSystem: 'imperial' });
-    await openToday(device);
+    await renderAppOnTab(device, 'Today');
     expect(
       await screen.findByText(/^Monday: gusts up to 36 mph/)
     ).toBeOnTheScreen();
@@ -160,7 +156,7 @@ describe('Today', () => {
 
   it('sends only coordinates rounded to 0.1°', async () => {
     const device = await createOutdoorDevice();
-    await openToday(device);
+    await renderAppOnTab(device, 'Today');
     await screen.findByText(CREDIT);
     expect(
       device.server.listRequests('GET /weather').map(({ params }) => params)
@@ -172,7 +168,7 @@ describe('Today', () => {
     device.server.setRoute('GET /weather', () =>
       buildErrorResponse(503, 'weather_unavailable')
     );
-    await openToday(device);
+    await renderAppOnTab(device, 'Today');
     await waitFor(() =>
       expect(device.server.listRequests('GET /weather')).toHaveLength(1)
     );
@@ -183,7 +179,7 @@ describe('Today', () => {
   it('loads the forecast when the connection returns', async () => {
     const device = await createOutdoorDevice();
     await setOffline(true);
-    await openToday(device);
+    await renderAppOnTab(device, 'Today');
     await screen.findByText('Day length');
     await setOffline(false);
     expect(await screen.findByText(CREDIT)).toBeOnTheScreen();
@@ -191,7 +187,7 @@ describe('Today', () => {
 
   it('requests no forecast after the harvest', async () => {
     const device = await createOutdoorDevice({ dayNumber: 105 });
-    await openToday(device);
+    await renderAppOnTab(device, 'Today');
     await screen.findByText('Targets');
     expect(device.server.listRequests('GET /weather')).toEqual([]);
   });

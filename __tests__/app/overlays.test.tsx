@@ -5,7 +5,12 @@ import { Snackbar } from 'react-native-paper';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { signOut } from '@/services/session.service';
 import { buildRecipe } from '../support/builders';
-import { fillField, pressControl, renderApp } from '../support/renderApp';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  renderAppOnTab,
+} from '../support/renderApp';
 import { createSubscribedDevice } from '../support/testDevice';
 
 function setKeyboardHeight(height: number) {
@@ -27,8 +32,7 @@ async function logFeed() {
     potCount: 4,
     recipe: buildRecipe(),
   });
-  await renderApp(device);
-  await pressControl('Today', 'tab');
+  await renderAppOnTab(device, 'Today');
   await pressControl('Log feed for all 4');
   await screen.findByRole('button', { name: 'Undo' });
   return device;

@@ -27,7 +27,7 @@ it("shows the store's prices, the yearly saving and the renewal terms", async ()
   ).toBeOnTheScreen();
 });
 
-it('buys the selected plan and opens Home', async () => {
+it('buys the selected plan and opens the grow list', async () => {
   const device = await renderPaywall();
   await pressControl('Monthly', 'radio');
   await pressControl('Plus', 'radio');
@@ -67,7 +67,7 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('opens Home after a restore', async () => {
+it('opens the grow list after a restore', async () => {
   const { adapters } = await renderPaywall();
   await screen.findByRole('button', { name: TRIAL_BUTTON });
   adapters.billing.setEntitlement({

@@ -12,6 +12,7 @@ import {
   openGrow,
   pressControl,
   renderApp,
+  renderAppOnTab,
 } from '../support/renderApp';
 
 let device: JournalDevice;
@@ -20,8 +21,7 @@ beforeEach(async () => {
 });
 
 async function openPhotoSources() {
-  await renderApp(device);
-  await pressControl('Today', 'tab');
+  await renderAppOnTab(device, 'Today');
   await pressControl('Log');
   await pressControl('Add photo');
 }
@@ -81,7 +81,7 @@ it('shows the newest photo as the cover of the grow', async () => {
   );
 });
 
-it('says so in the viewer when the file of a photo is missing', async () => {
+it('shows a notice in the viewer when the file of a photo is missing', async () => {
   await device.addPhoto();
   await device.adapters.fileStorage.deleteDirectory('file:///documents/');
   await renderApp(device);
@@ -99,8 +99,7 @@ it('says so in the viewer when the file of a photo is missing', async () => {
 
 it('asks before uploading older photos', async () => {
   await device.addPhoto();
-  await renderApp(device);
-  await pressControl('Settings', 'tab');
+  await renderAppOnTab(device, 'Settings');
   await pressControl(/^Photo storage/);
   await pressControl(/^Private cloud/, 'radio');
   await pressControl('Only new photos');
@@ -114,8 +113,7 @@ it('asks before uploading older photos', async () => {
 it('offers to remove the cloud copies on a switch to device mode', async () => {
   setPhotoMode(device.scope, 'cloud');
   await device.addPhoto();
-  await renderApp(device);
-  await pressControl('Settings', 'tab');
+  await renderAppOnTab(device, 'Settings');
   await screen.findByText('1 photo in the cloud');
   await pressControl(/^Photo storage/);
   await pressControl(/^On this phone only/, 'radio');

@@ -7,11 +7,11 @@ import { buildRecipe, buildRecipeWeek } from '../support/builders';
 import {
   fillField,
   openGrow,
+  openTool,
   pressControl,
   renderApp,
 } from '../support/renderApp';
 import { createSubscribedDevice } from '../support/testDevice';
-import { openTool } from '../support/toolNavigation';
 
 const DOSES = [
   { product: 'Vega', mlPerL: 2 },

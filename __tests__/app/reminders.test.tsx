@@ -5,6 +5,7 @@ import {
   fillField,
   pressControl,
   renderApp,
+  renderAppOnTab,
   setDate,
 } from '../support/renderApp';
 import { createSubscribedDevice } from '../support/testDevice';
@@ -32,8 +33,7 @@ it('requests the permission only after the first grow is created', async () => {
 it('offers the system settings when the permission is denied', async () => {
   const { device, notifier } = await createDeviceWithGrow();
   notifier.promptResult = 'denied';
-  await renderApp(device);
-  await pressControl('Today', 'tab');
+  await renderAppOnTab(device, 'Today');
 
   await pressControl('Open phone settings');
 
@@ -43,8 +43,7 @@ it('offers the system settings when the permission is denied', async () => {
 it('schedules reminders on return from granting the permission', async () => {
   const { device, notifier } = await createDeviceWithGrow();
   notifier.promptResult = 'denied';
-  await renderApp(device);
-  await pressControl('Today', 'tab');
+  await renderAppOnTab(device, 'Today');
   await screen.findByText(/^Notifications are off/);
 
   notifier.permission = 'granted';
@@ -58,8 +57,7 @@ it('schedules reminders on return from granting the permission', async () => {
 
 it('removes a logged watering from the reminder', async () => {
   const { device, notifier } = await createDeviceWithGrow();
-  await renderApp(device);
-  await pressControl('Today', 'tab');
+  await renderAppOnTab(device, 'Today');
 
   await pressControl('Log water for all 4');
 
@@ -88,8 +86,7 @@ it('moves the reminder to 08:00 in a new time zone on return to the foreground',
 
 it('opens Today when a reminder is tapped on another screen', async () => {
   const { device, notifier } = await createDeviceWithGrow();
-  await renderApp(device);
-  await pressControl('Settings', 'tab');
+  await renderAppOnTab(device, 'Settings');
   await pressControl('About Canoplan');
 
   await act(async () => notifier.tapNotification('today'));
@@ -126,8 +123,7 @@ it('opens the inventory when a low-stock notification is tapped', async () => {
 
 it('moves the reminder to the time picked in Settings', async () => {
   const { device, notifier } = await createDeviceWithGrow();
-  await renderApp(device);
-  await pressControl('Settings', 'tab');
+  await renderAppOnTab(device, 'Settings');
   await pressControl('Reminder time');
 
   await pressControl('Hour: 19', 'radio');

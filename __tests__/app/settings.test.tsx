@@ -2,20 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import {
   pressControl,
-  renderApp,
+  renderAppOnTab,
   restartApp,
   setOffline,
 } from '../support/renderApp';
-import {
-  createSubscribedDevice,
-  setEntitlement,
-  type TestDevice,
-} from '../support/testDevice';
-
-async function openSettings(device: TestDevice) {
-  await renderApp(device);
-  await pressControl('Settings', 'tab');
-}
+import { createSubscribedDevice, setEntitlement } from '../support/testDevice';
 
 it('shows Today in US gallons after Imperial is chosen', async () => {
   const device = await createSubscribedDevice();
@@ -25,7 +16,7 @@ it('shows Today in US gallons after Imperial is chosen', async () => {
     potCount: 1,
     potVolumeL: 11,
   });
-  await openSettings(device);
+  await renderAppOnTab(device, 'Settings');
 
   await pressControl('Units');
   await pressControl('Imperial', 'radio');
@@ -36,7 +27,7 @@ it('shows Today in US gallons after Imperial is chosen', async () => {
 
 it('keeps a choice after a restart', async () => {
   const device = await createSubscribedDevice();
-  await openSettings(device);
+  await renderAppOnTab(device, 'Settings');
   await pressControl('Region');
   await pressControl('Netherlands', 'radio');
 
@@ -47,7 +38,7 @@ it('keeps a choice after a restart', async () => {
 });
 
 it('shows the catalog credits and the educational notice in About', async () => {
-  await openSettings(await createSubscribedDevice());
+  await renderAppOnTab(await createSubscribedDevice(), 'Settings');
 
   await pressControl('About Canoplan');
 
@@ -60,7 +51,7 @@ it('deletes the account while the subscription is expired', async () => {
   const device = await createSubscribedDevice();
   setEntitlement(device, 'premium', 'expired');
   device.server.setRoute('DELETE /account', () => ({ status: 204 }));
-  await openSettings(device);
+  await renderAppOnTab(device, 'Settings');
 
   await pressControl('Delete account');
   await pressControl('Delete everything');
@@ -71,7 +62,7 @@ it('deletes the account while the subscription is expired', async () => {
 
 it('sends no request when the deletion is cancelled', async () => {
   const device = await createSubscribedDevice();
-  await openSettings(device);
+  await renderAppOnTab(device, 'Settings');
 
   await pressControl('Delete account');
   await pressControl('Cancel');
@@ -80,7 +71,7 @@ it('sends no request when the deletion is cancelled', async () => {
 });
 
 it('says that deleting the account needs a connection', async () => {
-  await openSettings(await createSubscribedDevice());
+  await renderAppOnTab(await createSubscribedDevice(), 'Settings');
   await setOffline(true);
 
   await pressControl('Delete account');

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { buildRecipe } from '../support/builders';
-import { pressControl, renderApp, setDate } from '../support/renderApp';
+import {
+  pressControl,
+  renderApp,
+  renderAppOnTab,
+  setDate,
+} from '../support/renderApp';
 import { createSubscribedDevice, failStatements } from '../support/testDevice';
 
 async function openTodayOnDay(dayNumber: number) {
@@ -12,8 +17,7 @@ async function openTodayOnDay(dayNumber: number) {
     potCount: 4,
     recipe: buildRecipe(),
   });
-  await renderApp(device);
-  await pressControl('Today', 'tab');
+  await renderAppOnTab(device, 'Today');
   return device;
 }
 
@@ -52,7 +56,7 @@ it('moves the watering to tomorrow on "Still wet"', async () => {
   expect(await screen.findByText('Next watering: tomorrow')).toBeOnTheScreen();
 });
 
-it('ticks a task', async () => {
+it('completes a task', async () => {
   await openTodayOnDay(27);
 
   await pressControl('Top above the fourth node', 'checkbox');
@@ -98,8 +102,7 @@ it('shows the card of the grow whose tab is pressed', async () => {
   const device = await createSubscribedDevice();
   createSampleGrow(device.scope, { name: 'Tent', dayNumber: 27 });
   createSampleGrow(device.scope, { name: 'Cabinet', dayNumber: 2 });
-  await renderApp(device);
-  await pressControl('Today', 'tab');
+  await renderAppOnTab(device, 'Today');
   await screen.findByText('Day 27');
 
   await pressControl('Cabinet, 1 task left', 'tab');

@@ -19,7 +19,7 @@ function buildReading(dayNumber: number, fields: Partial<Reading>): Reading {
   };
 }
 
-it('judges each humidity reading by the stage that it was taken in', () => {
+it('compares each humidity reading to the stage that it was taken in', () => {
   const readings = [buildReading(30, { rh: 60 }), buildReading(50, { rh: 60 })];
   expect(buildTrendPoints(buildGrow(), readings, 'rh', today)).toMatchObject([
     { target: { min: 55, max: 70 }, status: 'inRange' },
@@ -27,7 +27,7 @@ it('judges each humidity reading by the stage that it was taken in', () => {
   ]);
 });
 
-it('shows the VPD band without judging the reading', () => {
+it('shows the VPD band without a status for the reading', () => {
   expect(
     buildTrendPoints(
       buildGrow(),

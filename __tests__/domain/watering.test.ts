@@ -75,7 +75,7 @@ it('mixes for the due pots only', () => {
   expect(buildPlanOfDay(27, { pots }).watering?.totalWaterL).toBeCloseTo(2.2);
 });
 
-it('mixes for all pots on a rest day', () => {
+it('mixes for all pots on a day when none is due', () => {
   const pots = [buildPotWateredOnDay(25), buildPotWateredOnDay(26, 'B')];
 
   expect(buildPlanOfDay(27, { pots }).watering?.totalWaterL).toBeCloseTo(4.4);

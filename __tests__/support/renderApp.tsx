@@ -40,6 +40,11 @@ export async function fillField(label: string, text: string) {
   });
 }
 
+export async function renderAppOnTab(device: TestDevice, tabName: string) {
+  await renderApp(device);
+  await pressControl(tabName, 'tab');
+}
+
 /** Opens a grow from the grow list, on one of its sections. */
 export async function openGrow(name: string, section = 'Today') {
   await pressControl(name);
@@ -58,4 +63,9 @@ export async function setOffline(isOffline: boolean) {
 export async function restartApp(device: TestDevice) {
   screen.unmount();
   await renderApp(device);
+}
+
+export async function openTool(name: string) {
+  await pressControl('Tools', 'tab');
+  await pressControl(name);
 }

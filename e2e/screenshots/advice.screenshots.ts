@@ -23,9 +23,7 @@ test('advice from the sample readings', async ({ app }) => {
 
 test('advice for a growing plant', async ({ app }) => {
   await app.startTrial();
-  await app.pressControl('Create your first grow');
-  await app.fillField('Name', 'Tent');
-  await app.pressControl('Create grow');
+  await app.createFirstGrow('Tent');
   await app.getControl('Grow options').waitFor();
   await app.runDevAction('+30 days');
   await captureAdvice(app, /^Set dimmer/, 'advice-dimmer');

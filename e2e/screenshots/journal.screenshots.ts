@@ -84,9 +84,7 @@ test('cloud photo settings', async ({ app }) => {
 
 test('empty journal and gallery', async ({ app }) => {
   await app.startTrial();
-  await app.pressControl('Create your first grow');
-  await app.fillField('Name', 'Tent');
-  await app.pressControl('Create grow');
+  await app.createFirstGrow('Tent');
   await app.pressControl('Journal', 'tab');
   await captureScreen(app, 'journal-empty');
   await app.pressControl('Photos', 'tab');

@@ -1,12 +1,12 @@
 import { test } from '../support/fixtures';
-import { getPotCenter, pinchOpen } from '../support/roomDriver';
+import { getPotCenter, zoomCanvas } from '../support/roomDriver';
 import { captureScreen } from '../support/screenCapture';
 
 test('room layout and lamps', async ({ app }) => {
   await app.startWithSampleGrows();
   await app.openGrow('Main tent', 'Room');
   await captureScreen(app, 'room');
-  await pinchOpen(app, await getPotCenter(app, 'A'));
+  await zoomCanvas(app, await getPotCenter(app, 'A'));
   await captureScreen(app, 'room-zoomed');
   await app.pressControl('Show everything');
 
@@ -79,6 +79,6 @@ test('crowded room', async ({ app }) => {
   await app.pressControl('Create grow');
   await app.pressControl('Room', 'tab');
   await captureScreen(app, 'room-crowded');
-  await pinchOpen(app, await getPotCenter(app, 'K'));
+  await zoomCanvas(app, await getPotCenter(app, 'K'));
   await captureScreen(app, 'room-crowded-zoomed');
 });

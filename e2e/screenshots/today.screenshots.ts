@@ -41,12 +41,9 @@ test('today from harvest to finished', async ({ app }) => {
 
 test('today during germination', async ({ app }) => {
   await app.startTrial();
-  await app.pressControl('Create your first grow');
-  await app.fillField(
-    'Name',
+  await app.createFirstGrow(
     'The long tent at the back of the cellar, beside the boiler and the winter tyres'
   );
-  await app.pressControl('Create grow');
   await app.getControl('Grow options').waitFor();
   await captureScreen(app, 'today-germination-long-name');
 });

@@ -19,16 +19,6 @@ async function renderFile(
   return buffer;
 }
 
-async function pickFile(
-  app: AppDriver,
-  controlName: string | RegExp,
-  file: { name: string; mimeType: string; buffer: Buffer }
-): Promise<void> {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressControl(controlName);
-  await (await fileChooser).setFiles(file);
-}
-
 export async function pickLeafPhoto(
   app: AppDriver,
   fieldName = 'Add a leaf photo'
@@ -37,7 +27,7 @@ export async function pickLeafPhoto(
     page.screenshot({ type: 'jpeg' })
   );
   await app.pressControl(fieldName);
-  await pickFile(app, 'Choose from library', {
+  await app.pickFile('Choose from library', {
     name: 'leaf.jpg',
     mimeType: 'image/jpeg',
     buffer,
@@ -54,7 +44,7 @@ export async function pickChartPdf(
   );
   const buffer = await renderFile(app, markup, page => page.pdf());
   await app.pressControl('PDF', 'radio');
-  await pickFile(app, 'Choose a PDF', {
+  await app.pickFile('Choose a PDF', {
     name: 'Feeding chart.pdf',
     mimeType: 'application/pdf',
     buffer,

@@ -54,6 +54,16 @@ export class AppDriver {
     await this.getControl(label, 'textbox').fill(text);
   }
 
+  /** Presses a control that opens the file dialog, and picks `file`. */
+  async pickFile(
+    controlName: string,
+    file: { name: string; mimeType: string; buffer: Buffer }
+  ): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressControl(controlName);
+    await (await fileChooser).setFiles(file);
+  }
+
   async scrollToHeading(name: string): Promise<void> {
     await this.getControl(name, 'heading').evaluate(element =>
       element.scrollIntoView()
@@ -99,6 +109,13 @@ export class AppDriver {
     await this.startTrial();
     await this.runDevAction('Load sample grows');
     await expect(this.getText('Main tent')).toBeVisible();
+  }
+
+  /** Creates a grow with the editor's defaults, from the empty grow list. */
+  async createFirstGrow(name: string): Promise<void> {
+    await this.pressControl('Create your first grow');
+    await this.fillField('Name', name);
+    await this.pressControl('Create grow');
   }
 
   /** Opens a grow from the grow list, on one of its sections. */

@@ -50,11 +50,11 @@ export async function createGeotaggedJpeg(page: Page): Promise<Buffer> {
 /** Adds `jpeg` from the library, starting in the gallery or the entry editor. */
 export async function pickPhoto(app: AppDriver, jpeg: Buffer): Promise<void> {
   await app.getControl('Add photo').last().click();
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressControl('Choose from library');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'plant.jpg', mimeType: 'image/jpeg', buffer: jpeg });
+  await app.pickFile('Choose from library', {
+    name: 'plant.jpg',
+    mimeType: 'image/jpeg',
+    buffer: jpeg,
+  });
   await app.getControl('Remove photo 1').waitFor();
 }
 

@@ -28,7 +28,7 @@ export async function dragPot(
 }
 
 /** Spreads two fingers around `center`. */
-export async function pinchOpen(
+export async function zoomCanvas(
   { page }: AppDriver,
   center: Point
 ): Promise<void> {

@@ -64,7 +64,7 @@ it('signs out when the refresh is refused', async () => {
   expect(useSessionStore.getState().account).toBeNull();
 });
 
-it('stays signed in when the refresh meets an outage', async () => {
+it('stays signed in when the refresh fails with a server error', async () => {
   const { server, getResource } = await createDeviceWithStaleToken();
   server.setRoute('POST /auth/refresh', () => ({
     status: 502,

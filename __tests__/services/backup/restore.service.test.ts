@@ -234,7 +234,7 @@ describe('on a phone with data', () => {
     expect(await readAccountData(source.scope)).toEqual(expectedData);
   });
 
-  it('cancels the file deletion of an entry that it brings back', async () => {
+  it('cancels the file deletion of an entry that it restores', async () => {
     const { scope, batchId } = source;
     const archive = await exportArchive(scope);
     deleteEntry(scope, batchId);
