@@ -187,6 +187,30 @@ export function buildEntryTime(
   return toEntryTime(instant < now ? instant : now);
 }
 
+/** Returns the blank field that an entry of `values.type` requires. */
+function findMissingField(
+  values: EntryFormInput,
+  storedPhotoCount: number
+): keyof EntryFormInput | null {
+  const hasPhoto =
+    storedPhotoCount + values.newPhotos.length > values.removedPhotoIds.length;
+  switch (values.type) {
+    case 'watering':
+    case 'feed':
+      return values.volumes.length === 0 ? 'potIds' : null;
+    case 'climate':
+      return values.tempC === null && values.rh === null ? 'tempC' : null;
+    case 'height':
+      return values.heightCm === null ? 'heightCm' : null;
+    case 'photo':
+      return hasPhoto ? null : 'newPhotos';
+    case 'problem':
+      return values.note || hasPhoto ? null : 'note';
+    case 'note':
+      return values.note ? null : 'note';
+  }
+}
+
 export function buildEntryFormSchema(
   preferences: UnitPreferences,
   storedPhotoCount: number
@@ -230,18 +254,7 @@ export function buildEntryFormSchema(
       }))
       .pipe(
         fields.superRefine((values, context) => {
-          const hasPhoto =
-            storedPhotoCount + values.newPhotos.length >
-            values.removedPhotoIds.length;
-          const missingField = {
-            watering: values.volumes.length === 0 && 'potIds',
-            feed: values.volumes.length === 0 && 'potIds',
-            climate: values.tempC === null && values.rh === null && 'tempC',
-            height: values.heightCm === null && 'heightCm',
-            photo: !hasPhoto && 'newPhotos',
-            problem: !values.note && !hasPhoto && 'note',
-            note: !values.note && 'note',
-          }[values.type];
+          const missingField = findMissingField(values, storedPhotoCount);
           if (missingField)
             context.addIssue({
               code: 'custom',

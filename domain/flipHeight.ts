@@ -1,4 +1,5 @@
 import type { HeightClass } from './grow';
+import type { Pot } from './room';
 
 /** The vertical space of a room, from the ceiling down. */
 export interface Headroom {
@@ -18,6 +19,11 @@ export const STRETCH_FACTORS: Record<HeightClass, number> = {
   medium: 2,
   tall: 2.5,
 };
+
+/** The height of the tallest of `pots`, taking a pot to be as tall as it is wide. */
+export function estimatePotHeightCm(pots: Pot[]): number {
+  return Math.max(0, ...pots.map(pot => pot.sizeCm));
+}
 
 /** Measured from the top of the pot. A result <= 0 means that no plant fits. */
 export function calculateMaxPlantHeightCm({

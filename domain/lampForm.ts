@@ -37,15 +37,6 @@ export function estimatePpf({
   return Math.round(watts * TYPICAL_EFFICACY[technology]);
 }
 
-/** Returns the lamp's name, or "LED 200 W" when it has none. */
-export function formatLampTitle({
-  name,
-  technology,
-  watts,
-}: LampSpecification): string {
-  return name || `${technology.toUpperCase()} ${Math.round(watts)} W`;
-}
-
 export function buildCustomLampSchema(preferences: UnitPreferences) {
   const footprintSide = buildNumberSchema(
     NUMBER_RULES.lampFootprint,

@@ -87,3 +87,12 @@ export function buildPotLabel(index: number): string {
 export function estimatePotSizeCm(volumeL: number): number {
   return Math.round(Math.cbrt((4000 * volumeL) / Math.PI));
 }
+
+/** Returns the lamp's name, or "LED 200 W" when it has none. */
+export function formatLampTitle({
+  name,
+  technology,
+  watts,
+}: LampSpecification): string {
+  return name || `${technology.toUpperCase()} ${Math.round(watts)} W`;
+}

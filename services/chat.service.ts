@@ -18,7 +18,7 @@ import { useSettingsStore } from '@/stores/settings.store';
 import type { ApiSchemas } from '@/types/api';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
 import { ListenerSet, type Unsubscribe } from './adapters/listenerSet';
-import { runAiRequest, toAiFailure } from './aiConsent.service';
+import { runAiRequest, toAiFailure } from './aiRequest.service';
 import { streamChatReply } from './api/chatStream';
 
 export const CHAT_RETRY_DELAY_MS = 15_000;

@@ -11,7 +11,7 @@ import { getCurrentLanguage } from '@/locales/i18n';
 import { useSettingsStore } from '@/stores/settings.store';
 import type { ApiSchemas } from '@/types/api';
 import { getToday, runGuardedWrite, type AccountScope } from './accountScope';
-import { runAiRequest } from './aiConsent.service';
+import { runAiRequest } from './aiRequest.service';
 import {
   postMultipart,
   toJpegUpload,

@@ -4,7 +4,7 @@ import {
 } from '@/domain/recipeImportForm';
 import type { ApiSchemas } from '@/types/api';
 import type { AppScope } from './accountScope';
-import { runAiRequest } from './aiConsent.service';
+import { runAiRequest } from './aiRequest.service';
 import {
   postMultipart,
   toJpegUpload,

@@ -10,14 +10,14 @@ import {
 } from '@/components/ui';
 import { isNumberField, type FieldName } from '@/domain/calculators/fields';
 import {
-  useGrowPresets,
-  type GrowPreset,
-} from '@/hooks/calculators/useGrowPresets';
+  useCalculatorPresets,
+  type CalculatorPreset,
+} from '@/hooks/calculators/useCalculatorPresets';
 import { joinDetails } from '@/locales/formatter';
 
 interface FillFromGrowButtonProps {
   fieldNames: FieldName[];
-  onFill: (preset: GrowPreset) => void;
+  onFill: (preset: CalculatorPreset) => void;
 }
 
 /** Offers the grows that have a number for one of `fieldNames`, and is hidden without any. */
@@ -30,7 +30,7 @@ export function FillFromGrowButton({
     data = [],
     error,
     refetch,
-  } = useGrowPresets(
+  } = useCalculatorPresets(
     fieldNames.includes('dryWeightG') ? ['active', 'finished'] : ['active']
   );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -39,7 +39,7 @@ export function FillFromGrowButton({
   );
   const [firstPreset] = presets;
 
-  function selectPreset(preset: GrowPreset): void {
+  function selectPreset(preset: CalculatorPreset): void {
     setIsSheetOpen(false);
     onFill(preset);
   }

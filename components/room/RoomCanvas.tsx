@@ -21,8 +21,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
-import { LampFootprint, LampHousing } from './CanvasLamp';
 import { CanvasPot } from './CanvasPot';
+import { LampFootprint } from './LampFootprint';
+import { LampHousing } from './LampHousing';
 import { RoomOutline } from './RoomOutline';
 
 /** The page gutter and the card's border, on both sides. */

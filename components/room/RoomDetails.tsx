@@ -9,8 +9,8 @@ import {
   ListRow,
 } from '@/components/ui';
 import type { GrowState } from '@/domain/dayPlan';
-import { formatLampTitle } from '@/domain/lampForm';
 import type { LightPlan } from '@/domain/light';
+import { formatLampTitle } from '@/domain/room';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 import { PotRow } from './PotRow';

@@ -16,18 +16,24 @@ export function CheckCircle({ label, isChecked, onPress }: CheckCircleProps) {
     'aria-label': label,
     'aria-checked': isChecked,
     style: styles.circle,
-    children: (
-      <Icon
-        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isChecked ? 'green' : 'muted'}
-      />
-    ),
   } as const;
-  return onPress ? (
-    <Touchable {...props} onPress={onPress} />
-  ) : (
-    <View {...props} accessible aria-disabled />
+  const icon = (
+    <Icon
+      name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+      size={26}
+      color={isChecked ? 'green' : 'muted'}
+    />
+  );
+  if (!onPress)
+    return (
+      <View {...props} accessible aria-disabled>
+        {icon}
+      </View>
+    );
+  return (
+    <Touchable {...props} onPress={onPress}>
+      {icon}
+    </Touchable>
   );
 }
 

@@ -3,6 +3,7 @@ import type { GrowState } from '../dayPlan';
 import {
   calculateFlipHeightCm,
   DEFAULT_FIXTURE_CM,
+  estimatePotHeightCm,
   STRETCH_FACTORS,
   type Headroom,
 } from '../flipHeight';
@@ -45,8 +46,7 @@ function getHeadroom({ grow, pots, lamps }: GrowState): Headroom {
     fixtureCm: DEFAULT_FIXTURE_CM,
     clearanceCm: buildLightPlan('flowering', grow.photoperiod, pots, lamps)
       .heightCm.min,
-    // A pot is about as tall as it is wide.
-    potHeightCm: Math.max(0, ...pots.map(pot => pot.sizeCm)),
+    potHeightCm: estimatePotHeightCm(pots),
   };
 }
 

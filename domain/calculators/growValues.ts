@@ -2,6 +2,7 @@ import { sumBy } from '../collections';
 import { calculateLampWatts, estimateLampEnergyKwh } from '../costFormulas';
 import { buildDayPlan, type DayPlan, type GrowState } from '../dayPlan';
 import type { Entry } from '../entry';
+import { estimatePotHeightCm } from '../flipHeight';
 import type { Grow } from '../grow';
 import { sumWeightsG, type GrowCosts, type HarvestWeight } from '../harvest';
 import {
@@ -87,9 +88,8 @@ function readIndoorValues(
     floweringDimmerPct: floweringLight.dimmer?.dimmerPct ?? 100,
     floweringDayCount: countStageDays(grow.stagePlan, 'flowering'),
     clearanceCm: floweringLight.heightCm.min,
-    // A pot is about as tall as it is wide.
     ...(pots.length > 0 && {
-      potHeightCm: Math.max(...pots.map(pot => pot.sizeCm)),
+      potHeightCm: estimatePotHeightCm(pots),
     }),
   };
 }

@@ -5,7 +5,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAccountScope } from '@/contexts/ScopeContext';
 import type { AiFailure } from '@/domain/aiFailure';
 import type { AccountScope } from '@/services/accountScope';
-import { toAiFailure } from '@/services/aiConsent.service';
+import { toAiFailure } from '@/services/aiRequest.service';
 import { useIsOnline } from '../useIsOnline';
 import { LOCAL_QUERY_KEY } from '../useLocalQuery';
 

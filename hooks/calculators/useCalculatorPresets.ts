@@ -20,18 +20,18 @@ import { useToday } from '../useToday';
 
 const MAX_READING_AGE_DAYS = 3;
 
-export interface GrowPreset {
+export interface CalculatorPreset {
   grow: Grow;
   values: GrowValues;
 }
 
 /** The calculator values of each grow that matches one of `filters`. */
-export function useGrowPresets(
+export function useCalculatorPresets(
   filters: GrowFilter[]
-): UseQueryResult<GrowPreset[]> {
+): UseQueryResult<CalculatorPreset[]> {
   const today = useToday();
   const sinceDate = addDays(today, -MAX_READING_AGE_DAYS);
-  return useLocalQuery(['growPresets', filters, today], database =>
+  return useLocalQuery(['calculatorPresets', filters, today], database =>
     filters
       .flatMap(filter => listGrowStates(database, filter, today))
       .map(state => {
