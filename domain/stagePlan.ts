@@ -109,7 +109,7 @@ function limitStartDate(
 
 /**
  * Starts `stage` on `date`. Later stages shift by the same number of days, up to
- * the first confirmed one. A `date` up to `today` confirms `stage`.
+ * the first confirmed one that can keep its date. A `date` up to `today` confirms `stage`.
  */
 export function moveStageStart(
   schedule: StageSchedule,
@@ -134,14 +134,22 @@ export function moveStageStart(
     earliestDate ?? date
   );
 
+  const fixedSchedule = {
+    ...schedule,
+    confirmedStages: listStagesAfter(stage).filter(
+      (laterStage, index) =>
+        schedule.confirmedStages.includes(laterStage) &&
+        countDaysBetween(startDate, schedule.stagePlan[laterStage]) > index
+    ),
+  };
   const stagePlan = { ...schedule.stagePlan, [stage]: startDate };
   let shiftDays = countDaysBetween(schedule.stagePlan[stage], startDate);
   let previousDate = startDate;
   for (const laterStage of listStagesAfter(stage)) {
     const oldDate = schedule.stagePlan[laterStage];
-    const shiftedDate = schedule.confirmedStages.includes(laterStage)
+    const shiftedDate = fixedSchedule.confirmedStages.includes(laterStage)
       ? oldDate
-      : limitStartDate(schedule, laterStage, addDays(oldDate, shiftDays));
+      : limitStartDate(fixedSchedule, laterStage, addDays(oldDate, shiftDays));
     stagePlan[laterStage] = getLaterDate(shiftedDate, addDays(previousDate, 1));
     previousDate = stagePlan[laterStage];
     shiftDays = countDaysBetween(oldDate, previousDate);

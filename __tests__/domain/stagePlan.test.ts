@@ -65,6 +65,16 @@ describe('moveStageStart', () => {
     }
   );
 
+  it('keeps the stage lengths when a start moves past a confirmed stage and back', () => {
+    const today = '2027-05-01';
+    const grow = buildGrow({ confirmedStages: ['flowering'] });
+    const schedule = moveStageStart(grow, 'germination', '2027-05-10', today);
+
+    expect(
+      moveStageStart(schedule, 'germination', START_DATE, today).stagePlan
+    ).toMatchObject({ vegetative: '2027-03-18', flowering: '2027-04-15' });
+  });
+
   it('confirms the earlier manual stages with a later one', () => {
     expect(
       moveStageStart(buildGrow(), 'drying', '2027-06-01', '2027-06-01')
