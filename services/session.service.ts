@@ -1,5 +1,6 @@
 import type { Language } from '@/domain/settings';
 import { useSessionStore } from '@/stores/session.store';
+import { useSettingsStore } from '@/stores/settings.store';
 import type { ApiSchemas } from '@/types/api';
 import {
   ACCOUNT_STORES,
@@ -45,6 +46,11 @@ export async function restoreSession(adapters: Adapters): Promise<void> {
     account !== null &&
     !deletedAccountIds.includes(account.id) &&
     (await readTokens(adapters.secureStorage)) !== null;
+  if (account && !isSignedIn) {
+    // A system backup holds the settings, but must not restore AI consent.
+    await loadAccountStores(account.id);
+    useSettingsStore.setState({ aiConsentAt: null });
+  }
   if (!isSignedIn) await endSession(adapters);
   // A failed erasure must not block the start; the next one repeats it.
   await deleteTemporaryFiles(adapters.fileStorage)

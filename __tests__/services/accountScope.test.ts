@@ -1,6 +1,7 @@
 import { listGrowSummaries } from '@/database/grow.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
-import { signOut } from '@/services/session.service';
+import { deleteTokens } from '@/services/api/tokenStorage';
+import { restoreSession, signOut } from '@/services/session.service';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import {
@@ -52,6 +53,17 @@ describe('an account that signs in again', () => {
       '2027-06-01T00:00:00Z'
     );
   });
+});
+
+it('has no AI consent after the phone is restored from a system backup', async () => {
+  const device = await createSubscribedDevice();
+  useSettingsStore.setState({ aiConsentAt: '2027-06-01T00:00:00Z' });
+  await deleteTokens(device.adapters.secureStorage);
+
+  await restoreSession(device.adapters);
+  await signInOnDevice(device);
+
+  expect(useSettingsStore.getState().aiConsentAt).toBeNull();
 });
 
 it('refuses a write while the subscription is expired', async () => {
