@@ -15,11 +15,11 @@ export type GrowFilter = 'active' | 'finished';
 function readGrowStates(
   database: Database,
   growIds: string[],
-  today: LocalDate
+  today: LocalDate,
+  taskRecords = listTaskRecords(database, ...growIds)
 ): GrowState[] {
   const pots = listPotStates(database, growIds, today);
   const lamps = listLamps(database, ...growIds);
-  const taskRecords = listTaskRecords(database, ...growIds);
   const customTasks = listCustomTasks(database, ...growIds);
 
   return listGrows(database, growIds).map(grow => {
@@ -56,12 +56,16 @@ export function groupGrowIds(
   return growIds;
 }
 
+/** For plans from `today` on. A finished grow has no task then, so its task records are left out. */
 export function listGrowStates(
   database: Database,
   filter: GrowFilter,
   today: LocalDate
 ): GrowState[] {
-  return readGrowStates(database, groupGrowIds(database, today)[filter], today);
+  const { active, finished } = groupGrowIds(database, today);
+  return filter === 'active'
+    ? readGrowStates(database, active, today)
+    : readGrowStates(database, finished, today, []);
 }
 
 export function listActiveGrows(database: Database, today: LocalDate): Grow[] {
