@@ -2,16 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { listGrowSummaries } from '@/database/grow.repository';
+import { deleteAccount } from '@/services/accountDeletion.service';
 import { openAccountScope } from '@/services/accountScope';
 import { readDeletionTokens, readTokens } from '@/services/api/tokenStorage';
 import { exportBackup } from '@/services/backup/export.service';
 import { refreshEntitlement } from '@/services/billing.service';
 import { rebuildReminders } from '@/services/reminder.service';
-import {
-  deleteAccount,
-  restoreSession,
-  signOut,
-} from '@/services/session.service';
+import { restoreSession, signOut } from '@/services/session.service';
 import { useSessionStore } from '@/stores/session.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { createFilledDevice, readAccountData } from '../support/backup';
