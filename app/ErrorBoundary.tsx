@@ -1,7 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { Translation } from 'react-i18next';
 import { ErrorView, Screen } from '@/components/ui';
-import { i18n } from '@/locales/i18n';
 import type { CrashReporter } from '@/services/adapters/crashReporter';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
@@ -31,10 +31,14 @@ export class ErrorBoundary extends Component<
     if (!this.state.hasError) return this.props.children;
     return (
       <Screen>
-        <ErrorView
-          message={i18n.t('errors.crash')}
-          onRetry={() => this.setState({ hasError: false })}
-        />
+        <Translation>
+          {t => (
+            <ErrorView
+              message={t('errors.crash')}
+              onRetry={() => this.setState({ hasError: false })}
+            />
+          )}
+        </Translation>
       </Screen>
     );
   }

@@ -5,7 +5,12 @@ import {
   type PropsWithChildren,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { Button, Dialog, Text } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/typography';
@@ -33,6 +38,7 @@ const ConfirmDialogContext = createContext<RequestConfirmation | null>(null);
 export function ConfirmDialogProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { height } = useWindowDimensions();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const requestConfirmation = useCallback<RequestConfirmation>(options => {
     Keyboard.dismiss();
@@ -58,9 +64,15 @@ export function ConfirmDialogProvider({ children }: PropsWithChildren) {
               {dialog.title}
             </Dialog.Title>
             <Dialog.Content>
-              <Text style={[TEXT_STYLES.body, { color: colors.muted }]}>
-                {dialog.message}
-              </Text>
+              <ScrollView
+                persistentScrollbar
+                alwaysBounceVertical={false}
+                style={{ maxHeight: height / 2 }}
+              >
+                <Text style={[TEXT_STYLES.body, { color: colors.muted }]}>
+                  {dialog.message}
+                </Text>
+              </ScrollView>
             </Dialog.Content>
             <Dialog.Actions style={styles.actions}>
               <Button

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Column, HeroCard, Row } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 interface FeatureIntroProps extends PropsWithChildren {
   feature: 'doctor' | 'import';
@@ -9,6 +10,7 @@ interface FeatureIntroProps extends PropsWithChildren {
 /** Says what `feature` does. `children` is its illustration. */
 export function FeatureIntro({ feature, children }: FeatureIntroProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <HeroCard hasGlow>
       <Row gap="sm">
@@ -20,7 +22,7 @@ export function FeatureIntro({ feature, children }: FeatureIntroProps) {
             {t(`ai.${feature}.introduction`)}
           </AppText>
         </Column>
-        {children}
+        {!isNarrow && children}
       </Row>
     </HeroCard>
   );

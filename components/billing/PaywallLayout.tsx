@@ -12,6 +12,7 @@ import { Glow } from '@/components/illustrations/Glow';
 import { StageIllustration } from '@/components/illustrations/StageIllustration';
 import { AppIconButton, AppText, Column, Row } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { ThemeColors } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 
@@ -46,6 +47,7 @@ export function PaywallLayout({
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const { top } = useSafeAreaInsets();
+  const isNarrow = useIsNarrowLayout();
   const plantSize = useWindowDimensions().height < COMPACT_HEIGHT ? 76 : 104;
   return (
     <View style={[styles.screen, { paddingTop: Math.max(top, SPACING.sm) }]}>
@@ -69,7 +71,12 @@ export function PaywallLayout({
       </Row>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <Column gap="xs" style={styles.headline}>
-          <AppText variant="title" color="onHero" align="center" role="heading">
+          <AppText
+            variant={isNarrow ? 'value' : 'title'}
+            color="onHero"
+            align="center"
+            role="heading"
+          >
             {title}
           </AppText>
           <AppText color="onHeroMuted" align="center">

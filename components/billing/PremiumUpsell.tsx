@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StageIllustration } from '@/components/illustrations/StageIllustration';
 import { AppButton, AppText, Column, HeroCard, Row } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { PremiumFeature } from './FeatureRow';
 
 interface PremiumUpsellProps {
@@ -12,6 +13,7 @@ interface PremiumUpsellProps {
 export function PremiumUpsell({ feature }: PremiumUpsellProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <HeroCard hasGlow>
       <Row gap="sm">
@@ -23,7 +25,7 @@ export function PremiumUpsell({ feature }: PremiumUpsellProps) {
             {t(`billing.upsell.titles.${feature}`)}
           </AppText>
         </Column>
-        <StageIllustration stage="vegetative" size={92} />
+        {!isNarrow && <StageIllustration stage="vegetative" size={92} />}
       </Row>
       <AppButton
         variant="accent"

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DoseRateField } from '@/components/forms/DoseRateField';
 import {
   AppIconButton,
   AppText,
   Column,
-  NumberField,
   QuantityText,
   Row,
   TextButton,
 } from '@/components/ui';
 import type { CalculatorInputs } from '@/domain/calculators/fields';
-import { DOSE_RULE, MAX_RECIPE_PRODUCTS } from '@/domain/recipeForm';
+import { MAX_RECIPE_PRODUCTS } from '@/domain/recipeForm';
 import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
 
 const NEW_DOSE = { product: '', mlPerL: 1 };
@@ -47,16 +47,13 @@ export function DoseFields({ doses, amountsMl, onChange }: DoseFieldsProps) {
         return (
           <Column key={index} gap="xs">
             <AppText variant="label">{product}</AppText>
-            <Row gap="sm" align="flex-start">
-              <NumberField
-                fill
-                isLabelHidden
+            <Row wrap align="flex-start">
+              <DoseRateField
                 label={product}
-                rule={DOSE_RULE}
                 value={dose.mlPerL}
                 onChange={text => changeDose(index, text)}
               />
-              <Row fill justify="flex-end" style={styles.amount}>
+              <Row justify="flex-end" style={styles.amount}>
                 {amountMl !== undefined && (
                   <QuantityText value={amountMl} quantity="doseVolume" />
                 )}
@@ -84,6 +81,6 @@ export function DoseFields({ doses, amountsMl, onChange }: DoseFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  amount: { minHeight: CONTROL_HEIGHT, marginRight: -SPACING.sm },
+  amount: { flexGrow: 1, minHeight: CONTROL_HEIGHT, marginRight: -SPACING.sm },
   addRow: { marginVertical: -SPACING.sm },
 });

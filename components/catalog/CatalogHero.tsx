@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { AppText, Column, HeroCard, Row } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 interface CatalogHeroProps extends PropsWithChildren {
   overline: string;
@@ -14,6 +15,7 @@ export function CatalogHero({
   summary,
   children,
 }: CatalogHeroProps) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <HeroCard hasGlow>
       <Row gap="sm">
@@ -26,7 +28,7 @@ export function CatalogHero({
           </AppText>
           <AppText color="onHeroMuted">{summary}</AppText>
         </Column>
-        {children}
+        {!isNarrow && children}
       </Row>
     </HeroCard>
   );

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AiRequestForm } from '@/components/ai/AiRequestForm';
@@ -30,6 +31,7 @@ export function DiagnosisForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPotName } = useFormatter();
+  const [savedRegion] = useState(useSettingsStore.getState().region);
   const form = useForm({
     resolver: zodResolver(diagnosisFormSchema),
     defaultValues: {
@@ -39,7 +41,7 @@ export function DiagnosisForm({
         listCurrentPots(defaultGrowState.pots).find(
           ({ id }) => id === defaultPotId
         ) ?? null,
-      region: useSettingsStore(settings => settings.region),
+      region: savedRegion,
     },
   });
   const { control } = form;
@@ -60,6 +62,20 @@ export function DiagnosisForm({
     navigation.navigate('Diagnosis', { diagnosisId });
   });
 
+  const regionCard = (
+    <Card>
+      <ChoiceField
+        label={t('settings.region.title')}
+        hint={t('settings.region.description')}
+        error={region.fieldState.error && t('ai.doctor.regionRequired')}
+        options={REGIONS}
+        getLabel={option => t(`settings.region.labels.${option ?? 'none'}`)}
+        value={region.field.value}
+        onChange={region.field.onChange}
+      />
+    </Card>
+  );
+
   return (
     <AiRequestForm feature="doctor" request={request}>
       <SinglePhotoField
@@ -69,17 +85,8 @@ export function DiagnosisForm({
         onChange={photo.field.onChange}
         isInvalid={photo.fieldState.invalid}
       />
-      <Card>
-        <ChoiceField
-          label={t('settings.region.title')}
-          hint={t('settings.region.description')}
-          error={region.fieldState.error && t('ai.doctor.regionRequired')}
-          options={REGIONS}
-          getLabel={option => t(`settings.region.labels.${option ?? 'none'}`)}
-          value={region.field.value}
-          onChange={region.field.onChange}
-        />
-      </Card>
+      {/* A saved region goes last: the grow decides the stage warnings, so it must be in view. */}
+      {!savedRegion && regionCard}
       <Card>
         <ChoiceField
           label={t('ai.doctor.grow')}
@@ -101,6 +108,7 @@ export function DiagnosisForm({
           onChange={pot.field.onChange}
         />
       </Card>
+      {savedRegion && regionCard}
     </AiRequestForm>
   );
 }

@@ -5,6 +5,7 @@ import {
   AppIconButton,
   AppText,
   Card,
+  Column,
   IconChip,
   ListRow,
   Row,
@@ -76,28 +77,26 @@ export function InventoryCard({
           productLink && t('inventory.linked')
         )}
         leading={<IconChip {...DIMENSION_APPEARANCE[STOCK_DIMENSIONS[unit]]} />}
-        trailing={
-          isLow ? (
-            <StatusChip
-              icon="warning-outline"
-              tone={quantity === 0 ? 'red' : 'amber'}
-              label={t(
-                quantity === 0
-                  ? 'inventory.status.empty'
-                  : 'inventory.status.low'
-              )}
-            />
-          ) : undefined
-        }
         onPress={onEdit}
       />
-      <View style={styles.level}>
-        <ValueBar
-          value={quantity}
-          maxValue={fullQuantity}
-          color={isLow ? 'accent' : 'green'}
-        />
-      </View>
+      <Row gap="md" style={styles.level}>
+        <Column fill>
+          <ValueBar
+            value={quantity}
+            maxValue={fullQuantity}
+            color={isLow ? 'accent' : 'green'}
+          />
+        </Column>
+        {isLow && (
+          <StatusChip
+            icon="warning-outline"
+            tone={quantity === 0 ? 'red' : 'amber'}
+            label={t(
+              quantity === 0 ? 'inventory.status.empty' : 'inventory.status.low'
+            )}
+          />
+        )}
+      </Row>
       <WriteGuard>
         <Row wrap justify="space-between">
           <Row style={styles.stepper}>

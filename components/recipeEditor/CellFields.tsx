@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { DoseRateField } from '@/components/forms/DoseRateField';
 import { AppText, Column, Notice, NumberField, Row } from '@/components/ui';
 import { NUMBER_RULES } from '@/domain/limits';
-import { DOSE_RULE, EMPTY_CELL, type CellInput } from '@/domain/recipeForm';
+import { EMPTY_CELL, type CellInput } from '@/domain/recipeForm';
 import { useFormatter } from '@/hooks/useFormatter';
-
-/** Fits "15.14 ml/US gal" at the default text size. */
-const DOSE_FIELD_WIDTH = 156;
 
 interface CellProps {
   cell: CellInput;
@@ -40,11 +38,10 @@ interface DoseFieldProps extends CellProps {
 export function DoseField({ label, cell, onChange }: DoseFieldProps) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
-  const { fontScale } = useWindowDimensions();
   return (
     <Column gap="xs">
-      <Row gap="sm" wrap>
-        <Column fill style={styles.doseLabel}>
+      <Row gap="sm" wrap justify="flex-end">
+        <Column style={styles.doseLabel}>
           <AppText variant="bodyStrong" color={cell.flag ? 'amber' : 'text'}>
             {label}
           </AppText>
@@ -56,15 +53,11 @@ export function DoseField({ label, cell, onChange }: DoseFieldProps) {
             </AppText>
           )}
         </Column>
-        <View style={{ width: DOSE_FIELD_WIDTH * fontScale }}>
-          <NumberField
-            isLabelHidden
-            label={label}
-            rule={DOSE_RULE}
-            value={cell.min}
-            onChange={min => onChange({ ...EMPTY_CELL, min })}
-          />
-        </View>
+        <DoseRateField
+          label={label}
+          value={cell.min}
+          onChange={min => onChange({ ...EMPTY_CELL, min })}
+        />
       </Row>
       <FlagNotice cell={cell} onChange={onChange} />
     </Column>
@@ -107,4 +100,4 @@ export function TargetRangeFields({
   );
 }
 
-const styles = StyleSheet.create({ doseLabel: { minWidth: 110 } });
+const styles = StyleSheet.create({ doseLabel: { flexGrow: 1, flexShrink: 1 } });

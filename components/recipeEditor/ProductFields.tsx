@@ -1,11 +1,10 @@
-import { useController, useFieldArray } from 'react-hook-form';
+import { useController, useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   AppButton,
   AppIconButton,
-  Card,
+  CollapsibleCard,
   Row,
-  SectionHeader,
   TextField,
 } from '@/components/ui';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
@@ -16,6 +15,9 @@ import {
   type CellInput,
 } from '@/domain/recipeForm';
 import { useRecipeForm } from '@/hooks/recipes/useRecipeForm';
+
+/** A longer list starts collapsed, which keeps the weeks within reach. */
+const MAX_EXPANDED_PRODUCT_COUNT = 4;
 
 interface ProductNameFieldProps {
   index: number;
@@ -53,10 +55,16 @@ function ProductNameField({ index }: ProductNameFieldProps) {
   );
 }
 
-export function ProductFields() {
+interface ProductFieldsProps {
+  /** Starts expanded whatever its length, since imported names need a review. */
+  isImport: boolean;
+}
+
+export function ProductFields({ isImport }: ProductFieldsProps) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmDialog();
   const { control, getValues, setValue, clearErrors } = useRecipeForm();
+  const { errors } = useFormState({ control });
   const { fields, append, remove } = useFieldArray({
     control,
     name: 'products',
@@ -89,30 +97,35 @@ export function ProductFields() {
   }
 
   return (
-    <>
-      <SectionHeader title={t('recipes.editor.products')} />
-      <Card gap="sm">
-        {fields.map(({ id }, index) => (
-          <Row key={id} gap="xs" align="flex-start">
-            <ProductNameField index={index} />
-            {fields.length > 1 && (
-              <AppIconButton
-                icon="remove-circle-outline"
-                color="muted"
-                label={t('recipes.editor.removeProduct', { number: index + 1 })}
-                onPress={() => removeProduct(index)}
-              />
-            )}
-          </Row>
-        ))}
-        <AppButton
-          variant="tonal"
-          icon="add"
-          label={t('recipes.editor.addProduct')}
-          isDisabled={fields.length >= MAX_RECIPE_PRODUCTS}
-          onPress={addProduct}
-        />
-      </Card>
-    </>
+    <CollapsibleCard
+      title={t('recipes.editor.products')}
+      summary={t('catalog.productCount', { count: fields.length })}
+      shouldOpen={
+        isImport ||
+        fields.length <= MAX_EXPANDED_PRODUCT_COUNT ||
+        Boolean(errors.products)
+      }
+    >
+      {fields.map(({ id }, index) => (
+        <Row key={id} gap="xs" align="flex-start">
+          <ProductNameField index={index} />
+          {fields.length > 1 && (
+            <AppIconButton
+              icon="remove-circle-outline"
+              color="muted"
+              label={t('recipes.editor.removeProduct', { number: index + 1 })}
+              onPress={() => removeProduct(index)}
+            />
+          )}
+        </Row>
+      ))}
+      <AppButton
+        variant="tonal"
+        icon="add"
+        label={t('recipes.editor.addProduct')}
+        isDisabled={fields.length >= MAX_RECIPE_PRODUCTS}
+        onPress={addProduct}
+      />
+    </CollapsibleCard>
   );
 }

@@ -64,7 +64,7 @@ export function RecipeForm({ recipe, draft }: RecipeFormProps) {
       >
         {isImport && <ImportNotice draft={draft} />}
         <RecipeDetailFields />
-        <ProductFields />
+        <ProductFields isImport={isImport} />
         <WeekList isBlankRecipe={!draft} />
       </FormBody>
     </FormProvider>

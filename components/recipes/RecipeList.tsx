@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { WriteGuard } from '@/components/billing/WriteGuard';
 import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
 import {
+  AppButton,
   Column,
   EmptyView,
-  AppButton,
+  Fab,
   IconChip,
   ListCard,
   ListGap,
@@ -76,6 +78,8 @@ export function RecipeList({
   onReset,
 }: RecipeListProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openEditor = () => navigation.navigate('RecipeEditor', {});
   const padding = useContentPadding({ hasFab: true });
   const groups = groupRecipes(searchAllRecipes(customRecipes, query), filter);
 
@@ -94,25 +98,35 @@ export function RecipeList({
           hasNoCustomRecipe ? 'recipes.empty.message' : 'recipes.noMatch'
         )}
       >
-        <AppButton
-          variant="tonal"
-          label={t('recipes.showAll')}
-          onPress={onReset}
-        />
+        <WriteGuard>
+          <AppButton icon="add" label={t('recipes.new')} onPress={openEditor} />
+        </WriteGuard>
+        {!hasNoCustomRecipe && (
+          <AppButton
+            variant="tonal"
+            label={t('recipes.showAll')}
+            onPress={onReset}
+          />
+        )}
       </EmptyView>
     );
   }
   return (
-    <FlashList
-      key={filter}
-      data={groups}
-      keyExtractor={group => group.brand ?? 'custom'}
-      renderItem={({ item }) => <RecipeGroupCard {...item} />}
-      ItemSeparatorComponent={ListGap}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={padding}
-    />
+    <>
+      <FlashList
+        key={filter}
+        data={groups}
+        keyExtractor={group => group.brand ?? 'custom'}
+        renderItem={({ item }) => <RecipeGroupCard {...item} />}
+        ItemSeparatorComponent={ListGap}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={padding}
+      />
+      <WriteGuard>
+        <Fab label={t('recipes.new')} onPress={openEditor} />
+      </WriteGuard>
+    </>
   );
 }

@@ -56,6 +56,8 @@ test('plant doctor', async ({ app, page }) => {
     await app.pressControl('Back');
   }
   await captureScreen(app, 'doctor-history');
+  await app.pressControl('Check a leaf');
+  await captureScreen(app, 'doctor-form');
 });
 
 test('plant doctor without a grow', async ({ app }) => {

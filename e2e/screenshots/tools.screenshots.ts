@@ -68,7 +68,7 @@ test('catalogs', async ({ app }) => {
   await captureScreen(app, 'strains');
   await app.pressControl('Flowering');
   await captureScreen(app, 'strains-filter');
-  await app.pressControl('7–8 weeks', 'radio');
+  await app.pressControl(/^7.+8 weeks/, 'radio');
   await app.fillField('Search strains', 'tomato');
   await captureScreen(app, 'strains-no-match');
   await app.pressControl('Show all strains');

@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
-import { WriteGuard } from '@/components/billing/WriteGuard';
 import { RecipeImportButton } from '@/components/recipeImport/RecipeImportButton';
 import { RecipeList } from '@/components/recipes/RecipeList';
 import {
-  Fab,
   PillGroup,
   QueryView,
   Screen,
@@ -20,7 +17,6 @@ import { SPACING } from '@/theme/metrics';
 
 export function RecipesScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const customRecipesQuery = useCustomRecipes();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<RecipeFilter>('all');
@@ -66,12 +62,6 @@ export function RecipesScreen() {
           />
         )}
       </QueryView>
-      <WriteGuard>
-        <Fab
-          label={t('recipes.new')}
-          onPress={() => navigation.navigate('RecipeEditor', {})}
-        />
-      </WriteGuard>
     </Screen>
   );
 }

@@ -50,6 +50,7 @@ export function AboutScreen() {
           title={t('settings.about.notice.title')}
           message={t('settings.about.notice.message')}
         />
+        <LegalLinks />
         <SettingsGroup title={t('settings.about.sources')}>
           {CREDIT_KEYS.map(key => (
             <ListRow
@@ -59,7 +60,6 @@ export function AboutScreen() {
             />
           ))}
         </SettingsGroup>
-        <LegalLinks />
       </ScrollBody>
     </Screen>
   );

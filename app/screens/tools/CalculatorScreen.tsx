@@ -23,18 +23,19 @@ import {
 } from '@/domain/calculators/fields';
 import { CALCULATORS } from '@/domain/calculators/registry';
 import { useCalculatorTitle } from '@/hooks/calculators/useCalculatorTitle';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { SPACING } from '@/theme/metrics';
 import type { RootScreenProps } from '@/types/navigation';
 
 /** On a shorter window, a pinned result would leave no room for a field above the keyboard. */
 const MIN_HEIGHT_TO_PIN_RESULT = 700;
-const MIN_WIDTH_FOR_TWO_FIELDS = 330;
 
 export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
   const { calculatorId } = route.params;
   const { t } = useTranslation();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const preferences = useUnitPreferences();
   const getTitle = useCalculatorTitle();
   const [inputs, setInputs] = useState(() =>
@@ -45,10 +46,7 @@ export function CalculatorScreen({ route }: RootScreenProps<'Calculator'>) {
   const calculator = CALCULATORS[calculatorId];
   const fieldRows = calculator.listRows(inputs);
   const fieldNames = fieldRows.flat();
-  const rows =
-    width / fontScale >= MIN_WIDTH_FOR_TWO_FIELDS
-      ? fieldRows
-      : fieldNames.map(name => [name]);
+  const rows = isNarrow ? fieldNames.map(name => [name]) : fieldRows;
   const result = runCalculator(calculator, inputs, preferences);
   const isResultPinned = height / fontScale >= MIN_HEIGHT_TO_PIN_RESULT;
 

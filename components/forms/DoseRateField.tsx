@@ -1,0 +1,21 @@
+import { useWindowDimensions, View } from 'react-native';
+import { NumberField, type NumberFieldProps } from '@/components/ui';
+import { DOSE_RULE } from '@/domain/recipeForm';
+
+/** Fits "15.14 ml/US gal" at the default text size. */
+const FIELD_WIDTH = 156;
+
+type DoseRateFieldProps = Pick<
+  NumberFieldProps,
+  'label' | 'value' | 'onChange'
+>;
+
+/** A product's dose per volume of water. Only screen readers get `label`. */
+export function DoseRateField(fieldProps: DoseRateFieldProps) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={{ width: FIELD_WIDTH * fontScale, maxWidth: '100%' }}>
+      <NumberField {...fieldProps} isLabelHidden rule={DOSE_RULE} />
+    </View>
+  );
+}
