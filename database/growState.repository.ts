@@ -43,7 +43,6 @@ export function findGrowState(
   return readGrowStates(database, [growId], today)[0] ?? null;
 }
 
-/** Active grows are in order of creation, and finished grows newest first. */
 export function groupGrowIds(
   database: Database,
   today: LocalDate
@@ -52,11 +51,13 @@ export function groupGrowIds(
   for (const grow of listGrowSummaries(database)) {
     growIds[isGrowFinished(grow, today) ? 'finished' : 'active'].push(grow.id);
   }
-  growIds.finished.reverse();
   return growIds;
 }
 
-/** For plans from `today` on. A finished grow has no task then, so its task records are left out. */
+/**
+ * For plans from `today` on. A finished grow has no task then, so its task records are left out.
+ * Active grows are in order of creation, and finished grows newest first.
+ */
 export function listGrowStates(
   database: Database,
   filter: GrowFilter,
@@ -65,7 +66,7 @@ export function listGrowStates(
   const { active, finished } = groupGrowIds(database, today);
   return filter === 'active'
     ? readGrowStates(database, active, today)
-    : readGrowStates(database, finished, today, []);
+    : readGrowStates(database, finished, today, []).reverse();
 }
 
 export function listActiveGrows(database: Database, today: LocalDate): Grow[] {

@@ -70,9 +70,11 @@ function filterReadings(
 
 /** Wet days after the planned harvest count too, since flowering lasts until it is confirmed. */
 export function listWeatherAdvice(
-  days: DailyForecast[],
+  forecast: DailyForecast[],
   plan: StagePlan
 ): WeatherAdvice[] {
+  // The seed germinates indoors.
+  const days = forecast.filter(({ date }) => date >= plan.seedling);
   const lateFloweringStart = getLaterDate(
     plan.flowering,
     addDays(plan.drying, -LATE_FLOWERING_DAYS)

@@ -44,7 +44,7 @@ it(
     await pressControl('Check for the sprout', 'checkbox');
 
     await advanceToDay(4, 'Day 4 · Seedling');
-    await pressControl('Log water for all 2');
+    await pressControl('Log water for both');
     await screen.findByText('Watering logged');
 
     await advanceToDay(27, 'Day 27 · Vegetative');
@@ -57,7 +57,7 @@ it(
 
     await advanceToDay(46, 'Day 46 · Flowering');
     await pressControl('I switched');
-    await pressControl('Log feed for all 2');
+    await pressControl('Log feed for both');
     await screen.findByText('Feed logged');
 
     await advanceToDay(104, 'Day 104 · Flowering');

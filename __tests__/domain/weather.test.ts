@@ -59,3 +59,7 @@ it.each([
 ])('reads weather code %s as %s', (code, expectedCondition) => {
   expect(getWeatherCondition(code)).toBe(expectedCondition);
 });
+
+it('gives no advice for days before the seedling stage', () => {
+  expect(listAdviceOfDay(1, [{ minTemperatureC: 0 }])).toEqual([]);
+});

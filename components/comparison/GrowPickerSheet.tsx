@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   IconChip,
@@ -27,9 +28,15 @@ export function GrowPickerSheet({
   onClose,
 }: GrowPickerSheetProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDate } = useFormatter();
   const today = useToday();
   const query = useOtherGrows(excludedGrowIds);
+
+  function openGrowEditor(): void {
+    onClose();
+    navigation.navigate('GrowEditor', {});
+  }
 
   function renderGrow(grow: GrowSummary) {
     const stage = getStageAtDate(resolveStagePlan(grow, today), today);
@@ -67,6 +74,7 @@ export function GrowPickerSheet({
             <Notice
               tone="primary"
               message={t('harvest.comparison.noOtherGrow')}
+              action={{ label: t('grows.new'), onPress: openGrowEditor }}
             />
           )
         }

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppButton, Column, EmptyView, FilterPill, Row } from '@/components/ui';
+import {
+  AppButton,
+  Column,
+  EmptyView,
+  FilterPill,
+  QueryView,
+  Row,
+} from '@/components/ui';
 import type { JournalFilter } from '@/database/journal.repository';
 import type { GrowState } from '@/domain/dayPlan';
 import { ENTRY_TYPES } from '@/domain/entry';
@@ -20,7 +27,7 @@ interface JournalSectionProps {
 export function JournalSection({ state: { grow, pots } }: JournalSectionProps) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<Omit<JournalFilter, 'growId'>>({});
-  const isJournalEmpty = useJournal({ growId: grow.id }).data?.length === 0;
+  const unfilteredJournal = useJournal({ growId: grow.id });
 
   const header = (
     <Column gap="sm" style={styles.header}>
@@ -57,17 +64,21 @@ export function JournalSection({ state: { grow, pots } }: JournalSectionProps) {
 
   return (
     <>
-      {isJournalEmpty ? (
-        <EmptyJournalView />
-      ) : (
-        <Timeline
-          {...filter}
-          growId={grow.id}
-          header={header}
-          emptyView={filter.potId || filter.type ? noMatchView : undefined}
-          hasFab
-        />
-      )}
+      <QueryView query={unfilteredJournal}>
+        {({ length }) =>
+          length === 0 ? (
+            <EmptyJournalView />
+          ) : (
+            <Timeline
+              {...filter}
+              growId={grow.id}
+              header={header}
+              emptyView={filter.potId || filter.type ? noMatchView : undefined}
+              hasFab
+            />
+          )
+        }
+      </QueryView>
       <LogFab {...filter} growId={grow.id} />
     </>
   );

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
   Card,
   Column,
+  Icon,
   IconChip,
   Row,
   TileGrid,
@@ -19,15 +21,24 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { SPACING } from '@/theme/metrics';
 import { FigureValue } from './FigureValue';
 
-interface FigureTileProps extends FigureTilesProps, IconChipProps {
+interface FigureTileProps extends IconChipProps {
+  figures: GrowReport['figures'];
   name: FigureName;
   hint: string;
+  onPress?: () => void;
 }
 
-function FigureTile({ figures, name, hint, icon, tone }: FigureTileProps) {
+function FigureTile({
+  figures,
+  name,
+  hint,
+  icon,
+  tone,
+  onPress,
+}: FigureTileProps) {
   const getFigureLabel = useFigureLabel();
   return (
-    <Card style={styles.tile}>
+    <Card onPress={onPress} style={styles.tile}>
       <Column accessible gap="xs">
         <Row gap="sm">
           <IconChip icon={icon} tone={tone} size={28} />
@@ -40,19 +51,24 @@ function FigureTile({ figures, name, hint, icon, tone }: FigureTileProps) {
           value={figures[name]}
           quantity={FIGURE_QUANTITIES[name]}
         />
-        <AppText variant="caption" color="muted">
-          {hint}
-        </AppText>
+        <Row justify="space-between">
+          <AppText variant="caption" color="muted">
+            {hint}
+          </AppText>
+          {onPress && <Icon name="chevron-forward" size={16} color="muted" />}
+        </Row>
       </Column>
     </Card>
   );
 }
 
 interface FigureTilesProps {
+  growId: string;
   figures: GrowReport['figures'];
 }
 
-export function FigureTiles({ figures }: FigureTilesProps) {
+export function FigureTiles({ growId, figures }: FigureTilesProps) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const { dryWeightG, lampWatts, energyCost, totalCost } = figures;
@@ -90,6 +106,7 @@ export function FigureTiles({ figures }: FigureTilesProps) {
         icon="wallet-outline"
         tone="violet"
         hint={getCostHint()}
+        onPress={() => navigation.navigate('CostEditor', { growId })}
       />
       <FigureTile
         figures={figures}

@@ -30,7 +30,7 @@ function ReportContent({ report }: ReportContentProps) {
         {!isFinished && (
           <Notice tone="primary" message={t('harvest.report.running')} />
         )}
-        <FigureTiles figures={figures} />
+        <FigureTiles growId={state.grow.id} figures={figures} />
         <ReportPhotos
           title={t('harvest.report.photos')}
           photos={[firstPhoto, lastPhoto]}

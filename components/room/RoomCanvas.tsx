@@ -16,6 +16,7 @@ import {
   type LayoutItem,
 } from '@/domain/roomLayout';
 import type { Stage } from '@/domain/stage';
+import { useCanWrite } from '@/hooks/billing/useEntitlement';
 import { useCanvasGestures } from '@/hooks/room/useCanvasGestures';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
@@ -46,6 +47,7 @@ export function RoomCanvas({
   const navigation = useNavigation();
   const styles = useStyles(buildStyles);
   const { formatDimensions, formatQuantity } = useFormatter();
+  const canWrite = useCanWrite();
   const windowSize = useWindowDimensions();
   const { id: growId, room } = grow;
   const gridStepCm = getGridStepCm(room, useUnitPreferences().unitSystem);
@@ -149,7 +151,7 @@ export function RoomCanvas({
         align="center"
         style={styles.hint}
       >
-        {t('room.canvas.hint', {
+        {t(canWrite ? 'room.canvas.hint' : 'room.canvas.readOnlyHint', {
           step: formatQuantity(gridStepCm, 'roundedLength'),
         })}
       </AppText>

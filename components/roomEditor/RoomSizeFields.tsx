@@ -1,7 +1,7 @@
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
-import { Row } from '@/components/ui';
+import { TileGrid } from '@/components/ui';
 import type { GrowSetting } from '@/domain/grow';
 import { NUMBER_RULES } from '@/domain/limits';
 import type { RoomInput } from '@/domain/roomForms';
@@ -16,7 +16,7 @@ export function RoomSizeFields({ setting }: RoomSizeFieldsProps) {
   const { control } = useFormContext<{ room: RoomInput }>();
   const { errors } = useFormState({ control });
   return (
-    <Row gap="sm" align="flex-start">
+    <TileGrid>
       <ControlledNumberField
         fill
         control={control}
@@ -40,6 +40,6 @@ export function RoomSizeFields({ setting }: RoomSizeFieldsProps) {
           label={t('common.height')}
         />
       )}
-    </Row>
+    </TileGrid>
   );
 }

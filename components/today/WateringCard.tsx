@@ -111,7 +111,11 @@ export function WateringCard({
             <AppButton
               fill
               icon="water"
-              label={t(`today.${action}.log`, { count: pots.length })}
+              label={
+                pots.length === 2
+                  ? t(`today.${action}.logBoth`)
+                  : t(`today.${action}.log`, { count: pots.length })
+              }
               onPress={logWatering.mutate}
             />
             <StillWetButton pots={pots.map(({ pot }) => pot)} />

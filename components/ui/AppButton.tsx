@@ -1,4 +1,10 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { use } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useAppTheme } from '@/contexts/AppThemeContext';
 import type { ColorRole } from '@/theme/colors';
@@ -6,7 +12,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 import { FONTS } from '@/theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { ControlsDisabledContext, Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -19,6 +25,14 @@ const VARIANTS = {
   string,
   { background: ColorRole | null; foreground: ColorRole }
 >;
+
+const DISABLED_COLORS = {
+  background: 'neutralTint',
+  foreground: 'muted',
+} as const;
+
+/** Above this, two buttons fit on a line only without their icons. */
+const MAX_ICON_FONT_SCALE = 1.15;
 
 interface AppButtonProps {
   label: string;
@@ -43,7 +57,14 @@ export function AppButton({
   style,
 }: AppButtonProps) {
   const { colors } = useAppTheme();
-  const { background, foreground } = VARIANTS[variant];
+  const { fontScale } = useWindowDimensions();
+  const hasIconSpace = !fill || fontScale <= MAX_ICON_FONT_SCALE;
+  const isUnavailable = use(ControlsDisabledContext) || isDisabled;
+  // A translucent label on a translucent fill cannot be read.
+  const isNeutral = isUnavailable && VARIANTS[variant].background !== null;
+  const { background, foreground } = isNeutral
+    ? DISABLED_COLORS
+    : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -54,13 +75,15 @@ export function AppButton({
         styles.button,
         background && { backgroundColor: colors[background] },
         fill && styles.fill,
+        isNeutral && styles.neutral,
         style,
       ]}
     >
       {isLoading ? (
         <ActivityIndicator size={18} color={colors[foreground]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={19} color={foreground} />
+        icon &&
+        hasIconSpace && <Icon name={icon} size={19} color={foreground} />
       )}
       <AppText color={foreground} align="center" style={styles.label}>
         {label}
@@ -81,5 +104,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   fill: { flexGrow: 1, flexShrink: 1 },
+  neutral: { opacity: 0.75 },
   label: { fontFamily: FONTS.bold },
 });

@@ -30,7 +30,7 @@ export function ScreenHeader({
         label={t(isModal ? 'common.close' : 'common.back')}
         onPress={navigation.goBack}
       />
-      <Column fill>
+      <Column fill style={styles.titles}>
         {title ? (
           <AppText variant="section" role="heading" numberOfLines={2}>
             {title}
@@ -48,5 +48,6 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
+  titles: { paddingRight: SPACING.sm },
   header: { paddingHorizontal: 6, paddingBottom: SPACING.xs },
 });

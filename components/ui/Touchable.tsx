@@ -34,7 +34,7 @@ export function Touchable({
       role={role}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[style, disabled && styles.disabled]}
+      style={[disabled && styles.disabled, style]}
     >
       <>{children}</>
     </TouchableRipple>

@@ -28,7 +28,7 @@ test('failing database', async ({ app }) => {
   await app.runDevAction('Fail database');
   await app.pressControl('Log feed for all 4');
   await captureScreen(app, 'today-save-error');
-  for (const section of ['Room', 'Journal', 'Photos']) {
+  for (const section of ['Journal', 'Photos']) {
     await app.pressControl(section, 'tab');
     await captureScreen(app, `${section.toLowerCase()}-error`);
   }

@@ -37,4 +37,7 @@ test('grow list and plan', async ({ app }) => {
   await captureScreen(app, 'grow-menu');
   await app.pressControl('Delete grow');
   await captureScreen(app, 'grow-delete');
+  await app.pressControl('Delete');
+  await app.getText('Grow deleted').waitFor();
+  await captureScreen(app, 'grow-deleted');
 });
