@@ -12,7 +12,7 @@ export function FeatureIntro({ feature, children }: FeatureIntroProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   return (
-    <HeroCard hasGlow>
+    <HeroCard hasGlow={!isNarrow}>
       <Row gap="sm">
         <Column fill gap="xs">
           <AppText variant="value" color="onHero">

@@ -15,7 +15,7 @@ export function PremiumUpsell({ feature }: PremiumUpsellProps) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
   return (
-    <HeroCard hasGlow>
+    <HeroCard hasGlow={!isNarrow}>
       <Row gap="sm">
         <Column fill gap="xs">
           <AppText variant="overline" color="accent">

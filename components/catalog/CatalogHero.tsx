@@ -17,7 +17,7 @@ export function CatalogHero({
 }: CatalogHeroProps) {
   const isNarrow = useIsNarrowLayout();
   return (
-    <HeroCard hasGlow>
+    <HeroCard hasGlow={!isNarrow}>
       <Row gap="sm">
         <Column fill gap="xs">
           <AppText variant="overline" color="onHeroMuted">

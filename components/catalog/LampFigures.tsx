@@ -5,6 +5,7 @@ import { Notice, StatTile, TileGrid } from '@/components/ui';
 import type { CatalogLamp } from '@/domain/catalog';
 import { calculateAreaM2, calculatePpfd } from '@/domain/light';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { joinDetails } from '@/locales/formatter';
 import { SPACING } from '@/theme/metrics';
 import { CatalogHero } from './CatalogHero';
@@ -17,6 +18,7 @@ export function LampFigures({ lamp }: LampFiguresProps) {
   const { t } = useTranslation();
   const { formatDimensions, formatQuantity, formatValue, getUnitSymbol } =
     useFormatter();
+  const isNarrow = useIsNarrowLayout();
   const { watts, ppf, footprintWCm, footprintDCm } = lamp;
   const ppfd = calculatePpfd(
     ppf,
@@ -40,7 +42,7 @@ export function LampFigures({ lamp }: LampFiguresProps) {
           <LampIllustration />
         </View>
       </CatalogHero>
-      <TileGrid maxColumnCount={2}>
+      <TileGrid maxColumnCount={isNarrow ? 1 : 2}>
         <StatTile
           icon="flash-outline"
           tone="violet"

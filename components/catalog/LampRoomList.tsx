@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { IconChip, ListCard, ListRow, StatusChip } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { IconChip, ListCard, ListRow, Row, StatusChip } from '@/components/ui';
 import type { CatalogLamp } from '@/domain/catalog';
 import { calculateCoveragePct } from '@/domain/catalogFilters';
 import type { Grow } from '@/domain/grow';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 interface LampRoomListProps {
   lamp: CatalogLamp;
@@ -15,6 +17,7 @@ interface LampRoomListProps {
 export function LampRoomList({ lamp, grows, onSelect }: LampRoomListProps) {
   const { t } = useTranslation();
   const { formatDimensions, formatQuantity } = useFormatter();
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListCard>
       {grows.map(grow => {
@@ -24,23 +27,27 @@ export function LampRoomList({ lamp, grows, onSelect }: LampRoomListProps) {
             key={grow.id}
             title={grow.name}
             subtitle={formatDimensions(grow.room.widthCm, grow.room.depthCm)}
-            leading={onSelect && <IconChip icon="add" tone="primary" />}
+            leading={
+              onSelect && !isNarrow && <IconChip icon="add" tone="primary" />
+            }
             trailing={
-              coveragePct === null ? (
-                <StatusChip
-                  tone="amber"
-                  icon="warning-outline"
-                  label={t('tools.lamps.tooLarge')}
-                />
-              ) : (
-                <StatusChip
-                  tone="green"
-                  icon="checkmark"
-                  label={t('tools.lamps.coverage', {
-                    share: formatQuantity(coveragePct, 'percent'),
-                  })}
-                />
-              )
+              <Row style={styles.badge}>
+                {coveragePct === null ? (
+                  <StatusChip
+                    tone="amber"
+                    icon="warning-outline"
+                    label={t('tools.lamps.tooLarge')}
+                  />
+                ) : (
+                  <StatusChip
+                    tone="green"
+                    icon="checkmark"
+                    label={t('tools.lamps.coverage', {
+                      share: formatQuantity(coveragePct, 'percent'),
+                    })}
+                  />
+                )}
+              </Row>
             }
             onPress={onSelect && (() => onSelect(grow))}
           />
@@ -49,3 +56,5 @@ export function LampRoomList({ lamp, grows, onSelect }: LampRoomListProps) {
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ badge: { maxWidth: '50%' } });

@@ -40,8 +40,8 @@ export function DoseField({ label, cell, onChange }: DoseFieldProps) {
   const { formatQuantity } = useFormatter();
   return (
     <Column gap="xs">
-      <Row gap="sm" wrap justify="flex-end">
-        <Column style={styles.doseLabel}>
+      <Row gap="sm" wrap>
+        <Column fill style={styles.doseLabel}>
           <AppText variant="bodyStrong" color={cell.flag ? 'amber' : 'text'}>
             {label}
           </AppText>
@@ -100,4 +100,4 @@ export function TargetRangeFields({
   );
 }
 
-const styles = StyleSheet.create({ doseLabel: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ doseLabel: { minWidth: 110 } });

@@ -9,7 +9,7 @@ export function AccountCard() {
   const email = useSessionStore(session => session.account?.email);
   const isNarrow = useIsNarrowLayout();
   return (
-    <HeroCard hasGlow>
+    <HeroCard hasGlow={!isNarrow}>
       <Row gap="xs">
         <Column fill gap="xs">
           <AppText variant="overline" color="onHeroMuted">
