@@ -83,7 +83,7 @@ it('shows the newest photo as the cover of the grow', async () => {
 
 it('shows a notice in the viewer when the file of a photo is missing', async () => {
   await device.addPhoto();
-  await device.adapters.fileStorage.deleteDirectory('file:///documents/');
+  await device.deleteStoredFiles();
   await renderApp(device);
   await openGrow('Tent', 'Photos');
   await pressControl('Photo from 12 June 2027');

@@ -65,10 +65,6 @@ async function addUploadedPhoto() {
 }
 
 const countUploads = () => device.server.listRequests('PUT /photos/').length;
-const deleteStoredFiles = () =>
-  device.adapters.fileStorage.deleteDirectory(
-    device.adapters.fileStorage.documentUri
-  );
 
 describe('in device mode', () => {
   it('keeps the files of a deleted entry until Undo has passed', async () => {
@@ -209,7 +205,7 @@ describe('in cloud mode', () => {
 
   it('skips a queued photo whose file is missing', async () => {
     await device.addPhoto();
-    await deleteStoredFiles();
+    await device.deleteStoredFiles();
     await addUploadedPhoto();
     expect(countUploads()).toBe(1);
   });
@@ -261,7 +257,7 @@ describe('in cloud mode', () => {
   it('keeps a photo after Undo when only another phone uploaded it', async () => {
     const photo = await addUploadedPhoto();
     device.scope.database.delete(cloudPhotos).run();
-    await deleteStoredFiles();
+    await device.deleteStoredFiles();
     const undo = deleteEntry(device.scope, photo.batchId);
     await worker.processQueue();
     await undo!();
@@ -290,7 +286,7 @@ describe('in cloud mode', () => {
 
   it('fetches the only copy of a photo before removing it from the cloud', async () => {
     const { path } = await addUploadedPhoto();
-    await deleteStoredFiles();
+    await device.deleteStoredFiles();
     setPhotoMode(device.scope, 'device');
     removeCloudCopies(device.scope);
     await worker.processQueue();

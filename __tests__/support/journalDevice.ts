@@ -95,6 +95,8 @@ export async function createJournalDevice(fields: Partial<SampleGrow> = {}) {
     listBatches: () => readJournalPage(scope.database, { growId }).batches,
     listStoredUris: () =>
       adapters.fileStorage.listUris(adapters.fileStorage.documentUri),
+    deleteStoredFiles: () =>
+      adapters.fileStorage.deleteDirectory(adapters.fileStorage.documentUri),
     listCachedUris: () =>
       adapters.fileStorage.listUris(adapters.fileStorage.cacheUri),
   };
