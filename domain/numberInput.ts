@@ -20,7 +20,7 @@ export interface NumberRule extends Range {
  */
 export type NumberInput = number | string | null;
 
-export type NumberInputError =
+type NumberInputError =
   'notANumber' | 'notAnInteger' | 'outOfRange' | 'ecInMicrosiemens';
 
 export type NumberInputResult =

@@ -66,7 +66,7 @@ it('compares two photos, the older one first, with the days between', async () =
   expect(await screen.findByText('14 days apart')).toBeOnTheScreen();
   expect(
     screen.getAllByText(/^Day \d+$/).map(text => text.props['children'])
-  ).toEqual(['Day 13', 'Day 27']);
+  ).toEqual(['Day\u00a013', 'Day\u00a027']);
 });
 
 it('shows the newest photo as the cover of the grow', async () => {
