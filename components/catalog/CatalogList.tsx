@@ -1,9 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { EmptyView, ListRow, type ListRowProps } from '@/components/ui';
+import {
+  AppList,
+  EmptyView,
+  ListRow,
+  type ListRowProps,
+} from '@/components/ui';
 import { SPACING } from '@/theme/metrics';
 
 export interface CatalogListProps<Item> {
@@ -38,7 +43,7 @@ export function CatalogList<Item extends { id: string }>({
   }, [firstId, items.length]);
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={items}
       keyExtractor={item => item.id}

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Column } from '@/components/ui';
+import { AppList, AppText, Column } from '@/components/ui';
 import type { ChatMessage } from '@/domain/chat';
 import { toLocalDate } from '@/domain/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -62,7 +62,7 @@ export function ChatThread({ messages }: ChatThreadProps) {
   }
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={messages.map(message =>
         message.id === activeMessageId

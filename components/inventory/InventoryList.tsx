@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
-import { ListGap } from '@/components/ui';
+import { AppList, ListGap } from '@/components/ui';
 import type { InventoryItem } from '@/domain/inventory';
 import { useRestockItem } from '@/hooks/inventory/useInventory';
 import { useContentPadding } from '@/hooks/useContentPadding';
@@ -34,7 +33,7 @@ export function InventoryList({ items }: InventoryListProps) {
 
   return (
     <>
-      <FlashList
+      <AppList
         data={orderedItems}
         keyExtractor={item => item.id}
         renderItem={({ item }) => (

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, QueryView } from '@/components/ui';
+import { AppList, AppText, QueryView } from '@/components/ui';
 import type { JournalFilter } from '@/database/journal.repository';
 import { useGrowState } from '@/hooks/grows/useGrowQueries';
 import { useDayLabels } from '@/hooks/journal/useDayLabels';
@@ -45,7 +44,7 @@ export function Timeline({
   return (
     <QueryView query={useGrowState(filter.growId)}>
       {({ grow, pots }) => (
-        <FlashList
+        <AppList
           data={batches}
           keyExtractor={batch => batch.batchId}
           getItemType={batch => (batch.photos.length > 0 ? 'photos' : 'text')}

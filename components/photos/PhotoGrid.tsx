@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Column, Row } from '@/components/ui';
+import { AppList, AppText, Column, Row } from '@/components/ui';
 import { buildGalleryRows, GALLERY_COLUMN_COUNT } from '@/domain/gallery';
 import type { Grow } from '@/domain/grow';
 import type { Photo } from '@/domain/photo';
@@ -36,7 +35,7 @@ export function PhotoGrid({
   );
 
   return (
-    <FlashList
+    <AppList
       data={rows}
       renderItem={({ item: { heading, photos: rowPhotos } }) => (
         <>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
 import {
   AppButton,
+  AppList,
   Column,
   EmptyView,
   Fab,
@@ -113,7 +113,7 @@ export function RecipeList({
   }
   return (
     <>
-      <FlashList
+      <AppList
         key={filter}
         data={groups}
         keyExtractor={group => group.brand ?? 'custom'}

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { Column, Notice } from '@/components/ui';
+import { AppList, Column, Notice } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
 import type { GrowState } from '@/domain/dayPlan';
 import { estimatePotLight } from '@/domain/potLight';
@@ -65,7 +64,7 @@ export function RoomSection({ state }: RoomSectionProps) {
 
   return (
     <>
-      <FlashList
+      <AppList
         data={pots}
         keyExtractor={pot => pot.id}
         renderItem={({ item: pot, index }) => (

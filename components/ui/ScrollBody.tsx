@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { SPACING } from '@/theme/metrics';
 
-/** For text fields use `FormBody`, and for a long list a FlashList. */
+/** For text fields use `FormBody`, and for a long list `AppList`. */
 export function ScrollBody({ children }: PropsWithChildren) {
   const padding = useContentPadding();
   return (

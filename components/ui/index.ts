@@ -1,5 +1,6 @@
 export * from './AppButton';
 export * from './AppIconButton';
+export * from './AppList';
 export * from './AppText';
 export * from './Card';
 export * from './CheckCircle';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AiGuard } from '@/components/ai/AiGuard';
@@ -9,6 +8,7 @@ import { DiagnosisCard } from '@/components/doctor/DiagnosisCard';
 import { PhotoTips } from '@/components/doctor/PhotoTips';
 import { StageIllustration } from '@/components/illustrations/StageIllustration';
 import {
+  AppList,
   Column,
   Fab,
   ListGap,
@@ -39,7 +39,7 @@ export function DoctorScreen() {
       <TabHeader title={t('ai.doctor.title')} />
       <QueryView query={useDiagnoses()}>
         {diagnoses => (
-          <FlashList
+          <AppList
             data={diagnoses}
             keyExtractor={diagnosis => diagnosis.id}
             renderItem={({ item }) => (

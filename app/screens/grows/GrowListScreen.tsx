@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
@@ -8,6 +7,7 @@ import { WriteGuard } from '@/components/billing/WriteGuard';
 import { GrowCard } from '@/components/grows/GrowCard';
 import { NoGrowsView } from '@/components/grows/NoGrowsView';
 import {
+  AppList,
   Fab,
   ListGap,
   PillGroup,
@@ -58,7 +58,7 @@ export function GrowListScreen() {
             <NoGrowsView />
           ) : (
             <>
-              <FlashList
+              <AppList
                 key={filter}
                 data={states}
                 keyExtractor={state => state.grow.id}
