@@ -53,8 +53,7 @@ async def download_photo(
     key: PhotoKey, account_id: CurrentAccountId, settings: SettingsDependency
 ) -> Response:
     """Return one of the account's own photos."""
-    path = storage.get_photo_path(settings.photo_directory, account_id, key)
-    stream = await storage.open_file_stream(path)
+    stream = await storage.open_photo_stream(settings.photo_directory, account_id, key)
     headers = {
         "Content-Length": str(stream.size_bytes),
         "Cache-Control": "private, no-store",

@@ -52,6 +52,7 @@ async def save_photo(
 
 
 async def remove_photo(engine: AsyncEngine, settings: Settings, account_id: UUID, key: str) -> None:
+    await storage.verify_storage_mounted(settings.photo_directory)
     async with engine.begin() as connection:
         await lock_account(connection, account_id)
         await connection.execute(

@@ -110,12 +110,20 @@ async def publish_file(staged_file: StagedFile, path: Path) -> None:
     await asyncio.to_thread(move_file)
 
 
-async def open_file_stream(path: Path) -> FileStream:
+async def verify_storage_mounted(photo_directory: Path) -> None:
+    """On an unmounted volume every photo is missing, and so is the staging directory."""
+    with translate_storage_failures():
+        await aiofiles.os.stat(get_staging_directory(photo_directory))
+
+
+async def open_photo_stream(photo_directory: Path, account_id: UUID, key: str) -> FileStream:
+    path = get_photo_path(photo_directory, account_id, key)
     with translate_storage_failures():
         try:
             file = await aiofiles.open(path, "rb")
         except FileNotFoundError as error:
-            raise PhotoNotFoundError(f"no photo has the key {path.stem!r}") from error
+            await verify_storage_mounted(photo_directory)
+            raise PhotoNotFoundError(f"no photo has the key {key!r}") from error
     size_bytes = os.fstat(file.fileno()).st_size
     return FileStream(read_chunks(file, size_bytes), size_bytes)
 

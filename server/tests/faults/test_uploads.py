@@ -3,6 +3,8 @@ import errno
 import os
 import shutil
 
+import pytest
+
 from tests.support.http_server import serve_on_loopback
 from tests.support.photos import build_jpeg_bytes, list_files
 from tests.support.responses import get_error
@@ -55,6 +57,17 @@ async def test_upload_to_unmounted_storage_is_an_outage(client, session, setting
     settings.photo_directory.mkdir()
 
     response = await client.put("/photos/leaf", content=build_jpeg_bytes())
+
+    assert get_error(response) == (503, "storage_unavailable")
+
+
+@pytest.mark.parametrize("method", ["GET", "DELETE"])
+async def test_photo_on_unmounted_storage_is_an_outage(client, session, settings, method):
+    await client.put("/photos/leaf", content=build_jpeg_bytes())
+    shutil.rmtree(settings.photo_directory)
+    settings.photo_directory.mkdir()
+
+    response = await client.request(method, "/photos/leaf")
 
     assert get_error(response) == (503, "storage_unavailable")
 
