@@ -15,7 +15,7 @@ import { SnackbarProvider } from '@/contexts/SnackbarContext';
 import { useLanguageSync } from '@/hooks/useLanguage';
 import { i18n } from '@/locales/i18n';
 import type { Adapters } from '@/services/adapters/adapters';
-import { createAppScope } from '@/services/session.service';
+import { createAppScope } from '@/services/auth/session.service';
 import { ErrorBoundary } from './ErrorBoundary';
 import { SessionGuard } from './SessionGuard';
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorView, Screen } from '@/components/ui';
 import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
 import { useAppScope } from '@/contexts/ScopeContext';
-import { restoreSession } from '@/services/session.service';
+import { restoreSession } from '@/services/auth/session.service';
 import { useSessionStore } from '@/stores/session.store';
 import { FONT_ASSETS } from '@/theme/typography';
 import { AccountGuard } from './AccountGuard';

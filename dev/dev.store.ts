@@ -1,4 +1,4 @@
-import type { Entitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/billing/entitlement';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';

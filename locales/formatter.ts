@@ -9,10 +9,10 @@ import {
   parseLocalDate,
   type LocalDate,
 } from '@/domain/localDate';
+import { DAYS_PER_WEEK } from '@/domain/plan/stagePlan';
 import type { Range } from '@/domain/range';
-import type { LampSpecification, Pot } from '@/domain/room';
+import type { LampSpecification, Pot } from '@/domain/room/room';
 import type { Language } from '@/domain/settings';
-import { DAYS_PER_WEEK } from '@/domain/stagePlan';
 import {
   getUnit,
   toDisplayValue,

@@ -1,5 +1,5 @@
 import { connectDatabase, type Database } from '@/database/connection';
-import { hasWriteAccess } from '@/domain/entitlement';
+import { hasWriteAccess } from '@/domain/billing/entitlement';
 import { toLocalDate, type LocalDate } from '@/domain/localDate';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useSettingsStore } from '@/stores/settings.store';

@@ -1,4 +1,4 @@
-import { NO_ENTITLEMENT } from '@/domain/entitlement';
+import { NO_ENTITLEMENT } from '@/domain/billing/entitlement';
 import { createAccountStore } from './accountStore';
 
 /** The last known entitlement, cached so that the app works offline. */

@@ -1,12 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { CalculatorId } from '@/domain/calculators/registry';
-import type { CatalogLamp, CatalogStrain } from '@/domain/catalog';
-import type { EntryType } from '@/domain/entry';
-import type { GrowFormInput } from '@/domain/growForm';
-import type { WeightField } from '@/domain/harvest';
+import type { CatalogLamp, CatalogStrain } from '@/domain/catalog/catalog';
+import type { GrowFormInput } from '@/domain/grows/growForm';
+import type { WeightField } from '@/domain/harvest/harvest';
+import type { EntryType } from '@/domain/journal/entry';
 import type { LocalDate } from '@/domain/localDate';
-import type { RecipeDraft } from '@/domain/recipeDraft';
+import type { RecipeDraft } from '@/domain/recipes/recipeDraft';
 
 export type AuthStackParamList = {
   AgeGate: undefined;

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { listChatMessages } from '@/database/chat.repository';
-import { queueChatMessage } from '@/services/chat.service';
+import { listChatMessages } from '@/database/ai/chat.repository';
+import { queueChatMessage } from '@/services/ai/chat.service';
 import { useSettingsStore } from '@/stores/settings.store';
 import { createAiDevice } from '../support/aiDevice';
 import { openChat, openRecipeImport } from '../support/aiScreens';

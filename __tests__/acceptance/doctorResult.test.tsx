@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { listDiagnoses } from '@/database/diagnosis.repository';
-import { findEntryBatch } from '@/database/journal.repository';
+import { listDiagnoses } from '@/database/ai/diagnosis.repository';
+import { findEntryBatch } from '@/database/journal/journal.repository';
 import { createAiDevice, type AiDevice } from '../support/aiDevice';
 import { submitLeafPhoto } from '../support/aiScreens';
 import { pressControl, renderApp } from '../support/renderApp';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
-import type { Entitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/billing/entitlement';
 import { openGrow, pressControl, renderApp } from '../support/renderApp';
 import { createSubscribedDevice, setEntitlement } from '../support/testDevice';
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { listAllPhotos } from '@/database/backup/backup.repository';
-import { getPhotoUri } from '@/services/photoFile.service';
+import { getPhotoUri } from '@/services/photos/photoFile.service';
 import {
   createFilledDevice,
   createFreshDevice,

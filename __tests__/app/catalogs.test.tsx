@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { listGrowStates } from '@/database/growState.repository';
-import { listLamps } from '@/database/room.repository';
+import { listGrowStates } from '@/database/grows/growState.repository';
+import { listLamps } from '@/database/room/room.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { TODAY } from '../support/builders';
 import {

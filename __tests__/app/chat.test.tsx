@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { insertChatMessage } from '@/database/chat.repository';
+import { insertChatMessage } from '@/database/ai/chat.repository';
 import {
   createAiDevice,
   sendChatFrame,

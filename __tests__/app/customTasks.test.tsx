@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { insertCustomTask } from '@/database/customTask.repository';
+import { insertCustomTask } from '@/database/customTasks/customTask.repository';
 import { buildCustomTask, TODAY } from '../support/builders';
 import { createJournalDevice } from '../support/journalDevice';
 import {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { removeGrow } from '@/services/grow.service';
+import { removeGrow } from '@/services/grows/grow.service';
 import {
   createAiDevice,
   createDiagnosis,

@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
-import { saveGrowCosts, saveHarvestWeights } from '@/services/harvest.service';
+import {
+  saveGrowCosts,
+  saveHarvestWeights,
+} from '@/services/harvest/harvest.service';
 import { useSettingsStore } from '@/stores/settings.store';
 import {
   createJournalDevice,

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { listInventoryItems } from '@/database/inventory.repository';
+import { listInventoryItems } from '@/database/inventory/inventory.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { saveSampleItem } from '@/dev/samples/sampleInventory';
-import type { InventoryFormInput } from '@/domain/inventoryForm';
+import type { InventoryFormInput } from '@/domain/inventory/inventoryForm';
 import { buildRecipe } from '../support/builders';
 import {
   fillField,

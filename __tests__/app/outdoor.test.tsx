@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { listGrowStates } from '@/database/growState.repository';
+import { listGrowStates } from '@/database/grows/growState.repository';
 import type { SampleGrow } from '@/dev/samples/sampleGrow';
 import { useSettingsStore } from '@/stores/settings.store';
 import { TODAY } from '../support/builders';

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
-import { signOut } from '@/services/session.service';
+import { signOut } from '@/services/auth/session.service';
 import { buildRecipe } from '../support/builders';
 import {
   fillField,

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { setPhotoMode } from '@/services/cloudPhoto.service';
+import { setPhotoMode } from '@/services/photos/cloudPhoto.service';
 import {
   createJournalDevice,
   failFileWrites,

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { listRecipes } from '@/database/recipe.repository';
+import { listRecipes } from '@/database/recipes/recipe.repository';
 import { createAiDevice, type AiDevice } from '../support/aiDevice';
 import { openRecipeImport } from '../support/aiScreens';
 import { buildErrorResponse } from '../support/fakeApiServer';

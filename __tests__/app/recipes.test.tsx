@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { findGrow } from '@/database/grow.repository';
-import { listRecipes } from '@/database/recipe.repository';
+import { findGrow } from '@/database/grows/grow.repository';
+import { listRecipes } from '@/database/recipes/recipe.repository';
 import { createSampleGrow, type SampleGrow } from '@/dev/samples/sampleGrow';
 import { createSampleRecipe } from '@/dev/samples/sampleRecipes';
 import { buildRecipe, buildRecipeWeek } from '../support/builders';

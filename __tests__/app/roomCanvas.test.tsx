@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { DEFAULT_LAMP } from '@/domain/lampForm';
-import { addLamp } from '@/services/lamp.service';
+import { DEFAULT_LAMP } from '@/domain/room/lampForm';
+import { addLamp } from '@/services/room/lamp.service';
 import {
   dragItem,
   endDrag,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { logDueWatering } from '@/services/watering.service';
+import { logDueWatering } from '@/services/plan/watering.service';
 import { useSettingsStore } from '@/stores/settings.store';
 import { openRoom } from '../support/openRoom';
 import {

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { useDevStore } from '@/dev/dev.store';
-import type { Entitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/billing/entitlement';
 import {
   addBillingRoutes,
   listSentProofs,

@@ -6,13 +6,13 @@ import type {
   CatalogLamp,
   CatalogStrain,
   FeedingProgram,
-} from '@/domain/catalog';
-import { HEIGHT_CLASSES, PHOTOPERIODS } from '@/domain/grow';
+} from '@/domain/catalog/catalog';
+import { HEIGHT_CLASSES, PHOTOPERIODS } from '@/domain/grows/grow';
 import { MAX_NAME_LENGTH, NUMBER_RULES } from '@/domain/limits';
 import { MEDIUMS } from '@/domain/medium';
 import type { Range } from '@/domain/range';
-import { DOSE_RULE } from '@/domain/recipeForm';
-import { LAMP_TECHNOLOGIES } from '@/domain/room';
+import { DOSE_RULE } from '@/domain/recipes/recipeForm';
+import { LAMP_TECHNOLOGIES } from '@/domain/room/room';
 import { GROWING_STAGES } from '@/domain/stage';
 
 function buildRangeSchema({ min, max }: Range) {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { STOCK_UNITS } from '@/domain/inventory';
+import { STOCK_UNITS } from '@/domain/inventory/inventory';
 import { getRangeStatus } from '@/domain/range';
 import {
   EC_SCALES,

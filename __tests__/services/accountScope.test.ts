@@ -1,7 +1,7 @@
-import { listGrowSummaries } from '@/database/grow.repository';
+import { listGrowSummaries } from '@/database/grows/grow.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { deleteTokens } from '@/services/api/tokenStorage';
-import { restoreSession, signOut } from '@/services/session.service';
+import { restoreSession, signOut } from '@/services/auth/session.service';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import {

@@ -1,5 +1,5 @@
 import type { AdviceContext, AdviceReading } from '@/domain/advice/context';
-import type { GrowState } from '@/domain/dayPlan';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { buildGrowState, buildPlanOfDay, getDateOfDay } from './builders';
 
 /** A reading of pot A on `dayNumber`, in a batch of its own, with the pH range of soil. */

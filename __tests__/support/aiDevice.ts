@@ -1,8 +1,8 @@
-import { findDiagnosis } from '@/database/diagnosis.repository';
+import { findDiagnosis } from '@/database/ai/diagnosis.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
-import { grantAiConsent } from '@/services/aiConsent.service';
-import { requestDiagnosis } from '@/services/diagnosis.service';
-import { pickPhotoDrafts } from '@/services/photoDraft.service';
+import { grantAiConsent } from '@/services/ai/aiConsent.service';
+import { requestDiagnosis } from '@/services/ai/diagnosis.service';
+import { pickPhotoDrafts } from '@/services/photos/photoDraft.service';
 import type { ApiSchemas } from '@/types/api';
 import type { FakeApiServer, FakeResponse } from './fakeApiServer';
 import { createSubscribedDevice } from './testDevice';

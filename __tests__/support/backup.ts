@@ -7,7 +7,7 @@ import { exportBackup } from '@/services/backup/export.service';
 import type { ProgressOptions } from '@/services/backup/progress';
 import { restoreBackup } from '@/services/backup/restore.service';
 import { listStoredPhotoPaths } from '@/services/backup/storedPhotos';
-import { getPhotoUri } from '@/services/photoFile.service';
+import { getPhotoUri } from '@/services/photos/photoFile.service';
 import { fillEveryTable } from './backupData';
 import { createSubscribedDevice } from './testDevice';
 

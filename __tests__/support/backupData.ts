@@ -1,22 +1,25 @@
-import { insertChatMessage } from '@/database/chat.repository';
-import { insertCustomTask } from '@/database/customTask.repository';
-import { insertDiagnosis } from '@/database/diagnosis.repository';
+import { insertChatMessage } from '@/database/ai/chat.repository';
+import { insertDiagnosis } from '@/database/ai/diagnosis.repository';
+import { insertCustomTask } from '@/database/customTasks/customTask.repository';
+import { listPotStates } from '@/database/plan/watering.repository';
 import { adviceDismissals } from '@/database/schema/advice';
 import { growCosts, harvestWeights } from '@/database/schema/harvest';
 import { recipes } from '@/database/schema/recipes';
-import { listPotStates } from '@/database/watering.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import { saveSampleItem } from '@/dev/samples/sampleInventory';
-import type { Diagnosis } from '@/domain/diagnosis';
+import type { Diagnosis } from '@/domain/ai/diagnosis';
 import type { AccountScope } from '@/services/accountScope';
-import { saveEntry } from '@/services/entry.service';
+import { saveEntry } from '@/services/journal/entry.service';
 import {
   discardPhotoDrafts,
   pickPhotoDrafts,
-} from '@/services/photoDraft.service';
-import { writeWithPhotoFiles } from '@/services/photoFile.service';
-import { setTaskStatus } from '@/services/task.service';
-import { logDueWatering, postponeWatering } from '@/services/watering.service';
+} from '@/services/photos/photoDraft.service';
+import { writeWithPhotoFiles } from '@/services/photos/photoFile.service';
+import { setTaskStatus } from '@/services/plan/task.service';
+import {
+  logDueWatering,
+  postponeWatering,
+} from '@/services/plan/watering.service';
 import { buildCustomTask, buildRecipe, TODAY } from './builders';
 
 const DIAGNOSIS_RESULT: Diagnosis['result'] = {

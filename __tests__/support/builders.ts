@@ -1,11 +1,11 @@
-import type { CustomTask } from '@/domain/customTask';
-import { buildDayPlan, type GrowState } from '@/domain/dayPlan';
-import type { Grow } from '@/domain/grow';
+import type { CustomTask } from '@/domain/customTasks/customTask';
+import type { Grow } from '@/domain/grows/grow';
 import { addDays } from '@/domain/localDate';
-import type { Recipe, RecipeWeek } from '@/domain/recipe';
-import type { Lamp } from '@/domain/room';
-import { buildStagePlan, getDefaultDurations } from '@/domain/stagePlan';
-import type { PotState } from '@/domain/watering';
+import { buildDayPlan, type GrowState } from '@/domain/plan/dayPlan';
+import { buildStagePlan, getDefaultDurations } from '@/domain/plan/stagePlan';
+import type { PotState } from '@/domain/plan/watering';
+import type { Recipe, RecipeWeek } from '@/domain/recipes/recipe';
+import type { Lamp } from '@/domain/room/room';
 
 /** The date of a test device: a Saturday. */
 export const TODAY = '2027-06-12';

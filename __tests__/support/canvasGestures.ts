@@ -5,8 +5,8 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { buildCanvasLayout, type Point } from '@/domain/roomCanvas';
-import type { Size } from '@/domain/roomLayout';
+import { buildCanvasLayout, type Point } from '@/domain/room/roomCanvas';
+import type { Size } from '@/domain/room/roomLayout';
 
 /** Returns the point at which the rendered, unzoomed canvas shows a position in `room`. */
 export function toCanvasPoint(

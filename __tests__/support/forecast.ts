@@ -1,5 +1,5 @@
 import { addDays } from '@/domain/localDate';
-import type { DailyForecast } from '@/domain/weather';
+import type { DailyForecast } from '@/domain/weather/weather';
 
 /** One mild, dry day from `startDate` on for each element of `overrides`. */
 export function buildForecast(

@@ -1,14 +1,14 @@
-import { findGrowState } from '@/database/growState.repository';
-import { readJournalPage } from '@/database/journal.repository';
-import { listPhotos } from '@/database/photo.repository';
+import { findGrowState } from '@/database/grows/growState.repository';
+import { readJournalPage } from '@/database/journal/journal.repository';
+import { listPhotos } from '@/database/photos/photo.repository';
 import { createSampleGrow, type SampleGrow } from '@/dev/samples/sampleGrow';
-import { toEntryTime } from '@/domain/entryBatch';
+import { toEntryTime } from '@/domain/journal/entryBatch';
 import { addDays } from '@/domain/localDate';
-import { saveEntry, type EntryValues } from '@/services/entry.service';
+import { saveEntry, type EntryValues } from '@/services/journal/entry.service';
 import {
   discardPhotoDrafts,
   pickPhotoDrafts,
-} from '@/services/photoDraft.service';
+} from '@/services/photos/photoDraft.service';
 import { buildRecipe, buildRecipeWeek, TODAY } from './builders';
 import { buildErrorResponse } from './fakeApiServer';
 import { createSubscribedDevice, type TestDevice } from './testDevice';

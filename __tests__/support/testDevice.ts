@@ -11,11 +11,14 @@ import { FakePhotoPicker } from '@/dev/fakes/fakePhotoPicker';
 import { fakeSecureStorage } from '@/dev/fakes/fakeSecureStorage';
 import { FakeSharing } from '@/dev/fakes/fakeSharing';
 import { SqlJsDatabaseStorage } from '@/dev/fakes/sqlJsDatabaseStorage';
-import type { Entitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/billing/entitlement';
 import { openAccountScope } from '@/services/accountScope';
 import type { Adapters } from '@/services/adapters/adapters';
 import type { DatabaseStorage } from '@/services/adapters/databaseStorage';
-import { createAppScope, verifySignInCode } from '@/services/session.service';
+import {
+  createAppScope,
+  verifySignInCode,
+} from '@/services/auth/session.service';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useSessionStore } from '@/stores/session.store';
 import { TODAY } from './builders';

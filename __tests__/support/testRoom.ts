@@ -1,6 +1,6 @@
-import { findGrowState } from '@/database/growState.repository';
+import { findGrowState } from '@/database/grows/growState.repository';
 import { createSampleGrow, type SampleGrow } from '@/dev/samples/sampleGrow';
-import { DEFAULT_LAMP } from '@/domain/lampForm';
+import { DEFAULT_LAMP } from '@/domain/room/lampForm';
 import { TODAY } from './builders';
 import { createSubscribedDevice } from './testDevice';
 

@@ -5,8 +5,8 @@ import { WriteGuard } from '@/components/billing/WriteGuard';
 import { RestockSheet } from '@/components/inventory/RestockSheet';
 import { Notice } from '@/components/ui';
 import type { Advice } from '@/domain/advice/rules';
-import type { DayPlan, GrowState } from '@/domain/dayPlan';
-import type { InventoryItem } from '@/domain/inventory';
+import type { InventoryItem } from '@/domain/inventory/inventory';
+import type { DayPlan, GrowState } from '@/domain/plan/dayPlan';
 import {
   useAdvice,
   useApplyAdvice,

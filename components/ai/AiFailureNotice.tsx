@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, type IconName } from '@/components/ui';
-import type { AiFailure } from '@/domain/aiFailure';
+import type { AiFailure } from '@/domain/ai/aiFailure';
 
 /** The failures that pass with time. They are amber, and all others red. */
 const WARNING_ICONS: Partial<Record<AiFailure, IconName>> = {

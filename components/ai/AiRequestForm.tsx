@@ -6,7 +6,7 @@ import {
   FormBody,
   Row,
 } from '@/components/ui';
-import { isRetryable } from '@/domain/aiFailure';
+import { isRetryable } from '@/domain/ai/aiFailure';
 import type { AiRequest } from '@/hooks/ai/useAiRequest';
 import { AiFailureNotice } from './AiFailureNotice';
 import { AiGuard } from './AiGuard';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconChip, ListCard, ListRow } from '@/components/ui';
-import type { GrowContext } from '@/domain/growContext';
+import type { GrowContext } from '@/domain/ai/growContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 import type { ApiSchemas } from '@/types/api';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import { Row, StatusChip, Touchable } from '@/components/ui';
-import type { PhotoDraft } from '@/domain/photo';
+import type { PhotoDraft } from '@/domain/photos/photo';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { FILE_FIELD_HEIGHT, FileField, type FileFieldProps } from './FileField';
 

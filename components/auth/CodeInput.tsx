@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextField } from '@/components/ui';
-import { extractSignInCode } from '@/domain/signIn';
+import { extractSignInCode } from '@/domain/auth/signIn';
 import { FONTS } from '@/theme/typography';
 
 interface CodeInputProps {

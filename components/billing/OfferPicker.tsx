@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Row, Touchable } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
-import { BILLING_PERIODS } from '@/domain/entitlement';
+import { BILLING_PERIODS } from '@/domain/billing/entitlement';
 import {
   calculateYearlySavingPct,
   type Offer,
   type SubscriptionPlan,
-} from '@/domain/offer';
+} from '@/domain/billing/offer';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ThemeColors } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppButton, AppText } from '@/components/ui';
-import { getOfferAction, type Offer } from '@/domain/offer';
+import { getOfferAction, type Offer } from '@/domain/billing/offer';
 import { useEntitlement } from '@/hooks/billing/useEntitlement';
 
 interface PurchaseButtonProps {

@@ -4,7 +4,7 @@ import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { Icon, StatusChip } from '@/components/ui';
 import { useSnackbar } from '@/contexts/SnackbarContext';
-import type { Entitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/billing/entitlement';
 import { useCheckout } from '@/hooks/billing/useCheckout';
 import {
   useCanWrite,

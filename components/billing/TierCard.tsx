@@ -14,7 +14,7 @@ import {
   calculateMonthlyPrice,
   getOfferAction,
   type Offer,
-} from '@/domain/offer';
+} from '@/domain/billing/offer';
 import { useEntitlement } from '@/hooks/billing/useEntitlement';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ThemeColors } from '@/theme/colors';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListCard, SectionHeader } from '@/components/ui';
-import type { PaidTier } from '@/domain/entitlement';
+import type { PaidTier } from '@/domain/billing/entitlement';
 import { FeatureRow, PREMIUM_FEATURES } from './FeatureRow';
 
 interface TierFeaturesProps {

@@ -9,8 +9,8 @@ import {
   SectionHeader,
 } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
+import type { Offer } from '@/domain/billing/offer';
 import { addDays } from '@/domain/localDate';
-import type { Offer } from '@/domain/offer';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import type { ThemeColors } from '@/theme/colors';

@@ -10,7 +10,7 @@ import {
   TextButton,
 } from '@/components/ui';
 import type { CalculatorInputs } from '@/domain/calculators/fields';
-import { MAX_RECIPE_PRODUCTS } from '@/domain/recipeForm';
+import { MAX_RECIPE_PRODUCTS } from '@/domain/recipes/recipeForm';
 import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
 
 const NEW_DOSE = { product: '', mlPerL: 1 };

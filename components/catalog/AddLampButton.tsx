@@ -2,8 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton, Sheet } from '@/components/ui';
-import { toLampSpecification, type CatalogLamp } from '@/domain/catalog';
-import type { Grow } from '@/domain/grow';
+import {
+  toLampSpecification,
+  type CatalogLamp,
+} from '@/domain/catalog/catalog';
+import type { Grow } from '@/domain/grows/grow';
 import { useAddCatalogLamp } from '@/hooks/catalog/useAddCatalogLamp';
 import { LampRoomList } from './LampRoomList';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
 import { AppButton, ChoiceField, FormBody, Row, Sheet } from '@/components/ui';
-import { buildCustomLampSchema, estimatePpf } from '@/domain/lampForm';
 import { MAX_NAME_LENGTH, NUMBER_RULES } from '@/domain/limits';
-import { LAMP_TECHNOLOGIES, type LampSpecification } from '@/domain/room';
+import { buildCustomLampSchema, estimatePpf } from '@/domain/room/lampForm';
+import { LAMP_TECHNOLOGIES, type LampSpecification } from '@/domain/room/room';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 
 interface CustomLampSheetProps {

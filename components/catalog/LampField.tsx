@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '@/components/ui';
-import { formatLampTitle, type LampSpecification } from '@/domain/room';
+import { formatLampTitle, type LampSpecification } from '@/domain/room/room';
 import { useFormatter } from '@/hooks/useFormatter';
 import { LampPickerSheet } from './LampPickerSheet';
 

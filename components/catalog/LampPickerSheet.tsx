@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconChip, ListCard, ListRow } from '@/components/ui';
-import { formatLampName, toLampSpecification } from '@/domain/catalog';
-import type { LampSpecification } from '@/domain/room';
+import { formatLampName, toLampSpecification } from '@/domain/catalog/catalog';
+import type { LampSpecification } from '@/domain/room/room';
 import { useFormatter } from '@/hooks/useFormatter';
-import { lampCatalog } from '@/services/catalog.service';
+import { lampCatalog } from '@/services/catalog/catalog.service';
 import { CustomLampSheet } from './CustomLampSheet';
 import { SearchSheet } from './SearchSheet';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconChip, ListCard, ListRow, Row, StatusChip } from '@/components/ui';
-import type { CatalogLamp } from '@/domain/catalog';
-import { calculateCoveragePct } from '@/domain/catalogFilters';
-import type { Grow } from '@/domain/grow';
+import type { CatalogLamp } from '@/domain/catalog/catalog';
+import { calculateCoveragePct } from '@/domain/catalog/catalogFilters';
+import type { Grow } from '@/domain/grows/grow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 

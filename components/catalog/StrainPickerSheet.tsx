@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { IconChip, ListCard, ListRow } from '@/components/ui';
-import { buildCustomStrain, toGrowStrain } from '@/domain/catalog';
-import type { GrowStrain, Photoperiod } from '@/domain/grow';
+import { buildCustomStrain, toGrowStrain } from '@/domain/catalog/catalog';
+import type { GrowStrain, Photoperiod } from '@/domain/grows/grow';
 import { useCatalogLabels } from '@/hooks/catalog/useCatalogLabels';
-import { strainCatalog } from '@/services/catalog.service';
+import { strainCatalog } from '@/services/catalog/catalog.service';
 import { SearchSheet } from './SearchSheet';
 
 interface StrainPickerSheetProps {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 import { AiFailureNotice } from '@/components/ai/AiFailureNotice';
 import { AppText, Icon, Row } from '@/components/ui';
-import type { ChatMessage } from '@/domain/chat';
+import type { ChatMessage } from '@/domain/ai/chat';
 import { useCanUseAi } from '@/hooks/ai/useAiConsent';
 import { useRetryChatMessage } from '@/hooks/ai/useChat';
 import { ChatBubble } from './ChatBubble';

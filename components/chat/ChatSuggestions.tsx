@@ -8,7 +8,7 @@ import {
   ListRow,
   ScrollBody,
 } from '@/components/ui';
-import { SUGGESTED_QUESTIONS } from '@/domain/chat';
+import { SUGGESTED_QUESTIONS } from '@/domain/ai/chat';
 import type { Stage } from '@/domain/stage';
 import { useCanUseAi } from '@/hooks/ai/useAiConsent';
 import { useSendChatMessage } from '@/hooks/ai/useChat';

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppList, AppText, Column } from '@/components/ui';
-import type { ChatMessage } from '@/domain/chat';
+import type { ChatMessage } from '@/domain/ai/chat';
 import { toLocalDate } from '@/domain/localDate';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';

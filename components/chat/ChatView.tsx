@@ -8,7 +8,7 @@ import {
   QueryView,
   ScreenHeader,
 } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useChatMessages, useClearChatThread } from '@/hooks/ai/useChat';
 import { useCanWrite } from '@/hooks/billing/useEntitlement';
 import { useGrowLabels } from '@/hooks/grows/useGrowLabels';

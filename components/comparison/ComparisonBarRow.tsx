@@ -1,6 +1,6 @@
 import { FigureValue } from '@/components/report/FigureValue';
 import { ValueBar } from '@/components/ui';
-import type { GrowReport } from '@/domain/growReport';
+import type { GrowReport } from '@/domain/harvest/growReport';
 import type { Quantity } from '@/domain/units';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getColumnColor } from './columnColor';

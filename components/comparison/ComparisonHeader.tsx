@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Icon, Row, Touchable } from '@/components/ui';
 import { useAppTheme, useStyles } from '@/contexts/AppThemeContext';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Row } from '@/components/ui';
-import type { GrowReport } from '@/domain/growReport';
+import type { GrowReport } from '@/domain/harvest/growReport';
 import { joinDetails } from '@/locales/formatter';
 
 export interface ComparisonRowProps {

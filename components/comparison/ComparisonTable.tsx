@@ -6,8 +6,8 @@ import {
   FIGURE_QUANTITIES,
   isPartlyWeighed,
   type GrowReport,
-} from '@/domain/growReport';
-import { isGrowFinished } from '@/domain/progress';
+} from '@/domain/harvest/growReport';
+import { isGrowFinished } from '@/domain/plan/progress';
 import { ACTIVE_STAGES } from '@/domain/stage';
 import { useFigureLabel } from '@/hooks/harvest/useFigureLabel';
 import { useToday } from '@/hooks/useToday';

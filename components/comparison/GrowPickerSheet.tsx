@@ -8,8 +8,8 @@ import {
   QueryView,
   Sheet,
 } from '@/components/ui';
-import type { GrowSummary } from '@/database/grow.repository';
-import { getStageAtDate, resolveStagePlan } from '@/domain/progress';
+import type { GrowSummary } from '@/database/grows/grow.repository';
+import { getStageAtDate, resolveStagePlan } from '@/domain/plan/progress';
 import { useOtherGrows } from '@/hooks/harvest/useHarvestQueries';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { AppButton } from '@/components/ui';
-import { getLastTaskDate } from '@/domain/customTask';
-import type { Grow } from '@/domain/grow';
+import { getLastTaskDate } from '@/domain/customTasks/customTask';
+import type { Grow } from '@/domain/grows/grow';
 import type { LocalDate } from '@/domain/localDate';
 import { useToday } from '@/hooks/useToday';
 

@@ -5,16 +5,19 @@ import { ControlledNumberField } from '@/components/forms/ControlledNumberField'
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
 import { EditorForm } from '@/components/forms/EditorForm';
 import { Card, ChoiceField, DateField } from '@/components/ui';
-import { getLastTaskDate, type CustomTask } from '@/domain/customTask';
+import {
+  getLastTaskDate,
+  type CustomTask,
+} from '@/domain/customTasks/customTask';
 import {
   buildCustomTaskFormSchema,
   TASK_INTERVAL_RULE,
   toCustomTaskFormInput,
   type CustomTaskFormInput,
   type CustomTaskFormValues,
-} from '@/domain/customTaskForm';
-import type { GrowState } from '@/domain/dayPlan';
+} from '@/domain/customTasks/customTaskForm';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/domain/limits';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useSaveCustomTask } from '@/hooks/customTasks/useCustomTaskMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useToday } from '@/hooks/useToday';

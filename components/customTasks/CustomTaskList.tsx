@@ -10,8 +10,11 @@ import {
   SectionHeader,
   TextButton,
 } from '@/components/ui';
-import { listPendingTasks, type CustomTask } from '@/domain/customTask';
-import type { GrowState } from '@/domain/dayPlan';
+import {
+  listPendingTasks,
+  type CustomTask,
+} from '@/domain/customTasks/customTask';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useCustomTaskLabels } from '@/hooks/customTasks/useCustomTaskLabels';
 import { joinDetails } from '@/locales/formatter';
 import { CustomTaskSheet } from './CustomTaskSheet';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { TASK_APPEARANCE } from '@/components/today/taskAppearance';
 import { TaskRow } from '@/components/today/TaskRow';
-import type { CustomTaskOccurrence } from '@/domain/customTask';
-import type { GrowState } from '@/domain/dayPlan';
+import type { CustomTaskOccurrence } from '@/domain/customTasks/customTask';
 import type { LocalDate } from '@/domain/localDate';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useCustomTaskLabels } from '@/hooks/customTasks/useCustomTaskLabels';
 import { useSetCustomTaskDone } from '@/hooks/customTasks/useCustomTaskMutations';
 import { useToday } from '@/hooks/useToday';

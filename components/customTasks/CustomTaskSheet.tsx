@@ -18,9 +18,9 @@ import {
   getLastTaskDate,
   getNextDueDate,
   type CustomTask,
-} from '@/domain/customTask';
-import type { GrowState } from '@/domain/dayPlan';
+} from '@/domain/customTasks/customTask';
 import { addDays, getLaterDate } from '@/domain/localDate';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useCustomTaskLabels } from '@/hooks/customTasks/useCustomTaskLabels';
 import {
   useDeleteCustomTask,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet, PickerField } from '@/components/ui';
-import { listCurrentPots, type Pot } from '@/domain/room';
+import { listCurrentPots, type Pot } from '@/domain/room/room';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 

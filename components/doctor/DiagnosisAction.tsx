@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { AppButton } from '@/components/ui';
-import type { DiagnosisDetails } from '@/database/diagnosis.repository';
+import type { DiagnosisDetails } from '@/database/ai/diagnosis.repository';
 import { useSaveDiagnosisToJournal } from '@/hooks/ai/useDiagnoses';
 import { useDiagnosisLabels } from '@/hooks/ai/useDiagnosisLabels';
 

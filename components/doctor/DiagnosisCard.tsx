@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, Column, Icon, Row } from '@/components/ui';
-import type { DiagnosisDetails } from '@/database/diagnosis.repository';
+import type { DiagnosisDetails } from '@/database/ai/diagnosis.repository';
 import { useDiagnosisLabels } from '@/hooks/ai/useDiagnosisLabels';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';

@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { AiRequestForm } from '@/components/ai/AiRequestForm';
 import { SinglePhotoField } from '@/components/ai/SinglePhotoField';
 import { Card, ChoiceField } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
-import { diagnosisFormSchema } from '@/domain/diagnosisForm';
-import { listCurrentPots } from '@/domain/room';
+import { diagnosisFormSchema } from '@/domain/ai/diagnosisForm';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import { listCurrentPots } from '@/domain/room/room';
 import { REGIONS } from '@/domain/settings';
 import { useAiRequest } from '@/hooks/ai/useAiRequest';
 import { useTemporaryFile } from '@/hooks/ai/useTemporaryFile';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
-import { requestDiagnosis } from '@/services/diagnosis.service';
+import { requestDiagnosis } from '@/services/ai/diagnosis.service';
 import { useSettingsStore } from '@/stores/settings.store';
 
 interface DiagnosisFormProps {

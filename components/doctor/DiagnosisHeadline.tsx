@@ -9,7 +9,7 @@ import {
   Touchable,
   ValueBar,
 } from '@/components/ui';
-import type { DiagnosisDetails } from '@/database/diagnosis.repository';
+import type { DiagnosisDetails } from '@/database/ai/diagnosis.repository';
 import { useDiagnosisLabels } from '@/hooks/ai/useDiagnosisLabels';
 import { RADIUS } from '@/theme/metrics';
 import { DiagnosisPhoto } from './DiagnosisPhoto';

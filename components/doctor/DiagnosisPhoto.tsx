@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { useStyles } from '@/contexts/AppThemeContext';
-import type { Diagnosis } from '@/domain/diagnosis';
+import type { Diagnosis } from '@/domain/ai/diagnosis';
 import { usePhotoDisplayUri } from '@/hooks/photos/usePhotoQueries';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';

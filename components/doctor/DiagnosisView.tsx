@@ -12,7 +12,7 @@ import {
   ScrollBody,
   SectionHeader,
 } from '@/components/ui';
-import type { DiagnosisDetails } from '@/database/diagnosis.repository';
+import type { DiagnosisDetails } from '@/database/ai/diagnosis.repository';
 import { useDeleteDiagnosis } from '@/hooks/ai/useDiagnoses';
 import { useDiagnosisLabels } from '@/hooks/ai/useDiagnosisLabels';
 import { joinDetails } from '@/locales/formatter';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Column, Notice } from '@/components/ui';
-import type { DiagnosisDetails } from '@/database/diagnosis.repository';
-import { groupStageWarnings, type Problem } from '@/domain/diagnosis';
+import type { DiagnosisDetails } from '@/database/ai/diagnosis.repository';
+import { groupStageWarnings, type Problem } from '@/domain/ai/diagnosis';
 import { useDiagnosisLabels } from '@/hooks/ai/useDiagnosisLabels';
 import { joinDetails } from '@/locales/formatter';
 import { TreatmentRow } from './TreatmentRow';

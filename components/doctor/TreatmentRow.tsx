@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Row, StatusChip } from '@/components/ui';
-import type { Treatment } from '@/domain/diagnosis';
+import type { Treatment } from '@/domain/ai/diagnosis';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 

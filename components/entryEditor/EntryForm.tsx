@@ -8,26 +8,26 @@ import { WriteGuard } from '@/components/billing/WriteGuard';
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
 import { AppButton, Card, FormBody, Row, ScreenHeader } from '@/components/ui';
 import { useAppScope } from '@/contexts/ScopeContext';
-import { getClimateTargets } from '@/domain/dayPlan';
-import type { EntryType } from '@/domain/entry';
-import { isWateringType, type EntryTime } from '@/domain/entryBatch';
+import type { EntryType } from '@/domain/journal/entry';
+import { isWateringType, type EntryTime } from '@/domain/journal/entryBatch';
 import {
   buildEntryFormInput,
   buildEntryFormSchema,
   buildVolumeGroups,
   type EntryFormContext,
   type EntryFormInput,
-} from '@/domain/entryForm';
+} from '@/domain/journal/entryForm';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
-import { getStageAtDate, resolveStagePlan } from '@/domain/progress';
-import { isPotPresent } from '@/domain/room';
+import { getClimateTargets } from '@/domain/plan/dayPlan';
+import { getStageAtDate, resolveStagePlan } from '@/domain/plan/progress';
+import { isPotPresent } from '@/domain/room/room';
 import {
   useDeleteEntry,
   useSaveEntry,
 } from '@/hooks/journal/useEntryMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
-import { discardPhotoDrafts } from '@/services/photoDraft.service';
+import { discardPhotoDrafts } from '@/services/photos/photoDraft.service';
 import { EntryTimeButton } from './EntryTimeButton';
 import { EntryTypeGrid } from './EntryTypeGrid';
 import { PhotoField } from './PhotoField';

@@ -9,8 +9,8 @@ import {
   TimePicker,
 } from '@/components/ui';
 import { useAppScope } from '@/contexts/ScopeContext';
-import { toEntryTime, type EntryTime } from '@/domain/entryBatch';
-import { buildEntryTime } from '@/domain/entryForm';
+import { toEntryTime, type EntryTime } from '@/domain/journal/entryBatch';
+import { buildEntryTime } from '@/domain/journal/entryForm';
 import { useDayLabels } from '@/hooks/journal/useDayLabels';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ENTRY_APPEARANCE } from '@/components/journal/entryAppearance';
 import { AppText, Icon, Row, Touchable } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
-import { ENTRY_TYPES, type EntryType } from '@/domain/entry';
+import { ENTRY_TYPES, type EntryType } from '@/domain/journal/entry';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 

@@ -16,9 +16,9 @@ import {
 import { useStyles } from '@/contexts/AppThemeContext';
 import { useAppScope } from '@/contexts/ScopeContext';
 import { MAX_PHOTOS_PER_ENTRY } from '@/domain/limits';
-import type { Photo, PhotoDraft } from '@/domain/photo';
+import type { Photo, PhotoDraft } from '@/domain/photos/photo';
 import { useEntryFormControl } from '@/hooks/journal/useEntryFormControl';
-import { discardPhotoDrafts } from '@/services/photoDraft.service';
+import { discardPhotoDrafts } from '@/services/photos/photoDraft.service';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Pill } from '@/components/ui';
 import { toggleItem } from '@/domain/collections';
-import type { Pot } from '@/domain/room';
+import type { Pot } from '@/domain/room/room';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface PotSelectorProps {

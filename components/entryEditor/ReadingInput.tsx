@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
-import { READING_RULES, type ReadingField } from '@/domain/entryForm';
+import { READING_RULES, type ReadingField } from '@/domain/journal/entryForm';
 import { parseNumberInput } from '@/domain/numberInput';
 import { getRangeStatus, type Range } from '@/domain/range';
 import { useEntryFormControl } from '@/hooks/journal/useEntryFormControl';

@@ -9,9 +9,12 @@ import {
   Row,
   StatusChip,
 } from '@/components/ui';
-import type { EntryType } from '@/domain/entry';
-import { buildPlanSnapshot, getInflowTarget } from '@/domain/entryBatch';
-import type { EntryFormContext } from '@/domain/entryForm';
+import type { EntryType } from '@/domain/journal/entry';
+import {
+  buildPlanSnapshot,
+  getInflowTarget,
+} from '@/domain/journal/entryBatch';
+import type { EntryFormContext } from '@/domain/journal/entryForm';
 import { NUMBER_RULES } from '@/domain/limits';
 import type { LocalDate } from '@/domain/localDate';
 import { useEntryFormControl } from '@/hooks/journal/useEntryFormControl';

@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import { NumberField, type NumberFieldProps } from '@/components/ui';
-import { DOSE_RULE } from '@/domain/recipeForm';
+import { DOSE_RULE } from '@/domain/recipes/recipeForm';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 
 /** Fits "15.14 ml/L" or "15.14 ml/US gal" at the default text size. */

@@ -16,14 +16,14 @@ import {
 import { toggleItem } from '@/domain/collections';
 import { NUMBER_RULES } from '@/domain/limits';
 import { MEDIUMS } from '@/domain/medium';
+import { DEFAULT_WATERING_INTERVALS } from '@/domain/plan/watering';
 import {
   formatRecipeName,
   isRecipeForMedium,
   listRecipeProducts,
   type Recipe,
-} from '@/domain/recipe';
+} from '@/domain/recipes/recipe';
 import { GROWING_STAGES } from '@/domain/stage';
-import { DEFAULT_WATERING_INTERVALS } from '@/domain/watering';
 import {
   useGrowFormControl,
   useGrowFormField,

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui';
 import {
   applyFloweringProposal,
   proposeFloweringDate,
-} from '@/domain/dayLength';
+} from '@/domain/weather/dayLength';
 import { useGrowFormField } from '@/hooks/grows/useGrowFormField';
 import { useGrowFormSite } from '@/hooks/grows/useGrowFormSite';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EditorForm } from '@/components/forms/EditorForm';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import {
   buildGrowFormSchema,
   buildNewGrowInput,
   IMPERIAL_LAYOUT_INPUT,
   toGrowFormInput,
   type GrowFormInput,
-} from '@/domain/growForm';
+} from '@/domain/grows/growForm';
 import { useSaveGrow } from '@/hooks/grows/useGrowMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useToday } from '@/hooks/useToday';

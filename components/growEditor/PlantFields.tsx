@@ -4,10 +4,10 @@ import { StrainPickerSheet } from '@/components/catalog/StrainPickerSheet';
 import { ControlledTextField } from '@/components/forms/ControlledTextField';
 import { Card, ChoiceField, PickerField } from '@/components/ui';
 import { CityField } from '@/components/weather/CityField';
-import { rescheduleForSite, type GrowSite } from '@/domain/dayLength';
-import { GROW_SETTINGS, PHOTOPERIODS } from '@/domain/grow';
-import { rescheduleForGenetics, type Genetics } from '@/domain/growForm';
+import { GROW_SETTINGS, PHOTOPERIODS } from '@/domain/grows/grow';
+import { rescheduleForGenetics, type Genetics } from '@/domain/grows/growForm';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
+import { rescheduleForSite, type GrowSite } from '@/domain/weather/dayLength';
 import {
   useGrowFormControl,
   useGrowFormField,

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StageDateList } from '@/components/plan/StageDateList';
 import { Card, ChoiceField, DateField, SectionHeader } from '@/components/ui';
-import { applyFloweringProposal } from '@/domain/dayLength';
-import { getGeneticsDurations } from '@/domain/growForm';
+import { getGeneticsDurations } from '@/domain/grows/growForm';
 import type { LocalDate } from '@/domain/localDate';
-import { getStageAtDate } from '@/domain/progress';
-import { ACTIVE_STAGES, type ActiveStage, type Stage } from '@/domain/stage';
+import { getStageAtDate } from '@/domain/plan/progress';
 import {
   buildMidGrowSchedule,
   confirmPastStages,
   moveStageStart,
-} from '@/domain/stagePlan';
+} from '@/domain/plan/stagePlan';
+import { ACTIVE_STAGES, type ActiveStage, type Stage } from '@/domain/stage';
+import { applyFloweringProposal } from '@/domain/weather/dayLength';
 import { useGrowFormField } from '@/hooks/grows/useGrowFormField';
 import { useGrowFormSite } from '@/hooks/grows/useGrowFormSite';
 import { useToday } from '@/hooks/useToday';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, IconChip, ListCard, ListRow } from '@/components/ui';
-import type { SourceLayout } from '@/domain/growForm';
+import type { SourceLayout } from '@/domain/grows/growForm';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface SourceLayoutSummaryProps {

@@ -13,8 +13,8 @@ import {
   countOpenTasks,
   hasAnsweredTask,
   type GrowState,
-} from '@/domain/dayPlan';
-import { isPotPresent } from '@/domain/room';
+} from '@/domain/plan/dayPlan';
+import { isPotPresent } from '@/domain/room/room';
 import { useGrowLabels } from '@/hooks/grows/useGrowLabels';
 import { useDayPlan } from '@/hooks/today/useDayPlan';
 import { joinDetails } from '@/locales/formatter';

@@ -1,6 +1,6 @@
 import { ChatButton } from '@/components/chat/ChatButton';
 import { ScreenHeader } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useGrowLabels } from '@/hooks/grows/useGrowLabels';
 import { useDayPlan } from '@/hooks/today/useDayPlan';
 import { joinDetails } from '@/locales/formatter';

@@ -9,8 +9,8 @@ import {
   ListRow,
   Sheet,
 } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
-import { isGrowFinished } from '@/domain/progress';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import { isGrowFinished } from '@/domain/plan/progress';
 import {
   useDeleteGrow,
   useSetGrowFinished,

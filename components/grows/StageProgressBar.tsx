@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui';
 import { useAppTheme } from '@/contexts/AppThemeContext';
 import { countDaysBetween, type LocalDate } from '@/domain/localDate';
+import { countStageDays, type StagePlan } from '@/domain/plan/stagePlan';
 import { clampToRange } from '@/domain/range';
 import { ACTIVE_STAGES } from '@/domain/stage';
-import { countStageDays, type StagePlan } from '@/domain/stagePlan';
 import type { ColorRole } from '@/theme/colors';
 
 interface StageProgressBarProps {

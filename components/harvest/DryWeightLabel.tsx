@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui';
-import { sumWeightsG } from '@/domain/harvest';
+import { sumWeightsG } from '@/domain/harvest/harvest';
 import { useHarvestWeights } from '@/hooks/harvest/useHarvestQueries';
 import { useFormatter } from '@/hooks/useFormatter';
 

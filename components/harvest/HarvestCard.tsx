@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { IconChip, ListCard, ListRow } from '@/components/ui';
-import { sumWeightsG, WEIGHT_FIELDS } from '@/domain/harvest';
+import { sumWeightsG, WEIGHT_FIELDS } from '@/domain/harvest/harvest';
 import { useHarvestWeights } from '@/hooks/harvest/useHarvestQueries';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';

@@ -3,14 +3,14 @@ import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
 import { AppText, Card, Column, IconChip, Row } from '@/components/ui';
-import type { WeightField } from '@/domain/harvest';
+import type { WeightField } from '@/domain/harvest/harvest';
 import {
   DRY_ABOVE_WET_ERROR,
   POT_WEIGHT_RULE,
   type WeightFormInput,
   type WeightFormValues,
-} from '@/domain/harvestForms';
-import type { Pot } from '@/domain/room';
+} from '@/domain/harvest/harvestForms';
+import type { Pot } from '@/domain/room/room';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 

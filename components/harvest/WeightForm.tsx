@@ -10,9 +10,9 @@ import {
   WEIGHT_FIELDS,
   type HarvestWeight,
   type WeightField,
-} from '@/domain/harvest';
-import { buildWeightFormSchema } from '@/domain/harvestForms';
-import type { Pot } from '@/domain/room';
+} from '@/domain/harvest/harvest';
+import { buildWeightFormSchema } from '@/domain/harvest/harvestForms';
+import type { Pot } from '@/domain/room/room';
 import { useSaveHarvestWeights } from '@/hooks/harvest/useHarvestMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';

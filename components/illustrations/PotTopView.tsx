@@ -1,5 +1,5 @@
 import { Rect } from 'react-native-svg';
-import type { PotShape } from '@/domain/room';
+import type { PotShape } from '@/domain/room/room';
 import type { Stage } from '@/domain/stage';
 import {
   Flower,

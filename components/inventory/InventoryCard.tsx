@@ -21,8 +21,8 @@ import {
   STOCK_DIMENSIONS,
   type InventoryItem,
   type StockDimension,
-} from '@/domain/inventory';
-import { getAdjustmentStep } from '@/domain/inventoryForm';
+} from '@/domain/inventory/inventory';
+import { getAdjustmentStep } from '@/domain/inventory/inventoryForm';
 import { useAdjustStock } from '@/hooks/inventory/useInventory';
 import { useStockFormatter } from '@/hooks/inventory/useStockFormatter';
 import { useFormatter } from '@/hooks/useFormatter';

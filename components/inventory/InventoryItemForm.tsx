@@ -19,13 +19,13 @@ import {
   STOCK_UNITS,
   type InventoryItem,
   type RecipeProduct,
-} from '@/domain/inventory';
+} from '@/domain/inventory/inventory';
 import {
   buildInventoryFormSchema,
   buildStockRule,
   type InventoryFormInput,
   type InventoryFormValues,
-} from '@/domain/inventoryForm';
+} from '@/domain/inventory/inventoryForm';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import {
   useDeleteInventoryItem,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppList, ListGap } from '@/components/ui';
-import type { InventoryItem } from '@/domain/inventory';
+import type { InventoryItem } from '@/domain/inventory/inventory';
 import { useRestockItem } from '@/hooks/inventory/useInventory';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { InventoryCard } from './InventoryCard';

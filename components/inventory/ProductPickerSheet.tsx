@@ -2,11 +2,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchSheet } from '@/components/catalog/SearchSheet';
 import { ListCard, ListRow } from '@/components/ui';
-import { listBrandedProducts, type RecipeProduct } from '@/domain/inventory';
+import {
+  listBrandedProducts,
+  type RecipeProduct,
+} from '@/domain/inventory/inventory';
 import { buildSearchIndex, searchItems } from '@/domain/search';
 import { useActiveGrows } from '@/hooks/grows/useGrowQueries';
 import { useCustomRecipes } from '@/hooks/recipes/useRecipeQueries';
-import { programCatalog } from '@/services/catalog.service';
+import { programCatalog } from '@/services/catalog/catalog.service';
 
 interface ProductPickerSheetProps {
   selectedProduct: RecipeProduct | null;

@@ -3,8 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
 import { AppButton, Sheet } from '@/components/ui';
-import type { InventoryItem } from '@/domain/inventory';
-import { buildRestockRule, buildRestockSchema } from '@/domain/inventoryForm';
+import type { InventoryItem } from '@/domain/inventory/inventory';
+import {
+  buildRestockRule,
+  buildRestockSchema,
+} from '@/domain/inventory/inventoryForm';
 import { useStockFormatter } from '@/hooks/inventory/useStockFormatter';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 

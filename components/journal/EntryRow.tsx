@@ -11,8 +11,11 @@ import {
   Touchable,
 } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
-import { listReadingAlerts, type EntryBatch } from '@/domain/entryBatch';
-import type { Pot } from '@/domain/room';
+import {
+  listReadingAlerts,
+  type EntryBatch,
+} from '@/domain/journal/entryBatch';
+import type { Pot } from '@/domain/room/room';
 import { useEntrySummary } from '@/hooks/journal/useEntrySummary';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ThemeColors } from '@/theme/colors';

@@ -9,9 +9,9 @@ import {
   QueryView,
   Row,
 } from '@/components/ui';
-import type { JournalFilter } from '@/database/journal.repository';
-import type { GrowState } from '@/domain/dayPlan';
-import { ENTRY_TYPES } from '@/domain/entry';
+import type { JournalFilter } from '@/database/journal/journal.repository';
+import { ENTRY_TYPES } from '@/domain/journal/entry';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useJournal } from '@/hooks/journal/useJournalQueries';
 import { SPACING } from '@/theme/metrics';
 import { EmptyJournalView } from './EmptyJournalView';

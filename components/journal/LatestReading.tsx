@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Icon, Row, type IconName } from '@/components/ui';
-import { getRangeStatus, type Range, type RangeStatus } from '@/domain/range';
 import {
   getMetricValue,
   METRIC_QUANTITIES,
   type Reading,
-} from '@/domain/trend';
+} from '@/domain/journal/trend';
+import { getRangeStatus, type Range, type RangeStatus } from '@/domain/range';
 import { useFormatter } from '@/hooks/useFormatter';
 
 const STATUS_ICONS: Record<RangeStatus, IconName> = {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { Fab } from '@/components/ui';
-import type { EntryType } from '@/domain/entry';
+import type { EntryType } from '@/domain/journal/entry';
 
 interface LogFabProps {
   growId: string;

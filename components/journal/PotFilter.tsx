@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FilterPill } from '@/components/ui';
-import type { Pot } from '@/domain/room';
+import type { Pot } from '@/domain/room/room';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface PotFilterProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppList, AppText, QueryView } from '@/components/ui';
-import type { JournalFilter } from '@/database/journal.repository';
+import type { JournalFilter } from '@/database/journal/journal.repository';
 import { useGrowState } from '@/hooks/grows/useGrowQueries';
 import { useDayLabels } from '@/hooks/journal/useDayLabels';
 import { useJournal } from '@/hooks/journal/useJournalQueries';

@@ -10,7 +10,7 @@ import {
   QueryView,
   Row,
 } from '@/components/ui';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import {
   buildTrendPoints,
   downsamplePoints,
@@ -18,7 +18,7 @@ import {
   type Trend,
   type TrendMetric,
   type TrendPoint,
-} from '@/domain/trend';
+} from '@/domain/journal/trend';
 import { useDayLabels } from '@/hooks/journal/useDayLabels';
 import { useTrend } from '@/hooks/journal/useJournalQueries';
 import { useFormatter } from '@/hooks/useFormatter';

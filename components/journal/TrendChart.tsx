@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
 import { useAppTheme } from '@/contexts/AppThemeContext';
-import type { TrendPoint } from '@/domain/trend';
+import type { TrendPoint } from '@/domain/journal/trend';
 import { getUnit, toDisplayValue, type Quantity } from '@/domain/units';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';

@@ -1,5 +1,5 @@
 import type { IconChipProps } from '@/components/ui';
-import type { EntryType } from '@/domain/entry';
+import type { EntryType } from '@/domain/journal/entry';
 
 export const ENTRY_APPEARANCE: Record<EntryType, IconChipProps> = {
   watering: { icon: 'water-outline', tone: 'blue' },

@@ -11,8 +11,8 @@ import {
   Row,
 } from '@/components/ui';
 import { toggleItem } from '@/domain/collections';
-import type { Grow } from '@/domain/grow';
-import type { Photo } from '@/domain/photo';
+import type { Grow } from '@/domain/grows/grow';
+import type { Photo } from '@/domain/photos/photo';
 import { usePhotos } from '@/hooks/photos/usePhotoQueries';
 import { PhotoGrid } from './PhotoGrid';
 

@@ -2,10 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppList, AppText, Column, Row } from '@/components/ui';
-import { buildGalleryRows, GALLERY_COLUMN_COUNT } from '@/domain/gallery';
-import type { Grow } from '@/domain/grow';
-import type { Photo } from '@/domain/photo';
-import { resolveStagePlan } from '@/domain/progress';
+import type { Grow } from '@/domain/grows/grow';
+import {
+  buildGalleryRows,
+  GALLERY_COLUMN_COUNT,
+} from '@/domain/photos/gallery';
+import type { Photo } from '@/domain/photos/photo';
+import { resolveStagePlan } from '@/domain/plan/progress';
 import { useDayLabels } from '@/hooks/journal/useDayLabels';
 import { useToday } from '@/hooks/useToday';
 import { joinDetails } from '@/locales/formatter';

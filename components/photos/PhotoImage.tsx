@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, LoadingView, TextButton } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/photos/photo';
 import {
   usePhotoDisplayUri,
   usePhotoRecovery,

@@ -4,7 +4,7 @@ import { SettingsChoiceRow } from '@/components/settings/SettingsChoiceRow';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { TextButton } from '@/components/ui';
-import { countByStatus } from '@/domain/cloudPhoto';
+import { countByStatus } from '@/domain/photos/cloudPhoto';
 import type { PhotoMode } from '@/domain/settings';
 import { useCloudPhotoActions } from '@/hooks/photos/useCloudPhotoActions';
 import { useCloudPhotoQueue } from '@/hooks/photos/useCloudPhotos';

@@ -11,11 +11,11 @@ import {
   Sheet,
 } from '@/components/ui';
 import { useAppScope } from '@/contexts/ScopeContext';
-import type { PhotoDraft } from '@/domain/photo';
+import type { PhotoDraft } from '@/domain/photos/photo';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { PhotoSource } from '@/services/adapters/photoPicker';
 import { hasErrorCode } from '@/services/errors';
-import { pickPhotoDrafts } from '@/services/photoDraft.service';
+import { pickPhotoDrafts } from '@/services/photos/photoDraft.service';
 
 interface PhotoSourceSheetProps {
   maxCount: number;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Touchable } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/photos/photo';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ThemeColors } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PotFilter } from '@/components/journal/PotFilter';
 import { Row } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useNewestPhoto } from '@/hooks/photos/usePhotoQueries';
 import { SPACING } from '@/theme/metrics';
 import { Gallery } from './Gallery';

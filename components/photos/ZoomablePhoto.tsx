@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/photos/photo';
 import { useFormatter } from '@/hooks/useFormatter';
 import { PhotoImage } from './PhotoImage';
 

@@ -8,8 +8,8 @@ import {
   type IconChipProps,
 } from '@/components/ui';
 import { useAppTheme } from '@/contexts/AppThemeContext';
-import type { CalendarMark } from '@/domain/calendar';
 import type { LocalDate } from '@/domain/localDate';
+import type { CalendarMark } from '@/domain/plan/calendar';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 import type { Tone } from '@/theme/colors';

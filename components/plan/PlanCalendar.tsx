@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, Icon, Row, StatusChip } from '@/components/ui';
-import { CALENDAR_MARKS, listMonthWeeks } from '@/domain/calendar';
-import type { GrowState } from '@/domain/dayPlan';
 import {
   getEarlierDate,
   getLaterDate,
   getMonthStart,
   type LocalDate,
 } from '@/domain/localDate';
-import { getStageAtDate, resolveStagePlan } from '@/domain/progress';
+import { CALENDAR_MARKS, listMonthWeeks } from '@/domain/plan/calendar';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import { getStageAtDate, resolveStagePlan } from '@/domain/plan/progress';
 import { useCalendarMarks } from '@/hooks/plan/useCalendarMarks';
 import { useToday } from '@/hooks/useToday';
 import { SPACING } from '@/theme/metrics';

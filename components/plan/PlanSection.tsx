@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { CustomTaskList } from '@/components/customTasks/CustomTaskList';
 import { ScrollBody, SectionHeader } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { NEXT_STAGE } from '@/domain/stage';
 import { useMoveStage } from '@/hooks/grows/useGrowMutations';
 import { useDayPlan } from '@/hooks/today/useDayPlan';

@@ -11,13 +11,13 @@ import {
   type IconName,
 } from '@/components/ui';
 import type { LocalDate } from '@/domain/localDate';
-import { getStageAtDate, resolveStagePlan } from '@/domain/progress';
-import { STAGES, type Stage } from '@/domain/stage';
+import { getStageAtDate, resolveStagePlan } from '@/domain/plan/progress';
 import {
   countStageDays,
   getEarliestStartDate,
   type StageSchedule,
-} from '@/domain/stagePlan';
+} from '@/domain/plan/stagePlan';
+import { STAGES, type Stage } from '@/domain/stage';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { joinDetails } from '@/locales/formatter';

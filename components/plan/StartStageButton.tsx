@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/ui';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import type { Stage } from '@/domain/stage';
 import { useStartStage } from '@/hooks/plan/useStartStage';
 import { useToday } from '@/hooks/useToday';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { AppButton } from '@/components/ui';
-import type { Pot } from '@/domain/room';
+import type { Pot } from '@/domain/room/room';
 
 const BUTTONS = {
   watering: { icon: 'water-outline', variant: 'primary', fill: false },

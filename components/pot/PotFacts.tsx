@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LightReading } from '@/components/room/LightReading';
 import { IconChip, ListCard, ListRow, QuantityText } from '@/components/ui';
-import type { DayPlan } from '@/domain/dayPlan';
-import type { Grow } from '@/domain/grow';
-import { estimatePotLight } from '@/domain/potLight';
-import type { Lamp } from '@/domain/room';
-import { findNextWatering, type PotState } from '@/domain/watering';
+import type { Grow } from '@/domain/grows/grow';
+import type { DayPlan } from '@/domain/plan/dayPlan';
+import { findNextWatering, type PotState } from '@/domain/plan/watering';
+import { estimatePotLight } from '@/domain/room/potLight';
+import type { Lamp } from '@/domain/room/room';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface PotFactsProps {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StageIllustration } from '@/components/illustrations/StageIllustration';
 import { AppText, Column, HeroCard, Row } from '@/components/ui';
-import type { DayPlan } from '@/domain/dayPlan';
-import type { Grow } from '@/domain/grow';
-import type { Pot } from '@/domain/room';
+import type { Grow } from '@/domain/grows/grow';
+import type { DayPlan } from '@/domain/plan/dayPlan';
+import type { Pot } from '@/domain/room/room';
 import { useGrowLabels } from '@/hooks/grows/useGrowLabels';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';

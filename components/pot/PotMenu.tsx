@@ -9,7 +9,7 @@ import {
   ListRow,
   Sheet,
 } from '@/components/ui';
-import type { Pot } from '@/domain/room';
+import type { Pot } from '@/domain/room/room';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface PotMenuProps {

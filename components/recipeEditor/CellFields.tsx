@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { DoseRateField } from '@/components/forms/DoseRateField';
 import { AppText, Column, Notice, NumberField, Row } from '@/components/ui';
 import { NUMBER_RULES } from '@/domain/limits';
-import { EMPTY_CELL, type CellInput } from '@/domain/recipeForm';
+import { EMPTY_CELL, type CellInput } from '@/domain/recipes/recipeForm';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface CellProps {

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
-import { listConvertedUnits, type RecipeDraft } from '@/domain/recipeDraft';
+import {
+  listConvertedUnits,
+  type RecipeDraft,
+} from '@/domain/recipes/recipeDraft';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface ImportNoticeProps {

@@ -13,7 +13,7 @@ import {
   EMPTY_CELL,
   MAX_RECIPE_PRODUCTS,
   type CellInput,
-} from '@/domain/recipeForm';
+} from '@/domain/recipes/recipeForm';
 import { useRecipeForm } from '@/hooks/recipes/useRecipeForm';
 
 /** A longer list starts collapsed, which keeps the weeks within reach. */

@@ -5,12 +5,15 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { AppButton, FormBody } from '@/components/ui';
-import type { Recipe } from '@/domain/recipe';
-import { toRecipeFormInput, type RecipeDraft } from '@/domain/recipeDraft';
+import type { Recipe } from '@/domain/recipes/recipe';
+import {
+  toRecipeFormInput,
+  type RecipeDraft,
+} from '@/domain/recipes/recipeDraft';
 import {
   buildNewRecipeInput,
   buildRecipeFormSchema,
-} from '@/domain/recipeForm';
+} from '@/domain/recipes/recipeForm';
 import { useSaveRecipe } from '@/hooks/recipes/useRecipeMutations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';

@@ -1,7 +1,7 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Column } from '@/components/ui';
-import { countFlaggedCells } from '@/domain/recipeForm';
+import { countFlaggedCells } from '@/domain/recipes/recipeForm';
 import { useRecipeForm } from '@/hooks/recipes/useRecipeForm';
 import { joinDetails } from '@/locales/formatter';
 

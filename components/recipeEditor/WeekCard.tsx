@@ -8,7 +8,7 @@ import {
   TextButton,
 } from '@/components/ui';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
-import { countFlaggedCells, type WeekInput } from '@/domain/recipeForm';
+import { countFlaggedCells, type WeekInput } from '@/domain/recipes/recipeForm';
 import { useRecipeForm } from '@/hooks/recipes/useRecipeForm';
 import { DoseField, TargetRangeFields } from './CellFields';
 

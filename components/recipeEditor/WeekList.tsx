@@ -2,7 +2,10 @@ import { Fragment, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppButton, AppText, Column, SectionHeader } from '@/components/ui';
-import { buildEmptyWeek, MAX_WEEKS_PER_STAGE } from '@/domain/recipeForm';
+import {
+  buildEmptyWeek,
+  MAX_WEEKS_PER_STAGE,
+} from '@/domain/recipes/recipeForm';
 import {
   GROWING_STAGES,
   listStagesAfter,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FileField } from '@/components/ai/FileField';
 import { useAppScope } from '@/contexts/ScopeContext';
 import type { PickedDocument } from '@/services/adapters/documentPicker';
-import { PDF_MIME_TYPE } from '@/services/recipeImport.service';
+import { PDF_MIME_TYPE } from '@/services/ai/recipeImport.service';
 
 interface PdfFieldProps {
   value: PickedDocument | null;

@@ -14,11 +14,11 @@ import {
   CHART_SOURCE_KINDS,
   MAX_CHART_TEXT_LENGTH,
   recipeImportFormSchema,
-} from '@/domain/recipeImportForm';
+} from '@/domain/ai/recipeImportForm';
 import { useAiRequest } from '@/hooks/ai/useAiRequest';
 import { useTemporaryFile } from '@/hooks/ai/useTemporaryFile';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { importRecipe } from '@/services/recipeImport.service';
+import { importRecipe } from '@/services/ai/recipeImport.service';
 import { PdfField } from './PdfField';
 
 export function RecipeImportForm() {

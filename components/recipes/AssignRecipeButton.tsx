@@ -10,12 +10,12 @@ import {
   Sheet,
 } from '@/components/ui';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import {
   formatRecipeName,
   isRecipeForMedium,
   type Recipe,
-} from '@/domain/recipe';
+} from '@/domain/recipes/recipe';
 import { useActiveGrows } from '@/hooks/grows/useGrowQueries';
 import { useAssignRecipe } from '@/hooks/recipes/useRecipeMutations';
 import { joinDetails } from '@/locales/formatter';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppButton, AppIconButton } from '@/components/ui';
-import type { Recipe } from '@/domain/recipe';
-import { toRecipeDraft } from '@/domain/recipeDraft';
+import type { Recipe } from '@/domain/recipes/recipe';
+import { toRecipeDraft } from '@/domain/recipes/recipeDraft';
 import { useDeleteRecipe } from '@/hooks/recipes/useRecipeMutations';
 import { useDeletionPrompt } from '@/hooks/useDeletionPrompt';
 

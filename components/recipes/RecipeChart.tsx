@@ -6,8 +6,8 @@ import {
   View,
 } from 'react-native';
 import { AppText, Column } from '@/components/ui';
-import type { Recipe } from '@/domain/recipe';
-import { buildRecipeTables } from '@/domain/recipeTable';
+import type { Recipe } from '@/domain/recipes/recipe';
+import { buildRecipeTables } from '@/domain/recipes/recipeTable';
 import { SPACING } from '@/theme/metrics';
 import { RecipeOverview } from './RecipeOverview';
 import { WeekTableBody, WeekTableHeader } from './WeekTable';

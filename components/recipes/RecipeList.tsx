@@ -16,16 +16,16 @@ import {
   type IconChipProps,
 } from '@/components/ui';
 import type { Medium } from '@/domain/medium';
-import type { Recipe } from '@/domain/recipe';
+import type { Recipe } from '@/domain/recipes/recipe';
 import {
   groupRecipes,
   type RecipeFilter,
   type RecipeGroup,
-} from '@/domain/recipeGroups';
+} from '@/domain/recipes/recipeGroups';
 import { useRecipeSummary } from '@/hooks/recipes/useRecipeSummary';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { joinDetails } from '@/locales/formatter';
-import { searchAllRecipes } from '@/services/recipe.service';
+import { searchAllRecipes } from '@/services/recipes/recipe.service';
 
 const MEDIUM_APPEARANCE: Record<Medium | 'any', IconChipProps> = {
   soil: { icon: 'leaf-outline', tone: 'green' },

@@ -7,11 +7,11 @@ import {
   Row,
   StatusChip,
 } from '@/components/ui';
-import type { Recipe } from '@/domain/recipe';
+import type { Recipe } from '@/domain/recipes/recipe';
 import { useActiveGrows } from '@/hooks/grows/useGrowQueries';
 import { useRecipeSummary } from '@/hooks/recipes/useRecipeSummary';
 import { joinDetails } from '@/locales/formatter';
-import { programCatalog } from '@/services/catalog.service';
+import { programCatalog } from '@/services/catalog/catalog.service';
 
 interface RecipeOverviewProps {
   recipe: Recipe;

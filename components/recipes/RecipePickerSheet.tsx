@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { SearchSheet } from '@/components/catalog/SearchSheet';
 import { IconChip, ListCard, ListRow, SwitchRow } from '@/components/ui';
 import type { Medium } from '@/domain/medium';
-import { isRecipeForMedium, type Recipe } from '@/domain/recipe';
+import { isRecipeForMedium, type Recipe } from '@/domain/recipes/recipe';
 import { useCustomRecipes } from '@/hooks/recipes/useRecipeQueries';
 import { useRecipeSummary } from '@/hooks/recipes/useRecipeSummary';
 import { joinDetails } from '@/locales/formatter';
-import { searchAllRecipes } from '@/services/recipe.service';
+import { searchAllRecipes } from '@/services/recipes/recipe.service';
 
 interface RecipePickerSheetProps {
   medium: Medium;

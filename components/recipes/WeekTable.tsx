@@ -7,7 +7,7 @@ import {
   listCellSpans,
   type RecipeTable,
   type RecipeTableRow,
-} from '@/domain/recipeTable';
+} from '@/domain/recipes/recipeTable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 import type { ThemeColors } from '@/theme/colors';

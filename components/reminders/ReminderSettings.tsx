@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { IconChip, SwitchRow, TimePicker } from '@/components/ui';
-import { getReminderInstant, toReminderTime } from '@/domain/reminder';
+import {
+  getReminderInstant,
+  toReminderTime,
+} from '@/domain/reminders/reminder';
 import { useCanWrite } from '@/hooks/billing/useEntitlement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';

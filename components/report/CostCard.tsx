@@ -8,7 +8,7 @@ import {
   SectionHeader,
   TextButton,
 } from '@/components/ui';
-import type { GrowReport } from '@/domain/growReport';
+import type { GrowReport } from '@/domain/harvest/growReport';
 import { FigureValue } from './FigureValue';
 
 const COST_FIGURES = ['energyCost', 'otherCost', 'totalCost'] as const;

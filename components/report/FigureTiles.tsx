@@ -15,7 +15,7 @@ import {
   FIGURE_QUANTITIES,
   type FigureName,
   type GrowReport,
-} from '@/domain/growReport';
+} from '@/domain/harvest/growReport';
 import { useFigureLabel } from '@/hooks/harvest/useFigureLabel';
 import { useFormatter } from '@/hooks/useFormatter';
 import { SPACING } from '@/theme/metrics';

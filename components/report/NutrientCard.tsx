@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, SectionHeader } from '@/components/ui';
-import type { GrowReport } from '@/domain/growReport';
+import type { GrowReport } from '@/domain/harvest/growReport';
 import { useFormatter } from '@/hooks/useFormatter';
 import { BarRow } from './BarRow';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { AppText, Card, SectionHeader, TextButton } from '@/components/ui';
-import type { PotYield } from '@/domain/growReport';
+import type { PotYield } from '@/domain/harvest/growReport';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 import { BarRow } from './BarRow';

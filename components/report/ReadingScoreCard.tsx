@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, Column, Row, SectionHeader } from '@/components/ui';
 import { sumBy } from '@/domain/collections';
-import type { ReadingScore } from '@/domain/growReport';
+import type { ReadingScore } from '@/domain/harvest/growReport';
 import { useFormatter } from '@/hooks/useFormatter';
 import { BarRow } from './BarRow';
 import { FigureValue } from './FigureValue';

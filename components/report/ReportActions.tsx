@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { GrowPickerSheet } from '@/components/comparison/GrowPickerSheet';
 import { AppButton, FooterBar, Row } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useRepeatGrow } from '@/hooks/harvest/useRepeatGrow';
 
 interface ReportActionsProps {

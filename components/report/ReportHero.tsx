@@ -4,7 +4,7 @@ import { WriteGuard } from '@/components/billing/WriteGuard';
 import { GrowCover } from '@/components/grows/GrowCover';
 import { StageProgressBar } from '@/components/grows/StageProgressBar';
 import { AppButton, AppText, Column, HeroCard, Row } from '@/components/ui';
-import { isPartlyWeighed, type GrowReport } from '@/domain/growReport';
+import { isPartlyWeighed, type GrowReport } from '@/domain/harvest/growReport';
 import { useGrowLabels } from '@/hooks/grows/useGrowLabels';
 import { useDayPlan } from '@/hooks/today/useDayPlan';
 import { useFormatter } from '@/hooks/useFormatter';

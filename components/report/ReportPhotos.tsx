@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { AppText, Card, Column, Row, SectionHeader } from '@/components/ui';
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/photos/photo';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface ReportPhotosProps {

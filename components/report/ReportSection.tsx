@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, QueryView, ScrollBody } from '@/components/ui';
-import type { GrowReport } from '@/domain/growReport';
-import { isGrowFinished } from '@/domain/progress';
+import type { GrowReport } from '@/domain/harvest/growReport';
+import { isGrowFinished } from '@/domain/plan/progress';
 import { useGrowReport } from '@/hooks/harvest/useHarvestQueries';
 import { useToday } from '@/hooks/useToday';
 import { CostCard } from './CostCard';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, SectionHeader } from '@/components/ui';
-import type { GrowReport } from '@/domain/growReport';
+import type { GrowReport } from '@/domain/harvest/growReport';
 import { ACTIVE_STAGES } from '@/domain/stage';
 import { STAGE_TONES } from '@/theme/stageTones';
 import { BarRow } from './BarRow';

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import type { Position } from '@/domain/room';
-import type { Size } from '@/domain/roomLayout';
+import type { Position } from '@/domain/room/room';
+import type { Size } from '@/domain/room/roomLayout';
 import type { DragState } from '@/hooks/room/useCanvasGestures';
 
 /** What every item on the canvas needs to position and draw itself. */

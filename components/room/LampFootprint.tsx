@@ -1,7 +1,7 @@
 import { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useAppTheme } from '@/contexts/AppThemeContext';
-import type { Lamp } from '@/domain/room';
-import { getFootprintSize } from '@/domain/roomLayout';
+import type { Lamp } from '@/domain/room/room';
+import { getFootprintSize } from '@/domain/room/roomLayout';
 import { CanvasItem, type CanvasState } from './CanvasItem';
 import { ZoomableSvg } from './ZoomableSvg';
 

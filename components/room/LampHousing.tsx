@@ -1,7 +1,7 @@
 import { Rect, Text } from 'react-native-svg';
 import { useAppTheme } from '@/contexts/AppThemeContext';
-import type { Lamp } from '@/domain/room';
-import type { Size } from '@/domain/roomLayout';
+import type { Lamp } from '@/domain/room/room';
+import type { Size } from '@/domain/room/roomLayout';
 import { useFormatter } from '@/hooks/useFormatter';
 import { FONTS } from '@/theme/typography';
 import { CanvasItem, type CanvasState } from './CanvasItem';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Column, ValueText } from '@/components/ui';
-import type { PotLight } from '@/domain/potLight';
+import type { PotLight } from '@/domain/room/potLight';
 import { useFormatter } from '@/hooks/useFormatter';
 
 export function LightReading({ ppfd, status }: PotLight) {

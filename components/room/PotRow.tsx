@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconChip, ListRow } from '@/components/ui';
-import type { PotLight } from '@/domain/potLight';
-import type { PotState } from '@/domain/watering';
+import type { PotState } from '@/domain/plan/watering';
+import type { PotLight } from '@/domain/room/potLight';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { joinDetails } from '@/locales/formatter';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { LampPickerSheet } from '@/components/catalog/LampPickerSheet';
 import { AppButton, FooterBar, Row } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
-import { DEFAULT_LAMP } from '@/domain/lampForm';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import { DEFAULT_LAMP } from '@/domain/room/lampForm';
 import { useAddLamp } from '@/hooks/room/useRoomMutations';
 
 interface RoomActionsProps {

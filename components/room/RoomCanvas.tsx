@@ -6,15 +6,15 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppIconButton, AppText, Card } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
-import type { GrowState } from '@/domain/dayPlan';
-import { listCurrentPots } from '@/domain/room';
-import { buildCanvasLayout, getGridStepCm } from '@/domain/roomCanvas';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import { listCurrentPots } from '@/domain/room/room';
+import { buildCanvasLayout, getGridStepCm } from '@/domain/room/roomCanvas';
 import {
   isItemCovered,
   listLayoutItems,
   type Bounds,
   type LayoutItem,
-} from '@/domain/roomLayout';
+} from '@/domain/room/roomLayout';
 import type { Stage } from '@/domain/stage';
 import { useCanWrite } from '@/hooks/billing/useEntitlement';
 import { useCanvasGestures } from '@/hooks/room/useCanvasGestures';

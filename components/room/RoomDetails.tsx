@@ -8,9 +8,9 @@ import {
   ListCard,
   ListRow,
 } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
-import type { LightPlan } from '@/domain/light';
-import { formatLampTitle } from '@/domain/room';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import type { LightPlan } from '@/domain/plan/light';
+import { formatLampTitle } from '@/domain/room/room';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 import { PotRow } from './PotRow';

@@ -1,9 +1,9 @@
 import { useId } from 'react';
 import { ClipPath, Defs, G, Path, Rect, Text } from 'react-native-svg';
 import { useAppTheme } from '@/contexts/AppThemeContext';
-import type { Room } from '@/domain/room';
-import type { CanvasLayout } from '@/domain/roomCanvas';
-import type { Bounds } from '@/domain/roomLayout';
+import type { Room } from '@/domain/room/room';
+import type { CanvasLayout } from '@/domain/room/roomCanvas';
+import type { Bounds } from '@/domain/room/roomLayout';
 import { useFormatter } from '@/hooks/useFormatter';
 import { FONTS } from '@/theme/typography';
 import { ZoomableSvg } from './ZoomableSvg';

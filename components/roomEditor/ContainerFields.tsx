@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
 import { ChoiceField } from '@/components/ui';
 import { NUMBER_RULES } from '@/domain/limits';
-import { POT_SHAPES } from '@/domain/room';
-import { POT_SIZE_RULE, type ContainerInput } from '@/domain/roomForms';
+import { POT_SHAPES } from '@/domain/room/room';
+import { POT_SIZE_RULE, type ContainerInput } from '@/domain/room/roomForms';
 
 interface ContainerFieldsProps {
   volumeLabel: string;

@@ -7,13 +7,13 @@ import { LampField } from '@/components/catalog/LampField';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
 import { EditorForm } from '@/components/forms/EditorForm';
 import { AppButton, Card } from '@/components/ui';
-import { buildDayPlan } from '@/domain/dayPlan';
-import type { LampSpecification } from '@/domain/room';
+import { buildDayPlan } from '@/domain/plan/dayPlan';
+import type { LampSpecification } from '@/domain/room/room';
 import {
   buildLampFormSchema,
   getDimmerRule,
   getLampHeightRule,
-} from '@/domain/roomForms';
+} from '@/domain/room/roomForms';
 import { useEditLamp, useRemoveLamp } from '@/hooks/room/useRoomMutations';
 import type { LampDetail } from '@/hooks/room/useRoomQueries';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';

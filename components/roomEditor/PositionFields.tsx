@@ -2,8 +2,8 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
 import { AppText, Card, Row, SectionHeader } from '@/components/ui';
-import type { Room } from '@/domain/room';
-import { getPositionRules, type PositionInput } from '@/domain/roomForms';
+import type { Room } from '@/domain/room/room';
+import { getPositionRules, type PositionInput } from '@/domain/room/roomForms';
 
 interface PositionFieldsProps {
   room: Room;

@@ -4,10 +4,10 @@ import { PotTopView } from '@/components/illustrations/PotTopView';
 import { CANVAS_HORIZONTAL_INSET } from '@/components/room/RoomCanvas';
 import { RoomOutline } from '@/components/room/RoomOutline';
 import { Card } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
-import { listCurrentPots, type Room } from '@/domain/room';
-import { buildCanvasLayout, getGridStepCm } from '@/domain/roomCanvas';
-import { fitItemsToRoom, listLayoutItems } from '@/domain/roomLayout';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import { listCurrentPots, type Room } from '@/domain/room/room';
+import { buildCanvasLayout, getGridStepCm } from '@/domain/room/roomCanvas';
+import { fitItemsToRoom, listLayoutItems } from '@/domain/room/roomLayout';
 import { useDayPlan } from '@/hooks/today/useDayPlan';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 

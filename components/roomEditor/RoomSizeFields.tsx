@@ -2,9 +2,9 @@ import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
 import { TileGrid } from '@/components/ui';
-import type { GrowSetting } from '@/domain/grow';
+import type { GrowSetting } from '@/domain/grows/grow';
 import { NUMBER_RULES } from '@/domain/limits';
-import type { RoomInput } from '@/domain/roomForms';
+import type { RoomInput } from '@/domain/room/roomForms';
 
 interface RoomSizeFieldsProps {
   setting: GrowSetting;

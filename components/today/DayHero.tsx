@@ -1,8 +1,8 @@
 import { GrowCover } from '@/components/grows/GrowCover';
 import { StageProgressBar } from '@/components/grows/StageProgressBar';
 import { AppText, Column, HeroCard, Row } from '@/components/ui';
-import type { DayPlan } from '@/domain/dayPlan';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
+import type { DayPlan } from '@/domain/plan/dayPlan';
 import { useGrowLabels } from '@/hooks/grows/useGrowLabels';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';

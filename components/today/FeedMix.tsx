@@ -7,10 +7,10 @@ import {
   Row,
   StatusChip,
 } from '@/components/ui';
-import { calculateDoseMl, type TargetRange } from '@/domain/dosing';
+import { calculateDoseMl, type TargetRange } from '@/domain/plan/dosing';
+import { getWaterRangeL, type WateringPlan } from '@/domain/plan/watering';
 import { scaleRange } from '@/domain/range';
 import type { Stage } from '@/domain/stage';
-import { getWaterRangeL, type WateringPlan } from '@/domain/watering';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
 

@@ -3,7 +3,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoGrowsView } from '@/components/grows/NoGrowsView';
 import { PillGroup, ScrollBody } from '@/components/ui';
-import { buildDayPlan, countOpenTasks, type GrowState } from '@/domain/dayPlan';
+import {
+  buildDayPlan,
+  countOpenTasks,
+  type GrowState,
+} from '@/domain/plan/dayPlan';
 import { useToday } from '@/hooks/useToday';
 import { DayCard } from './DayCard';
 

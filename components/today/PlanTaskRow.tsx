@@ -10,7 +10,7 @@ import {
   Sheet,
 } from '@/components/ui';
 import type { LocalDate } from '@/domain/localDate';
-import type { PlanTask } from '@/domain/tasks';
+import type { PlanTask } from '@/domain/plan/tasks';
 import { useSetTaskStatus } from '@/hooks/today/useTodayMutations';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';

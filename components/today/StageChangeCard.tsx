@@ -12,10 +12,10 @@ import {
   Row,
 } from '@/components/ui';
 import { useStyles } from '@/contexts/AppThemeContext';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import { addDays, type LocalDate } from '@/domain/localDate';
-import type { StageChange } from '@/domain/progress';
-import { STAGE_POSTPONEMENT_DAYS } from '@/domain/stagePlan';
+import type { StageChange } from '@/domain/plan/progress';
+import { STAGE_POSTPONEMENT_DAYS } from '@/domain/plan/stagePlan';
 import { useMoveStage } from '@/hooks/grows/useGrowMutations';
 import { useStartStage } from '@/hooks/plan/useStartStage';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -7,10 +7,10 @@ import {
   ListRow,
   Sheet,
 } from '@/components/ui';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import type { LocalDate } from '@/domain/localDate';
-import type { StageChange } from '@/domain/progress';
-import { getEarliestStartDate } from '@/domain/stagePlan';
+import type { StageChange } from '@/domain/plan/progress';
+import { getEarliestStartDate } from '@/domain/plan/stagePlan';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 

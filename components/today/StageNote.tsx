@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { Notice } from '@/components/ui';
-import type { GrowProgress } from '@/domain/progress';
+import type { GrowProgress } from '@/domain/plan/progress';
 import { isGrowingStage } from '@/domain/stage';
 
 interface StageNoteProps {

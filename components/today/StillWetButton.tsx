@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton, AppText, Pill, Row, Sheet } from '@/components/ui';
 import { toggleItem } from '@/domain/collections';
-import type { Pot } from '@/domain/room';
+import type { Pot } from '@/domain/room/room';
 import { usePostponeWatering } from '@/hooks/today/useTodayMutations';
 import { useFormatter } from '@/hooks/useFormatter';
 

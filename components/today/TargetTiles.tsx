@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { LatestReading } from '@/components/journal/LatestReading';
 import { AppText, Notice, StatTile, TileGrid } from '@/components/ui';
-import type { ClimateTargets } from '@/domain/climate';
-import type { LightPlan } from '@/domain/light';
+import type { Reading } from '@/domain/journal/trend';
+import type { ClimateTargets } from '@/domain/plan/climate';
+import type { LightPlan } from '@/domain/plan/light';
 import type { Range } from '@/domain/range';
 import type { Stage } from '@/domain/stage';
-import type { Reading } from '@/domain/trend';
 import type { Quantity } from '@/domain/units';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';

@@ -1,5 +1,5 @@
 import { ScrollBody } from '@/components/ui';
-import type { GrowState } from '@/domain/dayPlan';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { DayCard } from './DayCard';
 
 interface TodaySectionProps {

@@ -11,10 +11,10 @@ import {
   QuantityText,
   Row,
 } from '@/components/ui';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import type { LocalDate } from '@/domain/localDate';
+import { getWaterRangeL, type WateringPlan } from '@/domain/plan/watering';
 import type { Stage } from '@/domain/stage';
-import { getWaterRangeL, type WateringPlan } from '@/domain/watering';
 import { useLogDueWatering } from '@/hooks/today/useTodayMutations';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';

@@ -1,6 +1,6 @@
 import type { IconChipProps } from '@/components/ui';
-import type { StageChangeKind } from '@/domain/progress';
-import type { TaskKind } from '@/domain/taskRules';
+import type { StageChangeKind } from '@/domain/plan/progress';
+import type { TaskKind } from '@/domain/plan/taskRules';
 
 export const TASK_APPEARANCE: Record<
   TaskKind | StageChangeKind | 'water' | 'custom',

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '@/components/ui';
-import type { GrowLocation } from '@/domain/grow';
+import type { GrowLocation } from '@/domain/grows/grow';
 import { CityPickerSheet } from './CityPickerSheet';
 
 interface CityFieldProps {

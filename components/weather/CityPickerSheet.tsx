@@ -12,12 +12,12 @@ import {
   SearchField,
   Sheet,
 } from '@/components/ui';
-import type { GrowLocation } from '@/domain/grow';
-import { roundLocation } from '@/domain/weather';
+import type { GrowLocation } from '@/domain/grows/grow';
+import { roundLocation } from '@/domain/weather/weather';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocationSearch } from '@/hooks/weather/useWeatherQueries';
 import { joinDetails } from '@/locales/formatter';
-import { MIN_LOCATION_QUERY_LENGTH } from '@/services/weather.service';
+import { MIN_LOCATION_QUERY_LENGTH } from '@/services/weather/weather.service';
 import { SPACING } from '@/theme/metrics';
 
 interface CityResultsProps {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, ListCard, Row, Touchable } from '@/components/ui';
-import type { GrowLocation } from '@/domain/grow';
-import type { StagePlan } from '@/domain/stagePlan';
-import { listWeatherAdvice } from '@/domain/weather';
+import type { GrowLocation } from '@/domain/grows/grow';
+import type { StagePlan } from '@/domain/plan/stagePlan';
+import { listWeatherAdvice } from '@/domain/weather/weather';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useForecast } from '@/hooks/weather/useWeatherQueries';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';

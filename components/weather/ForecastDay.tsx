@@ -6,7 +6,7 @@ import {
   getWeatherCondition,
   type DailyForecast,
   type WeatherCondition,
-} from '@/domain/weather';
+} from '@/domain/weather/weather';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { joinDetails } from '@/locales/formatter';

@@ -9,9 +9,9 @@ import {
   SectionHeader,
   ValueText,
 } from '@/components/ui';
-import { calculateDayLengthHours } from '@/domain/dayLength';
-import type { DayPlan } from '@/domain/dayPlan';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
+import type { DayPlan } from '@/domain/plan/dayPlan';
+import { calculateDayLengthHours } from '@/domain/weather/dayLength';
 import { useToday } from '@/hooks/useToday';
 import { ForecastCard } from './ForecastCard';
 

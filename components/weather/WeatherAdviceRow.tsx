@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconChip, ListRow, type IconChipProps } from '@/components/ui';
-import type { WeatherAdvice } from '@/domain/weather';
+import type { WeatherAdvice } from '@/domain/weather/weather';
 import { useFormatter } from '@/hooks/useFormatter';
 
 const ADVICE_ICONS: Record<WeatherAdvice['kind'], IconChipProps> = {

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { splitIntoChunks, sumBy } from '@/domain/collections';
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/photos/photo';
 import type { Database } from '../connection';
 import { entries } from '../schema/entries';
 import { grows, pots } from '../schema/grows';

@@ -1,16 +1,20 @@
 import * as z from 'zod/v3';
 import { ADVICE_KINDS } from '@/domain/advice/dismissal';
-import { AI_ERROR_CODES } from '@/domain/aiFailure';
-import { MAX_TASK_INTERVAL_DAYS } from '@/domain/customTask';
-import { ENTRY_TYPES } from '@/domain/entry';
-import { GROW_SETTINGS, HEIGHT_CLASSES, PHOTOPERIODS } from '@/domain/grow';
-import { STOCK_UNITS } from '@/domain/inventory';
+import { AI_ERROR_CODES } from '@/domain/ai/aiFailure';
+import { MAX_TASK_INTERVAL_DAYS } from '@/domain/customTasks/customTask';
+import {
+  GROW_SETTINGS,
+  HEIGHT_CLASSES,
+  PHOTOPERIODS,
+} from '@/domain/grows/grow';
+import { STOCK_UNITS } from '@/domain/inventory/inventory';
+import { ENTRY_TYPES } from '@/domain/journal/entry';
 import { MEDIUMS } from '@/domain/medium';
-import { LAMP_TECHNOLOGIES, POT_SHAPES } from '@/domain/room';
+import { mapStages } from '@/domain/plan/stagePlan';
+import { TASK_KEYS } from '@/domain/plan/taskRules';
+import { LAMP_TECHNOLOGIES, POT_SHAPES } from '@/domain/room/room';
 import { REGIONS } from '@/domain/settings';
 import { GROWING_STAGES, STAGES } from '@/domain/stage';
-import { mapStages } from '@/domain/stagePlan';
-import { TASK_KEYS } from '@/domain/taskRules';
 import type { BackupRow, BackupTableName } from './tables';
 import {
   dateSchema,

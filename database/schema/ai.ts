@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { ChatMessage } from '@/domain/chat';
-import type { Diagnosis } from '@/domain/diagnosis';
+import type { ChatMessage } from '@/domain/ai/chat';
+import type { Diagnosis } from '@/domain/ai/diagnosis';
 import { buildGrowIdColumn, pots } from './grows';
 
 /** A thread is ordered by `rowid`, which a change of the phone's clock does not affect. */

@@ -5,7 +5,7 @@ import {
   sqliteTable,
   text,
 } from 'drizzle-orm/sqlite-core';
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/journal/entry';
 import { buildGrowIdColumn, buildPotIdColumn } from './grows';
 
 export const entries = sqliteTable(

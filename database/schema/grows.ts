@@ -6,9 +6,9 @@ import {
   sqliteTable,
   text,
 } from 'drizzle-orm/sqlite-core';
-import type { Grow } from '@/domain/grow';
-import type { Lamp, Pot } from '@/domain/room';
-import type { TaskRecord } from '@/domain/tasks';
+import type { Grow } from '@/domain/grows/grow';
+import type { TaskRecord } from '@/domain/plan/tasks';
+import type { Lamp, Pot } from '@/domain/room/room';
 
 export const grows = sqliteTable('grows', {
   id: text().primaryKey(),

@@ -6,7 +6,7 @@ import {
   sqliteTable,
   text,
 } from 'drizzle-orm/sqlite-core';
-import type { InventoryItem } from '@/domain/inventory';
+import type { InventoryItem } from '@/domain/inventory/inventory';
 import { buildGrowIdColumn } from './grows';
 
 export const inventoryItems = sqliteTable('inventory_items', {

@@ -1,5 +1,5 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { CloudPhoto } from '@/domain/cloudPhoto';
+import type { CloudPhoto } from '@/domain/photos/cloudPhoto';
 import { buildGrowIdColumn } from './grows';
 
 export const photos = sqliteTable(

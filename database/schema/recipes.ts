@@ -1,5 +1,5 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { Recipe } from '@/domain/recipe';
+import type { Recipe } from '@/domain/recipes/recipe';
 
 /** The grower's custom recipes. A grow holds a copy, never a reference. */
 export const recipes = sqliteTable('recipes', {

@@ -3,8 +3,8 @@ import {
   type BillingPeriod,
   type Entitlement,
   type PaidTier,
-} from '@/domain/entitlement';
-import { PLANS, type Offer } from '@/domain/offer';
+} from '@/domain/billing/entitlement';
+import { PLANS, type Offer } from '@/domain/billing/offer';
 import type {
   Billing,
   PurchaseResult,

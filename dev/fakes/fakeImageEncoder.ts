@@ -1,4 +1,4 @@
-import { fitLongEdge, type ImageSize } from '@/domain/photo';
+import { fitLongEdge, type ImageSize } from '@/domain/photos/photo';
 import type { FileStorage } from '@/services/adapters/fileStorage';
 import type {
   EncodedImage,

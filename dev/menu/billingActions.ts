@@ -1,5 +1,5 @@
-import type { Entitlement } from '@/domain/entitlement';
-import { createAppScope } from '@/services/session.service';
+import type { Entitlement } from '@/domain/billing/entitlement';
+import { createAppScope } from '@/services/auth/session.service';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useDevStore } from '../dev.store';
 import type { DevAdapters } from '../devAdapters';

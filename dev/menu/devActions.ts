@@ -2,12 +2,12 @@ import { LANGUAGE_SETTINGS } from '@/domain/settings';
 import { UNIT_SYSTEMS } from '@/domain/units';
 import { LANGUAGE_NAMES } from '@/locales/i18n';
 import { openAccountScope, type AccountScope } from '@/services/accountScope';
-import { getPhotoDirectoryUri } from '@/services/photoFile.service';
 import {
   createAppScope,
   requestSignInCode,
   verifySignInCode,
-} from '@/services/session.service';
+} from '@/services/auth/session.service';
+import { getPhotoDirectoryUri } from '@/services/photos/photoFile.service';
 import { useSessionStore } from '@/stores/session.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useDevStore } from '../dev.store';

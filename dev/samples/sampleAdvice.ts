@@ -1,8 +1,8 @@
-import { readJournalPage } from '@/database/journal.repository';
-import { buildEntryTime } from '@/domain/entryForm';
+import { readJournalPage } from '@/database/journal/journal.repository';
+import { buildEntryTime } from '@/domain/journal/entryForm';
 import { addDays } from '@/domain/localDate';
 import { getToday, type AccountScope } from '@/services/accountScope';
-import { saveEntry } from '@/services/entry.service';
+import { saveEntry } from '@/services/journal/entry.service';
 
 /** Newest first. */
 const FEED_READINGS = [

@@ -1,4 +1,4 @@
-import { DEFAULT_LAMP } from '@/domain/lampForm';
+import { DEFAULT_LAMP } from '@/domain/room/lampForm';
 import type { AccountScope } from '@/services/accountScope';
 import { loadSampleAdvice } from './sampleAdvice';
 import { createSampleGrow } from './sampleGrow';

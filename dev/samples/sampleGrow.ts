@@ -1,16 +1,19 @@
-import { toGrowStrain, toRecipe } from '@/domain/catalog';
+import { toGrowStrain, toRecipe } from '@/domain/catalog/catalog';
 import {
   buildGrowFormSchema,
   buildNewGrowInput,
   getGeneticsDurations,
   type GrowFormInput,
-} from '@/domain/growForm';
+} from '@/domain/grows/growForm';
 import { addDays } from '@/domain/localDate';
+import { buildStagePlan } from '@/domain/plan/stagePlan';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { buildStagePlan } from '@/domain/stagePlan';
 import { getToday, type AccountScope } from '@/services/accountScope';
-import { programCatalog, strainCatalog } from '@/services/catalog.service';
-import { createGrow } from '@/services/grow.service';
+import {
+  programCatalog,
+  strainCatalog,
+} from '@/services/catalog/catalog.service';
+import { createGrow } from '@/services/grows/grow.service';
 
 export interface SampleGrow extends Partial<GrowFormInput> {
   name: string;

@@ -1,9 +1,12 @@
-import { findGrowState } from '@/database/growState.repository';
-import { DEFAULT_LAMP } from '@/domain/lampForm';
+import { findGrowState } from '@/database/grows/growState.repository';
 import { addDays } from '@/domain/localDate';
-import { buildStagePlan, type StageDurations } from '@/domain/stagePlan';
+import { buildStagePlan, type StageDurations } from '@/domain/plan/stagePlan';
+import { DEFAULT_LAMP } from '@/domain/room/lampForm';
 import { getToday, type AccountScope } from '@/services/accountScope';
-import { saveGrowCosts, saveHarvestWeights } from '@/services/harvest.service';
+import {
+  saveGrowCosts,
+  saveHarvestWeights,
+} from '@/services/harvest/harvest.service';
 import { createSampleGrow, type SampleGrow } from './sampleGrow';
 import { loadSampleJournal } from './sampleJournal';
 

@@ -1,11 +1,14 @@
-import { listInventoryItems } from '@/database/inventory.repository';
+import { listInventoryItems } from '@/database/inventory/inventory.repository';
 import {
   buildInventoryFormSchema,
   type InventoryFormInput,
-} from '@/domain/inventoryForm';
+} from '@/domain/inventory/inventoryForm';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { AccountScope } from '@/services/accountScope';
-import { adjustStock, saveInventoryItem } from '@/services/inventory.service';
+import {
+  adjustStock,
+  saveInventoryItem,
+} from '@/services/inventory/inventory.service';
 
 /**
  * Creates an item, or edits the one with `itemId`, through the editor's schema and service.

@@ -1,28 +1,28 @@
-import { listGrowStates } from '@/database/growState.repository';
-import { CLIMATE_TARGETS } from '@/domain/climate';
-import type { GrowState } from '@/domain/dayPlan';
-import { buildFeedPlan } from '@/domain/dosing';
-import { getWateringEntryType } from '@/domain/entry';
-import { buildEntryTime } from '@/domain/entryForm';
+import { listGrowStates } from '@/database/grows/growState.repository';
+import { getWateringEntryType } from '@/domain/journal/entry';
+import { buildEntryTime } from '@/domain/journal/entryForm';
 import {
   countDaysBetween,
   listDates,
   type LocalDate,
 } from '@/domain/localDate';
 import { isSoilless } from '@/domain/medium';
-import { getProgress } from '@/domain/progress';
-import { getMidpoint } from '@/domain/range';
-import { isGrowingStage, type GrowingStage } from '@/domain/stage';
+import { CLIMATE_TARGETS } from '@/domain/plan/climate';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import { buildFeedPlan } from '@/domain/plan/dosing';
+import { getProgress } from '@/domain/plan/progress';
 import {
   calculateWaterVolumeL,
   getWateringIntervalDays,
-} from '@/domain/watering';
+} from '@/domain/plan/watering';
+import { getMidpoint } from '@/domain/range';
+import { isGrowingStage, type GrowingStage } from '@/domain/stage';
 import { getToday, type AccountScope } from '@/services/accountScope';
-import { saveEntry, type EntryValues } from '@/services/entry.service';
+import { saveEntry, type EntryValues } from '@/services/journal/entry.service';
 import {
   discardPhotoDrafts,
   encodePhotoDraft,
-} from '@/services/photoDraft.service';
+} from '@/services/photos/photoDraft.service';
 import { randomUUID } from 'expo-crypto';
 import { drawPlantPicture, type PlantPicture } from './plantPicture';
 

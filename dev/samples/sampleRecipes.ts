@@ -1,10 +1,10 @@
-import type { Recipe, RecipeWeek } from '@/domain/recipe';
-import { toRecipeDraft, toRecipeFormInput } from '@/domain/recipeDraft';
-import { buildRecipeFormSchema } from '@/domain/recipeForm';
+import type { Recipe, RecipeWeek } from '@/domain/recipes/recipe';
+import { toRecipeDraft, toRecipeFormInput } from '@/domain/recipes/recipeDraft';
+import { buildRecipeFormSchema } from '@/domain/recipes/recipeForm';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { GrowingStage } from '@/domain/stage';
 import type { AccountScope } from '@/services/accountScope';
-import { saveRecipe } from '@/services/recipe.service';
+import { saveRecipe } from '@/services/recipes/recipe.service';
 
 /** Stores `recipe` through the editor's schema and service. */
 export function createSampleRecipe(

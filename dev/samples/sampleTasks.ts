@@ -1,13 +1,13 @@
-import { insertCustomTask } from '@/database/customTask.repository';
-import { listGrowStates } from '@/database/growState.repository';
-import type { CustomTask } from '@/domain/customTask';
-import type { GrowState } from '@/domain/dayPlan';
+import { insertCustomTask } from '@/database/customTasks/customTask.repository';
+import { listGrowStates } from '@/database/grows/growState.repository';
+import type { CustomTask } from '@/domain/customTasks/customTask';
 import {
   addDays,
   getEarlierDate,
   listDates,
   type LocalDate,
 } from '@/domain/localDate';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import {
   getToday,
   runGuardedWrite,

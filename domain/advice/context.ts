@@ -1,7 +1,7 @@
-import type { DayPlan, GrowState } from '../dayPlan';
-import type { Entry } from '../entry';
-import type { InventoryItem } from '../inventory';
+import type { InventoryItem } from '../inventory/inventory';
+import type { Entry } from '../journal/entry';
 import { countDaysBetween, type LocalDate } from '../localDate';
+import type { DayPlan, GrowState } from '../plan/dayPlan';
 
 export type AdviceField = 'ph' | 'runoffEc' | 'rh' | 'heightCm';
 

@@ -1,7 +1,7 @@
 import { findMinBy } from '../collections';
-import { estimatePpfdAt } from '../light';
+import { estimatePpfdAt } from '../plan/light';
 import { clampToRange, getRangeStatus, type Range } from '../range';
-import type { Pot } from '../room';
+import type { Pot } from '../room/room';
 import type { AdviceContext } from './context';
 import type { BaseAdvice } from './dismissal';
 

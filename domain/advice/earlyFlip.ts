@@ -1,15 +1,15 @@
 import { findMinBy } from '../collections';
-import type { GrowState } from '../dayPlan';
+import { addDays, countDaysBetween, type LocalDate } from '../localDate';
+import type { GrowState } from '../plan/dayPlan';
 import {
   calculateFlipHeightCm,
   DEFAULT_FIXTURE_CM,
   estimatePotHeightCm,
   STRETCH_FACTORS,
   type Headroom,
-} from '../flipHeight';
-import { buildLightPlan } from '../light';
-import { addDays, countDaysBetween, type LocalDate } from '../localDate';
-import { getStageChangeKind } from '../progress';
+} from '../plan/flipHeight';
+import { buildLightPlan } from '../plan/light';
+import { getStageChangeKind } from '../plan/progress';
 import {
   filterByPot,
   MAX_READING_AGE_DAYS,

@@ -1,4 +1,4 @@
-import { getWateringEntryType, type EntryType } from '../entry';
+import { getWateringEntryType, type EntryType } from '../journal/entry';
 import { getRangeStatus, type Range, type RangeStatus } from '../range';
 import {
   filterRecent,

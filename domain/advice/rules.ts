@@ -1,4 +1,4 @@
-import { listCurrentPots } from '../room';
+import { listCurrentPots } from '../room/room';
 import type { AdviceContext } from './context';
 import { findDimmerAdvice, type DimmerAdvice } from './dimmer';
 import {

@@ -2,7 +2,7 @@ import { findMinBy } from '../collections';
 import { countDaysBetween, type LocalDate } from '../localDate';
 import { isSoilless } from '../medium';
 import { getRangeStatus } from '../range';
-import type { Pot } from '../room';
+import type { Pot } from '../room/room';
 import {
   filterByPot,
   filterRecent,

@@ -1,18 +1,18 @@
 import { findMinBy, sumBy } from '../collections';
-import type { GrowState } from '../dayPlan';
-import { buildFeedPlan, calculateDoseMl } from '../dosing';
 import {
   isLinkedToProduct,
   listBrandedProducts,
   roundStock,
   type InventoryItem,
   type RecipeProduct,
-} from '../inventory';
+} from '../inventory/inventory';
 import { compareDates, countDaysBetween, type LocalDate } from '../localDate';
-import { getStageAtDate, resolveStagePlan } from '../progress';
-import { getPotVolumeL, listCurrentPots } from '../room';
+import type { GrowState } from '../plan/dayPlan';
+import { buildFeedPlan, calculateDoseMl } from '../plan/dosing';
+import { getStageAtDate, resolveStagePlan } from '../plan/progress';
+import { calculateWaterVolumeL, listWateringDates } from '../plan/watering';
+import { getPotVolumeL, listCurrentPots } from '../room/room';
 import { isGrowingStage } from '../stage';
-import { calculateWaterVolumeL, listWateringDates } from '../watering';
 import type { AdviceContext } from './context';
 import type { BaseAdvice } from './dismissal';
 

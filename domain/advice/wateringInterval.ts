@@ -1,8 +1,8 @@
 import { findMinBy } from '../collections';
 import { NUMBER_RULES } from '../limits';
 import { addDays, countDaysBetween, type LocalDate } from '../localDate';
+import { getWateringIntervalDays } from '../plan/watering';
 import { isGrowingStage, type GrowingStage } from '../stage';
-import { getWateringIntervalDays } from '../watering';
 import {
   filterByPot,
   MAX_READING_AGE_DAYS,

@@ -3,7 +3,7 @@ import {
   type NumberInput,
   type NumberRule,
 } from '../numberInput';
-import { DOSE_RULE } from '../recipeForm';
+import { DOSE_RULE } from '../recipes/recipeForm';
 import type { UnitPreferences } from '../units';
 import {
   DEFAULT_VALUES,

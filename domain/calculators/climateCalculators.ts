@@ -2,7 +2,7 @@ import {
   calculateDewPointC,
   calculateVpdKpa,
   CLIMATE_TARGETS,
-} from '../climate';
+} from '../plan/climate';
 import { defineCalculator } from './calculator';
 import {
   buildErrorResult,

@@ -1,10 +1,10 @@
-import { CLIMATE_TARGETS, DEFAULT_LEAF_OFFSET_C } from '../climate';
-import { DEFAULT_FIXTURE_CM } from '../flipHeight';
-import { HEIGHT_CLASSES, PHOTOPERIODS } from '../grow';
+import { HEIGHT_CLASSES, PHOTOPERIODS } from '../grows/grow';
 import { NUMBER_RULES } from '../limits';
 import { MEDIUMS } from '../medium';
 import type { NumberInput, NumberRule } from '../numberInput';
-import { LAMP_TECHNOLOGIES } from '../room';
+import { CLIMATE_TARGETS, DEFAULT_LEAF_OFFSET_C } from '../plan/climate';
+import { DEFAULT_FIXTURE_CM } from '../plan/flipHeight';
+import { LAMP_TECHNOLOGIES } from '../room/room';
 import { GROWING_STAGES } from '../stage';
 import type { UnitSystem } from '../units';
 

@@ -1,22 +1,29 @@
 import { sumBy } from '../collections';
-import { calculateLampWatts, estimateLampEnergyKwh } from '../costFormulas';
-import { buildDayPlan, type DayPlan, type GrowState } from '../dayPlan';
-import type { Entry } from '../entry';
-import { estimatePotHeightCm } from '../flipHeight';
-import type { Grow } from '../grow';
-import { sumWeightsG, type GrowCosts, type HarvestWeight } from '../harvest';
+import type { Grow } from '../grows/grow';
+import {
+  calculateLampWatts,
+  estimateLampEnergyKwh,
+} from '../harvest/costFormulas';
+import {
+  sumWeightsG,
+  type GrowCosts,
+  type HarvestWeight,
+} from '../harvest/harvest';
+import type { Entry } from '../journal/entry';
+import type { LocalDate } from '../localDate';
+import { buildDayPlan, type DayPlan, type GrowState } from '../plan/dayPlan';
+import { estimatePotHeightCm } from '../plan/flipHeight';
 import {
   buildLightPlan,
   calculateAreaM2,
   calculateDailyLightMol,
   calculatePpfd,
-} from '../light';
-import type { LocalDate } from '../localDate';
-import { resolveStagePlan } from '../progress';
+} from '../plan/light';
+import { resolveStagePlan } from '../plan/progress';
+import { countStageDays } from '../plan/stagePlan';
 import { getMidpoint } from '../range';
-import { listCurrentPots, type Lamp, type Pot } from '../room';
+import { listCurrentPots, type Lamp, type Pot } from '../room/room';
 import { isGrowingStage, type GrowingStage, type Stage } from '../stage';
-import { countStageDays } from '../stagePlan';
 import type { CalculatorValues } from './fields';
 
 export type GrowValues = Partial<CalculatorValues>;

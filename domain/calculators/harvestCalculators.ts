@@ -1,9 +1,12 @@
-import { calculateCostPerGram, calculateEnergyKwh } from '../costFormulas';
+import {
+  calculateCostPerGram,
+  calculateEnergyKwh,
+} from '../harvest/costFormulas';
 import {
   calculateFlipHeightCm,
   calculateMaxPlantHeightCm,
-} from '../flipHeight';
-import { calculateDailyLightMol } from '../light';
+} from '../plan/flipHeight';
+import { calculateDailyLightMol } from '../plan/light';
 import { scaleRange, type Range } from '../range';
 import { defineCalculator } from './calculator';
 import { buildErrorResult } from './result';

@@ -6,7 +6,7 @@ import {
   calculatePpfdForDli,
   getLightTargets,
   getMinDimmerPct,
-} from '../light';
+} from '../plan/light';
 import { clampToRange, getRangeStatus } from '../range';
 import { defineCalculator } from './calculator';
 import type { CalculatorChoices } from './fields';

@@ -1,4 +1,4 @@
-import { calculateRhForVpd, CLIMATE_TARGETS } from '../climate';
+import { calculateRhForVpd, CLIMATE_TARGETS } from '../plan/climate';
 import { clampToRange, type Range } from '../range';
 import type { CalculatorValues } from './fields';
 

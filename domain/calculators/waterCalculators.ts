@@ -1,7 +1,7 @@
 import { sumBy } from '../collections';
-import { calculateDoseMl } from '../dosing';
+import { calculateDoseMl } from '../plan/dosing';
+import { calculateRunoffL, calculateWaterVolumeL } from '../plan/watering';
 import { getRangeStatus } from '../range';
-import { calculateRunoffL, calculateWaterVolumeL } from '../watering';
 import { defineCalculator } from './calculator';
 import type { CalculatorValues } from './fields';
 import { buildErrorResult, type CalculatorResult, type Output } from './result';

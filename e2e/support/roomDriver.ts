@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/roomCanvas';
+import type { Point } from '@/domain/room/roomCanvas';
 import type { AppDriver } from './appDriver';
 
 /** Returns the centre of a pot on the canvas. */

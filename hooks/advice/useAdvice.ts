@@ -6,13 +6,13 @@ import {
   type Advice,
   type PlanAdvice,
 } from '@/domain/advice/rules';
-import type { DayPlan, GrowState } from '@/domain/dayPlan';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
+import type { DayPlan, GrowState } from '@/domain/plan/dayPlan';
 import {
   applyAdvice,
   dismissAdvice,
   readAdviceHistory,
-} from '@/services/advice.service';
+} from '@/services/advice/advice.service';
 import { useGrowStates } from '../grows/useGrowQueries';
 import { useInventoryItems } from '../inventory/useInventory';
 import { useUndoableMutation, type LocalMutation } from '../useLocalMutation';

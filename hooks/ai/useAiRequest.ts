@@ -3,9 +3,9 @@ import { isCancel } from 'axios';
 import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import type { AiFailure } from '@/domain/aiFailure';
+import type { AiFailure } from '@/domain/ai/aiFailure';
 import type { AccountScope } from '@/services/accountScope';
-import { toAiFailure } from '@/services/aiRequest.service';
+import { toAiFailure } from '@/services/ai/aiRequest.service';
 import { useIsOnline } from '../useIsOnline';
 import { LOCAL_QUERY_KEY } from '../useLocalQuery';
 

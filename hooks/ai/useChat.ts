@@ -2,14 +2,14 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import { listChatMessages } from '@/database/chat.repository';
-import type { ChatMessage } from '@/domain/chat';
+import { listChatMessages } from '@/database/ai/chat.repository';
+import type { ChatMessage } from '@/domain/ai/chat';
 import {
   clearChatThread,
   queueChatMessage,
   retryChatMessage,
   startChatQueue,
-} from '@/services/chat.service';
+} from '@/services/ai/chat.service';
 import { useDeletionPrompt } from '../useDeletionPrompt';
 import { useLocalMutation, type LocalMutation } from '../useLocalMutation';
 import { LOCAL_QUERY_KEY, useLocalQuery } from '../useLocalQuery';

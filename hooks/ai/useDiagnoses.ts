@@ -5,12 +5,12 @@ import {
   findDiagnosis,
   listDiagnoses,
   type DiagnosisDetails,
-} from '@/database/diagnosis.repository';
-import type { Diagnosis } from '@/domain/diagnosis';
+} from '@/database/ai/diagnosis.repository';
+import type { Diagnosis } from '@/domain/ai/diagnosis';
 import {
   removeDiagnosis,
   saveDiagnosisToJournal,
-} from '@/services/diagnosis.service';
+} from '@/services/ai/diagnosis.service';
 import { useDeletionPrompt } from '../useDeletionPrompt';
 import { useLocalMutation, type LocalMutation } from '../useLocalMutation';
 import { useLocalQuery } from '../useLocalQuery';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { DiagnosisDetails } from '@/database/diagnosis.repository';
-import type { Problem } from '@/domain/diagnosis';
+import type { DiagnosisDetails } from '@/database/ai/diagnosis.repository';
+import type { Problem } from '@/domain/ai/diagnosis';
 import { joinDetails } from '@/locales/formatter';
 import { useFormatter } from '../useFormatter';
 

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listGrowSummaries } from '@/database/grow.repository';
-import { readGrowContext } from '@/database/growContext.repository';
-import type { GrowContext } from '@/domain/growContext';
-import { isGrowFinished } from '@/domain/progress';
+import { readGrowContext } from '@/database/ai/growContext.repository';
+import { listGrowSummaries } from '@/database/grows/grow.repository';
+import type { GrowContext } from '@/domain/ai/growContext';
+import { isGrowFinished } from '@/domain/plan/progress';
 import { useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
 import { useAccountScope } from '@/contexts/ScopeContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
-import { deleteAccount } from '@/services/accountDeletion.service';
+import { deleteAccount } from '@/services/auth/accountDeletion.service';
 import { useErrorMessage } from '../useErrorMessage';
 
 interface AccountDeletion {

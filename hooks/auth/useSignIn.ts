@@ -3,7 +3,7 @@ import { useAppScope } from '@/contexts/ScopeContext';
 import {
   requestSignInCode,
   verifySignInCode,
-} from '@/services/session.service';
+} from '@/services/auth/session.service';
 import type { ApiSchemas } from '@/types/api';
 import { useLanguage } from '../useLanguage';
 

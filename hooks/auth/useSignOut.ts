@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
 import { useAppScope } from '@/contexts/ScopeContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
-import { signOut } from '@/services/session.service';
+import { signOut } from '@/services/auth/session.service';
 
 /** Returns a function that asks for confirmation, then signs out. */
 export function useSignOut(): () => Promise<void> {

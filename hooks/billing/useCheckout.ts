@@ -2,14 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import { hasWriteAccess, isSamePlan } from '@/domain/entitlement';
-import type { SubscriptionPlan } from '@/domain/offer';
+import { hasWriteAccess, isSamePlan } from '@/domain/billing/entitlement';
+import type { SubscriptionPlan } from '@/domain/billing/offer';
 import {
   purchasePlan,
   restorePurchases,
   type PurchaseOutcome,
   type RestoreOutcome,
-} from '@/services/billing.service';
+} from '@/services/billing/billing.service';
 import { useEntitlement } from './useEntitlement';
 
 type CheckoutRequest = SubscriptionPlan | 'restore';

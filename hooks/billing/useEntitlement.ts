@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import { listGrowSummaries } from '@/database/grow.repository';
+import { listGrowSummaries } from '@/database/grows/grow.repository';
 import {
   countTrialDaysLeft,
   hasPremiumAccess,
   hasWriteAccess,
   type Entitlement,
-} from '@/domain/entitlement';
+} from '@/domain/billing/entitlement';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useToday } from '../useToday';
 

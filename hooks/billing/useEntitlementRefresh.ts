@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import { refreshEntitlement } from '@/services/billing.service';
+import { refreshEntitlement } from '@/services/billing/billing.service';
 
 const RETRY_DELAY_MS = 60_000;
 

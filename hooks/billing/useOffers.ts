@@ -4,7 +4,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAppScope } from '@/contexts/ScopeContext';
-import type { Offer } from '@/domain/offer';
+import type { Offer } from '@/domain/billing/offer';
 import { useIsOnline } from '../useIsOnline';
 
 /** Reloads when the connection changes. */

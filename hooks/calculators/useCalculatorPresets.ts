@@ -2,18 +2,18 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   listGrowStates,
   type GrowFilter,
-} from '@/database/growState.repository';
+} from '@/database/grows/growState.repository';
 import {
   findGrowCosts,
   listHarvestWeights,
-} from '@/database/harvest.repository';
-import { findLatestClimate } from '@/database/reading.repository';
+} from '@/database/harvest/harvest.repository';
+import { findLatestClimate } from '@/database/journal/reading.repository';
 import {
   readGrowValues,
   readHarvestValues,
   type GrowValues,
 } from '@/domain/calculators/growValues';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import { addDays } from '@/domain/localDate';
 import { useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { Grow } from '@/domain/grow';
-import type { LampSpecification } from '@/domain/room';
-import { addLamp } from '@/services/lamp.service';
+import type { Grow } from '@/domain/grows/grow';
+import type { LampSpecification } from '@/domain/room/room';
+import { addLamp } from '@/services/room/lamp.service';
 import { useUndoableMutation, type LocalMutation } from '../useLocalMutation';
 
 export function useAddCatalogLamp(

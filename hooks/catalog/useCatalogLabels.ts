@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { CatalogStrain } from '@/domain/catalog';
+import type { CatalogStrain } from '@/domain/catalog/catalog';
 import type { Range } from '@/domain/range';
 import type { Quantity } from '@/domain/units';
 import { joinDetails } from '@/locales/formatter';

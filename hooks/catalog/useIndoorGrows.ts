@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listActiveGrows } from '@/database/growState.repository';
-import type { Grow } from '@/domain/grow';
+import { listActiveGrows } from '@/database/grows/growState.repository';
+import type { Grow } from '@/domain/grows/grow';
 import { useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
 

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { getNextDueDate, type CustomTask } from '@/domain/customTask';
-import type { Pot } from '@/domain/room';
+import {
+  getNextDueDate,
+  type CustomTask,
+} from '@/domain/customTasks/customTask';
+import type { Pot } from '@/domain/room/room';
 import { joinDetails } from '@/locales/formatter';
 import { useFormatter } from '../useFormatter';
 import { useToday } from '../useToday';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { CustomTask } from '@/domain/customTask';
-import type { CustomTaskFormValues } from '@/domain/customTaskForm';
+import type { CustomTask } from '@/domain/customTasks/customTask';
+import type { CustomTaskFormValues } from '@/domain/customTasks/customTaskForm';
 import type { LocalDate } from '@/domain/localDate';
 import {
   changeCustomTask,
@@ -8,7 +8,7 @@ import {
   postponeCustomTask,
   removeCustomTask,
   setCustomTaskDone,
-} from '@/services/customTask.service';
+} from '@/services/customTasks/customTask.service';
 import { useFormatter } from '../useFormatter';
 import {
   useLocalMutation,

@@ -1,5 +1,5 @@
 import { useController, useFormContext, type Control } from 'react-hook-form';
-import type { GrowFormInput, GrowFormValues } from '@/domain/growForm';
+import type { GrowFormInput, GrowFormValues } from '@/domain/grows/growForm';
 
 export function useGrowFormControl(): Control<
   GrowFormInput,

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { GrowSite } from '@/domain/dayLength';
+import type { GrowSite } from '@/domain/weather/dayLength';
 import { useGrowFormField } from './useGrowFormField';
 
 export function useGrowFormSite(): GrowSite {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import type { DayPlan } from '@/domain/dayPlan';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import { countDaysBetween } from '@/domain/localDate';
-import { getStageChangeKind } from '@/domain/progress';
+import type { DayPlan } from '@/domain/plan/dayPlan';
+import { getStageChangeKind } from '@/domain/plan/progress';
+import { countStageDays } from '@/domain/plan/stagePlan';
 import { isManualStage, NEXT_STAGE } from '@/domain/stage';
-import { countStageDays } from '@/domain/stagePlan';
 import { useFormatter } from '../useFormatter';
 
 interface GrowLabels {

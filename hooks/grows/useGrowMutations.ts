@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { Grow } from '@/domain/grow';
-import type { GrowFormValues } from '@/domain/growForm';
+import type { Grow } from '@/domain/grows/grow';
+import type { GrowFormValues } from '@/domain/grows/growForm';
 import type { LocalDate } from '@/domain/localDate';
 import type { Stage } from '@/domain/stage';
 import { getToday } from '@/services/accountScope';
@@ -10,7 +10,7 @@ import {
   editGrow,
   moveGrowStage,
   removeGrow,
-} from '@/services/grow.service';
+} from '@/services/grows/grow.service';
 import { useFormatter } from '../useFormatter';
 import {
   useLocalMutation,

@@ -5,9 +5,9 @@ import {
   listActiveGrows,
   listGrowStates,
   type GrowFilter,
-} from '@/database/growState.repository';
-import type { GrowState } from '@/domain/dayPlan';
-import type { Grow } from '@/domain/grow';
+} from '@/database/grows/growState.repository';
+import type { Grow } from '@/domain/grows/grow';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { FigureName } from '@/domain/growReport';
+import type { FigureName } from '@/domain/harvest/growReport';
 import { useUnitPreferences } from '../useUnitPreferences';
 
 export function useFigureLabel(): (name: FigureName) => string {

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import type { GrowCosts } from '@/domain/harvest';
-import type { WeightFormValues } from '@/domain/harvestForms';
-import { saveGrowCosts, saveHarvestWeights } from '@/services/harvest.service';
+import type { GrowCosts } from '@/domain/harvest/harvest';
+import type { WeightFormValues } from '@/domain/harvest/harvestForms';
+import {
+  saveGrowCosts,
+  saveHarvestWeights,
+} from '@/services/harvest/harvest.service';
 import { useLocalMutation, type LocalMutation } from '../useLocalMutation';
 
 export function useSaveHarvestWeights(

@@ -2,17 +2,17 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   listGrowSummaries,
   type GrowSummary,
-} from '@/database/grow.repository';
-import { findGrowReport } from '@/database/growReport.repository';
-import { findGrowState } from '@/database/growState.repository';
+} from '@/database/grows/grow.repository';
+import { findGrowState } from '@/database/grows/growState.repository';
+import { findGrowReport } from '@/database/harvest/growReport.repository';
 import {
   findGrowCosts,
   findLatestPricePerKwh,
   listHarvestWeights,
-} from '@/database/harvest.repository';
-import type { GrowState } from '@/domain/dayPlan';
-import type { GrowReport } from '@/domain/growReport';
-import type { GrowCosts, HarvestWeight } from '@/domain/harvest';
+} from '@/database/harvest/harvest.repository';
+import type { GrowReport } from '@/domain/harvest/growReport';
+import type { GrowCosts, HarvestWeight } from '@/domain/harvest/harvest';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useFocusedLocalQuery, useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { GrowState } from '@/domain/dayPlan';
-import { buildRepeatGrowPreset } from '@/domain/repeatGrowPreset';
+import { buildRepeatGrowPreset } from '@/domain/harvest/repeatGrowPreset';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useToday } from '../useToday';
 
 /** Returns a function that opens the editor of a new grow with the setup of `state`. */

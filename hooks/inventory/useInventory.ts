@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import {
   findInventoryItem,
   listInventoryItems,
-} from '@/database/inventory.repository';
-import { sortInventory, type InventoryItem } from '@/domain/inventory';
-import type { InventoryFormValues } from '@/domain/inventoryForm';
+} from '@/database/inventory/inventory.repository';
+import {
+  sortInventory,
+  type InventoryItem,
+} from '@/domain/inventory/inventory';
+import type { InventoryFormValues } from '@/domain/inventory/inventoryForm';
 import {
   adjustStock,
   removeInventoryItem,
   restockItem,
   saveInventoryItem,
-} from '@/services/inventory.service';
+} from '@/services/inventory/inventory.service';
 import {
   useLocalMutation,
   useUndoableMutation,

@@ -5,7 +5,7 @@ import { useAccountScope } from '@/contexts/ScopeContext';
 import {
   listUnnotifiedLowItems,
   notifyLowStock,
-} from '@/services/lowStock.service';
+} from '@/services/inventory/lowStock.service';
 import { useLocalQuery } from '../useLocalQuery';
 import { useStockFormatter } from './useStockFormatter';
 

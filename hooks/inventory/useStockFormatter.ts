@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { StockUnit } from '@/domain/inventory';
+import type { StockUnit } from '@/domain/inventory/inventory';
 import { useFormatter } from '../useFormatter';
 
 interface StockFormatter {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import { addDays, countDaysBetween, type LocalDate } from '@/domain/localDate';
 import type { DateStyle } from '@/locales/formatter';
 import { useFormatter } from '../useFormatter';

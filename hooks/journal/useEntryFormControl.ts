@@ -1,5 +1,8 @@
 import { useFormContext, type Control } from 'react-hook-form';
-import type { EntryFormInput, EntryFormValues } from '@/domain/entryForm';
+import type {
+  EntryFormInput,
+  EntryFormValues,
+} from '@/domain/journal/entryForm';
 
 export function useEntryFormControl(): Control<
   EntryFormInput,

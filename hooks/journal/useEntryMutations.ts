@@ -3,7 +3,7 @@ import {
   deleteEntry,
   saveEntry,
   type EntryValues,
-} from '@/services/entry.service';
+} from '@/services/journal/entry.service';
 import {
   useLocalMutation,
   useUndoableMutation,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { sumBy } from '@/domain/collections';
-import { listBatchPotIds, type EntryBatch } from '@/domain/entryBatch';
-import type { Pot } from '@/domain/room';
-import { getMetricValue } from '@/domain/trend';
+import { listBatchPotIds, type EntryBatch } from '@/domain/journal/entryBatch';
+import { getMetricValue } from '@/domain/journal/trend';
+import type { Pot } from '@/domain/room/room';
 import { joinDetails } from '@/locales/formatter';
 import { useFormatter } from '../useFormatter';
 

@@ -5,18 +5,21 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import { findGrowState } from '@/database/growState.repository';
+import { findGrowState } from '@/database/grows/growState.repository';
 import {
   findEntryBatch,
   readJournalPage,
   type JournalCursor,
   type JournalFilter,
-} from '@/database/journal.repository';
-import { findLatestClimate, readTrend } from '@/database/reading.repository';
-import type { EntryBatch } from '@/domain/entryBatch';
-import type { EntryFormContext } from '@/domain/entryForm';
+} from '@/database/journal/journal.repository';
+import {
+  findLatestClimate,
+  readTrend,
+} from '@/database/journal/reading.repository';
+import type { EntryBatch } from '@/domain/journal/entryBatch';
+import type { EntryFormContext } from '@/domain/journal/entryForm';
+import type { Reading, Trend, TrendMetric } from '@/domain/journal/trend';
 import { addDays, getLaterDate, type LocalDate } from '@/domain/localDate';
-import type { Reading, Trend, TrendMetric } from '@/domain/trend';
 import {
   LOCAL_QUERY_KEY,
   useFocusedLocalQuery,

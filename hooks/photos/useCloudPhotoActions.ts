@@ -5,14 +5,14 @@ import {
   countCloudPhotos,
   countDeviceOnlyPhotos,
   requeueRefusedUploads,
-} from '@/database/cloudPhoto.repository';
-import { countByStatus } from '@/domain/cloudPhoto';
+} from '@/database/photos/cloudPhoto.repository';
+import { countByStatus } from '@/domain/photos/cloudPhoto';
 import type { PhotoMode } from '@/domain/settings';
 import {
   removeCloudCopies,
   setPhotoMode,
   uploadDeviceOnlyPhotos,
-} from '@/services/cloudPhoto.service';
+} from '@/services/photos/cloudPhoto.service';
 import { useLocalMutation } from '../useLocalMutation';
 
 interface CloudPhotoActions {

@@ -4,9 +4,9 @@ import { useAccountScope } from '@/contexts/ScopeContext';
 import {
   countCloudPhotos,
   countDeviceOnlyPhotos,
-} from '@/database/cloudPhoto.repository';
-import type { CloudPhotoCount } from '@/domain/cloudPhoto';
-import { PhotoSyncWorker } from '@/services/photoSync.service';
+} from '@/database/photos/cloudPhoto.repository';
+import type { CloudPhotoCount } from '@/domain/photos/cloudPhoto';
+import { PhotoSyncWorker } from '@/services/photos/photoSync.service';
 import { LOCAL_QUERY_KEY, useLocalQuery } from '../useLocalQuery';
 
 const QUEUE_KEY = 'cloudPhotoQueue';

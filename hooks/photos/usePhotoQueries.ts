@@ -1,15 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import { findGrow } from '@/database/grow.repository';
+import { findGrow } from '@/database/grows/grow.repository';
 import {
   findNewestPhoto,
   listPhotos,
   type PhotoFilter,
-} from '@/database/photo.repository';
-import type { Grow } from '@/domain/grow';
-import type { Photo } from '@/domain/photo';
-import { getPhotoUri } from '@/services/photoFile.service';
-import { recoverPhotoFiles } from '@/services/photoTransfer.service';
+} from '@/database/photos/photo.repository';
+import type { Grow } from '@/domain/grows/grow';
+import type { Photo } from '@/domain/photos/photo';
+import { getPhotoUri } from '@/services/photos/photoFile.service';
+import { recoverPhotoFiles } from '@/services/photos/photoTransfer.service';
 import { useIsOnline } from '../useIsOnline';
 import { useLocalQuery } from '../useLocalQuery';
 

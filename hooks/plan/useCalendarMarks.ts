@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { listWateredDates } from '@/database/watering.repository';
-import { buildCalendarMarks, type CalendarMark } from '@/domain/calendar';
-import type { GrowState } from '@/domain/dayPlan';
+import { listWateredDates } from '@/database/plan/watering.repository';
 import { getMonthStart, listDates, type LocalDate } from '@/domain/localDate';
+import { buildCalendarMarks, type CalendarMark } from '@/domain/plan/calendar';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import type { LocalDate } from '@/domain/localDate';
 import type { Stage } from '@/domain/stage';
 import { useMoveStage } from '../grows/useGrowMutations';

@@ -1,5 +1,8 @@
 import { useFormContext, type UseFormReturn } from 'react-hook-form';
-import type { RecipeFormInput, RecipeFormValues } from '@/domain/recipeForm';
+import type {
+  RecipeFormInput,
+  RecipeFormValues,
+} from '@/domain/recipes/recipeForm';
 
 export function useRecipeForm(): UseFormReturn<
   RecipeFormInput,

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
-import { listActiveGrows } from '@/database/growState.repository';
-import type { Grow } from '@/domain/grow';
-import type { Recipe } from '@/domain/recipe';
+import { listActiveGrows } from '@/database/grows/growState.repository';
+import type { Grow } from '@/domain/grows/grow';
+import type { Recipe } from '@/domain/recipes/recipe';
 import { getToday } from '@/services/accountScope';
 import {
   assignRecipe,
   removeRecipe,
   saveRecipe,
   type RecipeSave,
-} from '@/services/recipe.service';
+} from '@/services/recipes/recipe.service';
 import {
   useLocalMutation,
   useUndoableMutation,

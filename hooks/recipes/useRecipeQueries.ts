@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { findRecipe, listRecipes } from '@/database/recipe.repository';
-import { toRecipe } from '@/domain/catalog';
-import type { Recipe } from '@/domain/recipe';
-import { programCatalog } from '@/services/catalog.service';
+import { findRecipe, listRecipes } from '@/database/recipes/recipe.repository';
+import { toRecipe } from '@/domain/catalog/catalog';
+import type { Recipe } from '@/domain/recipes/recipe';
+import { programCatalog } from '@/services/catalog/catalog.service';
 import { useLocalQuery } from '../useLocalQuery';
 
 export function useCustomRecipes(): UseQueryResult<Recipe[]> {

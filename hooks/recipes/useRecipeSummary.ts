@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { listRecipeProducts, type Recipe } from '@/domain/recipe';
+import { listRecipeProducts, type Recipe } from '@/domain/recipes/recipe';
 import { joinDetails } from '@/locales/formatter';
 
 /** Returns a function that describes a recipe: "Soil · 7 products". */

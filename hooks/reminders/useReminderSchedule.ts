@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useAccountScope } from '@/contexts/ScopeContext';
-import { rebuildReminders } from '@/services/reminder.service';
+import { rebuildReminders } from '@/services/reminders/reminder.service';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useGrowStates } from '../grows/useGrowQueries';
 import { useLanguage } from '../useLanguage';

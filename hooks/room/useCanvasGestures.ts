@@ -6,7 +6,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Position, Room } from '@/domain/room';
+import type { Position, Room } from '@/domain/room/room';
 import {
   findItemAt,
   isInsideRoom,
@@ -14,8 +14,8 @@ import {
   toRoomPosition,
   type CanvasLayout,
   type Point,
-} from '@/domain/roomCanvas';
-import { clampToRoom, type LayoutItem } from '@/domain/roomLayout';
+} from '@/domain/room/roomCanvas';
+import { clampToRoom, type LayoutItem } from '@/domain/room/roomLayout';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { useCanWrite } from '../billing/useEntitlement';
 import { useCanvasZoom, type CanvasZoom } from './useCanvasZoom';

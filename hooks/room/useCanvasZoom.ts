@@ -9,7 +9,7 @@ import {
   type CanvasLayout,
   type Point,
   type Viewport,
-} from '@/domain/roomCanvas';
+} from '@/domain/room/roomCanvas';
 
 export interface CanvasZoom {
   pinch: PinchGesture;

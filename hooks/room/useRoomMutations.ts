@@ -5,22 +5,22 @@ import type {
   Position,
   Pot,
   Room,
-} from '@/domain/room';
+} from '@/domain/room/room';
 import type {
   LampFormValues,
   PotFormValues,
   TransplantFormValues,
-} from '@/domain/roomForms';
-import type { LayoutItem } from '@/domain/roomLayout';
-import { addLamp, editLamp, removeLamp } from '@/services/lamp.service';
+} from '@/domain/room/roomForms';
+import type { LayoutItem } from '@/domain/room/roomLayout';
+import { addLamp, editLamp, removeLamp } from '@/services/room/lamp.service';
 import {
   addPot,
   editPot,
   removePot,
   restorePot,
   transplantPot,
-} from '@/services/pot.service';
-import { moveItem, resizeRoom } from '@/services/room.service';
+} from '@/services/room/pot.service';
+import { moveItem, resizeRoom } from '@/services/room/room.service';
 import {
   useLocalMutation,
   useUndoableMutation,

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { findGrowState } from '@/database/growState.repository';
-import type { GrowState } from '@/domain/dayPlan';
-import type { Lamp } from '@/domain/room';
-import type { PotState } from '@/domain/watering';
+import { findGrowState } from '@/database/grows/growState.repository';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import type { PotState } from '@/domain/plan/watering';
+import type { Lamp } from '@/domain/room/room';
 import { useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
 

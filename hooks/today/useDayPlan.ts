@@ -1,6 +1,10 @@
 import { useMemo } from 'react';
-import { buildDayPlan, type DayPlan, type GrowState } from '@/domain/dayPlan';
 import type { LocalDate } from '@/domain/localDate';
+import {
+  buildDayPlan,
+  type DayPlan,
+  type GrowState,
+} from '@/domain/plan/dayPlan';
 import { useToday } from '../useToday';
 
 /** The plan of `date`, which defaults to today. */

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import type { PlanTask } from '@/domain/tasks';
-import type { WateringPlan } from '@/domain/watering';
-import { setTaskStatus } from '@/services/task.service';
-import { logDueWatering, postponeWatering } from '@/services/watering.service';
+import type { PlanTask } from '@/domain/plan/tasks';
+import type { WateringPlan } from '@/domain/plan/watering';
+import { setTaskStatus } from '@/services/plan/task.service';
+import {
+  logDueWatering,
+  postponeWatering,
+} from '@/services/plan/watering.service';
 import {
   useLocalMutation,
   useUndoableMutation,

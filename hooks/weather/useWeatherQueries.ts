@@ -5,13 +5,13 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useAppScope } from '@/contexts/ScopeContext';
-import type { GrowLocation } from '@/domain/grow';
-import type { DailyForecast } from '@/domain/weather';
+import type { GrowLocation } from '@/domain/grows/grow';
+import type { DailyForecast } from '@/domain/weather/weather';
 import {
   fetchForecast,
   MIN_LOCATION_QUERY_LENGTH,
   searchLocations,
-} from '@/services/weather.service';
+} from '@/services/weather/weather.service';
 import type { ApiSchemas } from '@/types/api';
 import { useIsOnline } from '../useIsOnline';
 import { useLanguage } from '../useLanguage';

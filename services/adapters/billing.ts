@@ -2,8 +2,8 @@ import type {
   BillingPeriod,
   Entitlement,
   PaidTier,
-} from '@/domain/entitlement';
-import type { Offer } from '@/domain/offer';
+} from '@/domain/billing/entitlement';
+import type { Offer } from '@/domain/billing/offer';
 import type { ApiSchemas } from '@/types/api';
 import type { Unsubscribe } from './listenerSet';
 

@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { fitLongEdge, type ImageSize } from '@/domain/photo';
+import { fitLongEdge, type ImageSize } from '@/domain/photos/photo';
 
 export interface EncodedImage extends ImageSize {
   /** A file in the cache directory. */

@@ -2,8 +2,8 @@ import {
   hasWriteAccess,
   type BillingPeriod,
   type PaidTier,
-} from '@/domain/entitlement';
-import type { Offer, SubscriptionPlan } from '@/domain/offer';
+} from '@/domain/billing/entitlement';
+import type { Offer, SubscriptionPlan } from '@/domain/billing/offer';
 import type {
   NativePurchase,
   NativePurchaseRequest,

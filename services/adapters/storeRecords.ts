@@ -1,7 +1,11 @@
 import { jwtDecode } from 'jwt-decode';
+import { NO_ENTITLEMENT, type Entitlement } from '@/domain/billing/entitlement';
+import {
+  PLANS,
+  type Offer,
+  type SubscriptionPlan,
+} from '@/domain/billing/offer';
 import { sumBy } from '@/domain/collections';
-import { NO_ENTITLEMENT, type Entitlement } from '@/domain/entitlement';
-import { PLANS, type Offer, type SubscriptionPlan } from '@/domain/offer';
 import type {
   AppStorePurchase,
   NativeOffer,

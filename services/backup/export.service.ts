@@ -8,8 +8,8 @@ import { splitIntoChunks } from '@/domain/collections';
 import { useSettingsStore } from '@/stores/settings.store';
 import { getToday, type AccountScope } from '../accountScope';
 import { hasErrorCode } from '../errors';
-import { getPhotoUri } from '../photoFile.service';
-import { recoverPhotoFiles } from '../photoTransfer.service';
+import { getPhotoUri } from '../photos/photoFile.service';
+import { recoverPhotoFiles } from '../photos/photoTransfer.service';
 import { EXPORT_DIRECTORY_NAME } from '../temporaryFiles';
 import {
   assertWithinLimit,

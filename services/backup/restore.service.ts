@@ -1,15 +1,15 @@
 import { insertMissingRows } from '@/database/backup/backup.repository';
+import { listGrowSummaries } from '@/database/grows/grow.repository';
 import {
   deleteFileDeletion,
   listFileDeletions,
   upsertFileDeletion,
-} from '@/database/fileDeletion.repository';
-import { listGrowSummaries } from '@/database/grow.repository';
+} from '@/database/photos/fileDeletion.repository';
 import { useSettingsStore } from '@/stores/settings.store';
 import { runGuardedWrite, type AccountScope } from '../accountScope';
 import { AppError } from '../errors';
-import { deleteFiles } from '../photoDraft.service';
-import { getPhotoUri, RESERVED_QUEUE_TIME } from '../photoFile.service';
+import { deleteFiles } from '../photos/photoDraft.service';
+import { getPhotoUri, RESERVED_QUEUE_TIME } from '../photos/photoFile.service';
 import {
   assertWithinLimit,
   getPhotoFileName,

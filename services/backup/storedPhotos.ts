@@ -1,5 +1,5 @@
 import type { AccountScope } from '../accountScope';
-import { getPhotoDirectoryUri } from '../photoFile.service';
+import { getPhotoDirectoryUri } from '../photos/photoFile.service';
 
 export async function listStoredPhotoPaths({
   adapters: { fileStorage },

@@ -1,6 +1,6 @@
 import { findDimmerAdvice } from '@/domain/advice/dimmer';
-import type { GrowState } from '@/domain/dayPlan';
-import type { Lamp } from '@/domain/room';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import type { Lamp } from '@/domain/room/room';
 import { buildAdviceContext } from '../../support/adviceBuilders';
 import { buildGrow, buildLamp, buildPot } from '../../support/builders';
 

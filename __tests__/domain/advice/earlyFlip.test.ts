@@ -1,6 +1,6 @@
 import type { AdviceReading } from '@/domain/advice/context';
 import { findEarlyFlipAdvice } from '@/domain/advice/earlyFlip';
-import type { GrowState } from '@/domain/dayPlan';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { buildAdviceContext, buildReading } from '../../support/adviceBuilders';
 import { buildGrow, buildLamp, getDateOfDay } from '../../support/builders';
 

@@ -1,6 +1,6 @@
 import type { AdviceReading } from '@/domain/advice/context';
 import { findHumidityAdvice } from '@/domain/advice/humidity';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import { buildAdviceContext, buildReading } from '../../support/adviceBuilders';
 import { buildGrow } from '../../support/builders';
 

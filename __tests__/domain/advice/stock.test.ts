@@ -1,8 +1,8 @@
 import { findStockAdvice } from '@/domain/advice/stock';
-import type { GrowState } from '@/domain/dayPlan';
-import type { Grow } from '@/domain/grow';
-import type { InventoryItem } from '@/domain/inventory';
-import { buildStagePlan, getDefaultDurations } from '@/domain/stagePlan';
+import type { Grow } from '@/domain/grows/grow';
+import type { InventoryItem } from '@/domain/inventory/inventory';
+import type { GrowState } from '@/domain/plan/dayPlan';
+import { buildStagePlan, getDefaultDurations } from '@/domain/plan/stagePlan';
 import { buildAdviceContext } from '../../support/adviceBuilders';
 import {
   buildGrow,

@@ -1,5 +1,5 @@
 import { findWateringIntervalAdvice } from '@/domain/advice/wateringInterval';
-import type { GrowState } from '@/domain/dayPlan';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import { buildAdviceContext } from '../../support/adviceBuilders';
 import { buildGrow, buildPot, getDateOfDay } from '../../support/builders';
 

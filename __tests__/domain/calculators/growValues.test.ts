@@ -1,5 +1,5 @@
 import { readGrowValues } from '@/domain/calculators/growValues';
-import type { GrowState } from '@/domain/dayPlan';
+import type { GrowState } from '@/domain/plan/dayPlan';
 import {
   buildGrow,
   buildGrowState,

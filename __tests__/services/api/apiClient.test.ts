@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 import { useDevStore } from '@/dev/dev.store';
-import { signOut } from '@/services/session.service';
+import { signOut } from '@/services/auth/session.service';
 import { useSessionStore } from '@/stores/session.store';
 import { buildErrorResponse } from '../../support/fakeApiServer';
 import {

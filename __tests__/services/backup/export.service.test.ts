@@ -2,14 +2,14 @@ import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { listAllPhotos } from '@/database/backup/backup.repository';
 import type { AccountScope } from '@/services/accountScope';
+import { signOut } from '@/services/auth/session.service';
 import {
   exportBackup,
   recoverMissingPhotos,
 } from '@/services/backup/export.service';
-import { saveEntry } from '@/services/entry.service';
-import { pickPhotoDrafts } from '@/services/photoDraft.service';
-import { getPhotoUri } from '@/services/photoFile.service';
-import { signOut } from '@/services/session.service';
+import { saveEntry } from '@/services/journal/entry.service';
+import { pickPhotoDrafts } from '@/services/photos/photoDraft.service';
+import { getPhotoUri } from '@/services/photos/photoFile.service';
 import { useSettingsStore } from '@/stores/settings.store';
 import { createFilledDevice, exportArchive } from '../../support/backup';
 import { buildErrorResponse } from '../../support/fakeApiServer';

@@ -1,20 +1,20 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import { listAllPhotos } from '@/database/backup/backup.repository';
 import {
   findQueuedMessage,
   insertChatMessage,
   listChatMessages,
-} from '@/database/chat.repository';
-import { listFileDeletions } from '@/database/fileDeletion.repository';
-import { findGrow, listGrowSummaries } from '@/database/grow.repository';
+} from '@/database/ai/chat.repository';
+import { listAllPhotos } from '@/database/backup/backup.repository';
+import { findGrow, listGrowSummaries } from '@/database/grows/grow.repository';
+import { listFileDeletions } from '@/database/photos/fileDeletion.repository';
 import { entries } from '@/database/schema/entries';
 import { stockDeductions } from '@/database/schema/inventory';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
-import { toRecipe } from '@/domain/catalog';
-import { programCatalog } from '@/services/catalog.service';
-import { deleteEntry, saveEntry } from '@/services/entry.service';
-import { changeGrow, moveGrowStage } from '@/services/grow.service';
-import { getPhotoUri } from '@/services/photoFile.service';
+import { toRecipe } from '@/domain/catalog/catalog';
+import { programCatalog } from '@/services/catalog/catalog.service';
+import { changeGrow, moveGrowStage } from '@/services/grows/grow.service';
+import { deleteEntry, saveEntry } from '@/services/journal/entry.service';
+import { getPhotoUri } from '@/services/photos/photoFile.service';
 import { useSettingsStore } from '@/stores/settings.store';
 import {
   createFilledDevice,

@@ -2,9 +2,9 @@ import { getTableName } from 'drizzle-orm';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { BACKUP_TABLES } from '@/database/backup/tables';
-import { listFileDeletions } from '@/database/fileDeletion.repository';
+import { listFileDeletions } from '@/database/photos/fileDeletion.repository';
 import { AppError } from '@/services/errors';
-import { getPhotoUri } from '@/services/photoFile.service';
+import { getPhotoUri } from '@/services/photos/photoFile.service';
 import { useSettingsStore } from '@/stores/settings.store';
 import {
   createFilledDevice,

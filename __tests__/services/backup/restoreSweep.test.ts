@@ -1,4 +1,4 @@
-import { sweepDeletedPhotos } from '@/services/photoSync.service';
+import { sweepDeletedPhotos } from '@/services/photos/photoSync.service';
 import {
   createFilledDevice,
   createFreshDevice,

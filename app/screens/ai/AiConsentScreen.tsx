@@ -24,7 +24,7 @@ import {
   useWithdrawAiConsent,
 } from '@/hooks/ai/useAiConsent';
 import { useGrowContextPreview } from '@/hooks/ai/useGrowContextPreview';
-import { grantAiConsent } from '@/services/aiConsent.service';
+import { grantAiConsent } from '@/services/ai/aiConsent.service';
 import type { RootScreenProps } from '@/types/navigation';
 
 const SENT_DATA = [

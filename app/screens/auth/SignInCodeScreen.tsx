@@ -13,7 +13,7 @@ import {
   ScreenHeader,
 } from '@/components/ui';
 import { useSnackbar } from '@/contexts/SnackbarContext';
-import { SIGN_IN_CODE_LENGTH } from '@/domain/signIn';
+import { SIGN_IN_CODE_LENGTH } from '@/domain/auth/signIn';
 import { useCountdown } from '@/hooks/auth/useCountdown';
 import {
   useRequestSignInCode,

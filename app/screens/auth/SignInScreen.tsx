@@ -10,7 +10,7 @@ import {
   Screen,
   TextField,
 } from '@/components/ui';
-import { signInFormSchema } from '@/domain/signIn';
+import { signInFormSchema } from '@/domain/auth/signIn';
 import { useRequestSignInCode } from '@/hooks/auth/useSignIn';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { hasErrorCode } from '@/services/errors';

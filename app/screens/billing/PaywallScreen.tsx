@@ -15,12 +15,12 @@ import {
   TextButton,
 } from '@/components/ui';
 import { useSnackbar } from '@/contexts/SnackbarContext';
-import { hasWriteAccess } from '@/domain/entitlement';
+import { hasWriteAccess } from '@/domain/billing/entitlement';
 import {
   findClosestOffer,
   getOfferAction,
   type SubscriptionPlan,
-} from '@/domain/offer';
+} from '@/domain/billing/offer';
 import { useCheckout } from '@/hooks/billing/useCheckout';
 import { useEntitlement } from '@/hooks/billing/useEntitlement';
 import { useOffers } from '@/hooks/billing/useOffers';

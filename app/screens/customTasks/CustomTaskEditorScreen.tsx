@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { CustomTaskForm } from '@/components/customTasks/CustomTaskForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
-import { buildNewCustomTaskInput } from '@/domain/customTaskForm';
+import { buildNewCustomTaskInput } from '@/domain/customTasks/customTaskForm';
 import { useGrowState } from '@/hooks/grows/useGrowQueries';
 import { useToday } from '@/hooks/useToday';
 import type { RootScreenProps } from '@/types/navigation';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { GrowForm } from '@/components/growEditor/GrowForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
-import type { GrowFormInput } from '@/domain/growForm';
+import type { GrowFormInput } from '@/domain/grows/growForm';
 import { useGrowState } from '@/hooks/grows/useGrowQueries';
 import type { RootScreenProps } from '@/types/navigation';
 

@@ -15,7 +15,7 @@ import {
   Screen,
   TabHeader,
 } from '@/components/ui';
-import type { GrowFilter } from '@/database/growState.repository';
+import type { GrowFilter } from '@/database/grows/growState.repository';
 import { useGrowIds, useGrowStates } from '@/hooks/grows/useGrowQueries';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -12,7 +12,7 @@ import {
   Screen,
   ScreenHeader,
 } from '@/components/ui';
-import { isLowStock } from '@/domain/inventory';
+import { isLowStock } from '@/domain/inventory/inventory';
 import { useInventoryItems } from '@/hooks/inventory/useInventory';
 
 export function InventoryScreen() {

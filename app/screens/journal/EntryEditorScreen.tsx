@@ -1,6 +1,6 @@
 import { EntryForm } from '@/components/entryEditor/EntryForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
-import { getDefaultEntryType } from '@/domain/entryForm';
+import { getDefaultEntryType } from '@/domain/journal/entryForm';
 import { useEntryFormContext } from '@/hooks/journal/useJournalQueries';
 import type { RootScreenProps } from '@/types/navigation';
 

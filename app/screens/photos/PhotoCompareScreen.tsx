@@ -11,10 +11,10 @@ import {
   ScrollBody,
   StatusChip,
 } from '@/components/ui';
-import type { Grow } from '@/domain/grow';
+import type { Grow } from '@/domain/grows/grow';
 import { countDaysBetween } from '@/domain/localDate';
-import type { Photo } from '@/domain/photo';
-import { getStageAtDate, resolveStagePlan } from '@/domain/progress';
+import type { Photo } from '@/domain/photos/photo';
+import { getStageAtDate, resolveStagePlan } from '@/domain/plan/progress';
 import { useDayLabels } from '@/hooks/journal/useDayLabels';
 import { usePhotoPair } from '@/hooks/photos/usePhotoQueries';
 import { useFormatter } from '@/hooks/useFormatter';

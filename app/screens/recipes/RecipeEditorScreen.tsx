@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { RecipeForm } from '@/components/recipeEditor/RecipeForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
-import { toRecipeDraft } from '@/domain/recipeDraft';
+import { toRecipeDraft } from '@/domain/recipes/recipeDraft';
 import { useRecipe } from '@/hooks/recipes/useRecipeQueries';
 import type { RootScreenProps } from '@/types/navigation';
 

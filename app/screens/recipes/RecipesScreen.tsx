@@ -11,7 +11,10 @@ import {
   ScreenHeader,
   SearchField,
 } from '@/components/ui';
-import { RECIPE_FILTERS, type RecipeFilter } from '@/domain/recipeGroups';
+import {
+  RECIPE_FILTERS,
+  type RecipeFilter,
+} from '@/domain/recipes/recipeGroups';
 import { useCustomRecipes } from '@/hooks/recipes/useRecipeQueries';
 import { SPACING } from '@/theme/metrics';
 

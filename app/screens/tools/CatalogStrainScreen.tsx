@@ -17,11 +17,11 @@ import {
   StatusChip,
   TileGrid,
 } from '@/components/ui';
-import { getLightTargets } from '@/domain/light';
+import { buildStrainPreset } from '@/domain/catalog/strainPreset';
 import { countDaysBetween } from '@/domain/localDate';
+import { getLightTargets } from '@/domain/plan/light';
+import { countStageDays } from '@/domain/plan/stagePlan';
 import { ACTIVE_STAGES } from '@/domain/stage';
-import { countStageDays } from '@/domain/stagePlan';
-import { buildStrainPreset } from '@/domain/strainPreset';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { STAGE_TONES } from '@/theme/stageTones';

@@ -9,20 +9,20 @@ import {
   Screen,
   ScreenHeader,
 } from '@/components/ui';
-import { formatLampName } from '@/domain/catalog';
+import { formatLampName } from '@/domain/catalog/catalog';
 import {
   filterLamps,
   PPF_BANDS,
   sortLampsByCoverage,
   WATT_BANDS,
   type LampFilters,
-} from '@/domain/catalogFilters';
+} from '@/domain/catalog/catalogFilters';
 import { useCatalogLabels } from '@/hooks/catalog/useCatalogLabels';
 import { useIndoorGrows } from '@/hooks/catalog/useIndoorGrows';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinDetails } from '@/locales/formatter';
-import { lampCatalog } from '@/services/catalog.service';
+import { lampCatalog } from '@/services/catalog/catalog.service';
 import type { RootScreenProps } from '@/types/navigation';
 
 const NO_FILTERS: Omit<LampFilters, 'room'> & { growId: string | null } = {

@@ -11,17 +11,21 @@ import {
   ScreenHeader,
   type IconChipProps,
 } from '@/components/ui';
-import { buildCustomStrain } from '@/domain/catalog';
+import { buildCustomStrain } from '@/domain/catalog/catalog';
 import {
   filterStrains,
   FLOWERING_WEEK_BANDS,
   type StrainFilters,
-} from '@/domain/catalogFilters';
-import { HEIGHT_CLASSES, PHOTOPERIODS, type Photoperiod } from '@/domain/grow';
+} from '@/domain/catalog/catalogFilters';
+import {
+  HEIGHT_CLASSES,
+  PHOTOPERIODS,
+  type Photoperiod,
+} from '@/domain/grows/grow';
 import { useCatalogLabels } from '@/hooks/catalog/useCatalogLabels';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useFormatter } from '@/hooks/useFormatter';
-import { strainCatalog } from '@/services/catalog.service';
+import { strainCatalog } from '@/services/catalog/catalog.service';
 import type { RootScreenProps } from '@/types/navigation';
 
 const NO_FILTERS: StrainFilters = {

@@ -10,7 +10,7 @@ import {
   TabHeader,
   TileGrid,
 } from '@/components/ui';
-import { isLowStock } from '@/domain/inventory';
+import { isLowStock } from '@/domain/inventory/inventory';
 import { useInventoryItems } from '@/hooks/inventory/useInventory';
 
 export function ToolsScreen() {
