@@ -4,14 +4,12 @@ import { expoDocumentPicker } from '@/services/adapters/documentPicker';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 it('returns the URI and name of the picked file', async () => {
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [
-        { uri: 'file:///cache/1.pdf', name: 'chart.pdf', lastModified: 0 },
-      ],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [
+      { uri: 'file:///cache/1.pdf', name: 'chart.pdf', lastModified: 0 },
+    ],
+  });
   expect(await expoDocumentPicker.pickDocument(['application/pdf'])).toEqual({
     uri: 'file:///cache/1.pdf',
     name: 'chart.pdf',
