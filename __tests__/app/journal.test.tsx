@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { loadLongNameSamples } from '@/dev/samples/sampleLongNames';
 import { useSettingsStore } from '@/stores/settings.store';
 import {
   createJournalDevice,
@@ -53,6 +54,26 @@ it('changes no untouched value when an entry is edited in imperial units', async
   expect(device.listBatches()).toMatchObject([
     { tempC: 24.37, rh: 55, ...getTimeDaysAgo(2) },
   ]);
+});
+
+describe('a feed of 12 products', () => {
+  beforeEach(async () => {
+    loadLongNameSamples(device.scope);
+    await renderApp(device);
+    await openGrow(/^The long tent/, 'Journal');
+    await pressControl('Log');
+    await screen.findByText(/^Base A ·/);
+  });
+
+  it('starts with its doses collapsed', () => {
+    expect(screen.queryByText(/^Bloom booster ·/)).toBeNull();
+  });
+
+  it('shows the last dose once expanded', async () => {
+    await pressControl('Show all 12 products');
+
+    expect(screen.getByText(/^Bloom booster ·/)).toBeOnTheScreen();
+  });
 });
 
 it('back-dates an entry to 00:30', async () => {

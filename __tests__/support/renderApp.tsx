@@ -46,7 +46,7 @@ export async function renderAppOnTab(device: TestDevice, tabName: string) {
 }
 
 /** Opens a grow from the grow list, on one of its sections. */
-export async function openGrow(name: string, section = 'Today') {
+export async function openGrow(name: string | RegExp, section = 'Today') {
   await pressControl(name);
   await screen.findByRole('button', { name: 'Grow options' });
   await pressControl(section, 'tab');

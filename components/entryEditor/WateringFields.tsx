@@ -1,14 +1,7 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ControlledNumberField } from '@/components/forms/ControlledNumberField';
-import {
-  AppText,
-  Card,
-  CollapsibleCard,
-  Notice,
-  Row,
-  StatusChip,
-} from '@/components/ui';
+import { AppText, Card, CollapsibleCard, Notice, Row } from '@/components/ui';
 import type { EntryType } from '@/domain/journal/entry';
 import {
   buildPlanSnapshot,
@@ -18,8 +11,7 @@ import type { EntryFormContext } from '@/domain/journal/entryForm';
 import { NUMBER_RULES } from '@/domain/limits';
 import type { LocalDate } from '@/domain/localDate';
 import { useEntryFormControl } from '@/hooks/journal/useEntryFormControl';
-import { useFormatter } from '@/hooks/useFormatter';
-import { joinDetails } from '@/locales/formatter';
+import { DoseChips } from './DoseChips';
 import { ReadingInput } from './ReadingInput';
 
 interface WateringFieldsProps {
@@ -30,7 +22,6 @@ interface WateringFieldsProps {
 
 export function WateringFields({ context, type, date }: WateringFieldsProps) {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatter();
   const control = useEntryFormControl();
   const { errors, isSubmitting } = useFormState({ control });
   const volumes = useWatch({ control, name: 'volumes' });
@@ -86,17 +77,7 @@ export function WateringFields({ context, type, date }: WateringFieldsProps) {
           <ReadingInput name="ph" target={getInflowTarget(targets, 'ph')} />
           <ReadingInput name="ecIn" target={getInflowTarget(targets, 'ecIn')} />
         </Row>
-        {doses && doses.length > 0 && (
-          <Row gap="sm" wrap>
-            {doses.map(({ product, mlPerL }) => (
-              <StatusChip
-                key={product}
-                tone="blue"
-                label={joinDetails(product, formatQuantity(mlPerL, 'doseRate'))}
-              />
-            ))}
-          </Row>
-        )}
+        {doses && doses.length > 0 && <DoseChips doses={doses} />}
       </Card>
       <CollapsibleCard
         title={t('journal.editor.runoff')}
