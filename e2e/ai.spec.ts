@@ -87,6 +87,21 @@ test('pasted text becomes a recipe once its marked figures are checked', async (
   await expect(app.getText('Sample chart')).toBeVisible();
 });
 
+test('a tap on a marked week reveals its figure, also when it is collapsed', async ({
+  app,
+}) => {
+  await startRecipeImport(app);
+  await app.pressControl('Pasted text', 'radio');
+  await app.fillField('Chart text', 'Week 1: Grow 5 ml/gal');
+  await app.pressControl('Read chart');
+  await app.pressControl(/^Week 1 1 figure to check/);
+  await app.getText('AI can misread a chart').scrollIntoViewIfNeeded();
+
+  await app.pressControl('Show week: Flowering, week 1');
+
+  await expect(app.getControl('Leave it empty')).toBeInViewport();
+});
+
 test('a photo of a chart opens in the recipe editor', async ({ app }) => {
   await startRecipeImport(app);
   await pickLeafPhoto(app, 'Add a photo of the chart');

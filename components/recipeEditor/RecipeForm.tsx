@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { WriteGuard } from '@/components/billing/WriteGuard';
 import { AppButton, FormBody } from '@/components/ui';
 import type { Recipe } from '@/domain/recipes/recipe';
@@ -15,8 +16,10 @@ import {
   buildRecipeFormSchema,
 } from '@/domain/recipes/recipeForm';
 import { useSaveRecipe } from '@/hooks/recipes/useRecipeMutations';
+import { useWeekReveal } from '@/hooks/recipes/useWeekReveal';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import { SPACING } from '@/theme/metrics';
 import { ImportNotice } from './ImportNotice';
 import { ProductFields } from './ProductFields';
 import { RecipeDetailFields } from './RecipeDetailFields';
@@ -37,6 +40,7 @@ export function RecipeForm({ recipe, draft }: RecipeFormProps) {
     resolver: zodResolver(buildRecipeFormSchema(useUnitPreferences())),
     defaultValues: draft ? toRecipeFormInput(draft) : buildNewRecipeInput(),
   });
+  const { scrollRef, contentRef, registerWeek, revealWeek } = useWeekReveal();
   const isImport = draft?.source === 'ai_import';
   const closeEditor = useDiscardGuard(form.formState.isDirty || isImport);
   const saveRecipe = useSaveRecipe(({ id }) => {
@@ -54,9 +58,10 @@ export function RecipeForm({ recipe, draft }: RecipeFormProps) {
   return (
     <FormProvider {...form}>
       <FormBody
+        scrollRef={scrollRef}
         footer={
           <WriteGuard>
-            <ValidationSummary />
+            <ValidationSummary onSelectWeek={revealWeek} />
             <AppButton
               label={t('recipes.editor.save')}
               isDisabled={saveRecipe.isSuccess}
@@ -65,11 +70,15 @@ export function RecipeForm({ recipe, draft }: RecipeFormProps) {
           </WriteGuard>
         }
       >
-        {isImport && <ImportNotice draft={draft} />}
-        <RecipeDetailFields />
-        <ProductFields isImport={isImport} />
-        <WeekList isBlankRecipe={!draft} />
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {isImport && <ImportNotice draft={draft} />}
+          <RecipeDetailFields />
+          <ProductFields isImport={isImport} />
+          <WeekList isBlankRecipe={!draft} registerWeek={registerWeek} />
+        </View>
       </FormBody>
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

@@ -1,12 +1,18 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText, Column } from '@/components/ui';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText, ChipButton, Column } from '@/components/ui';
 import { countFlaggedCells } from '@/domain/recipes/recipeForm';
 import { useRecipeForm } from '@/hooks/recipes/useRecipeForm';
-import { joinDetails } from '@/locales/formatter';
+import { SPACING } from '@/theme/metrics';
+
+interface ValidationSummaryProps {
+  /** Receives the index in the form's `weeks`. */
+  onSelectWeek: (index: number) => void;
+}
 
 /** Says why the recipe cannot be saved and in which weeks, since the field at fault may be off screen. */
-export function ValidationSummary() {
+export function ValidationSummary({ onSelectWeek }: ValidationSummaryProps) {
   const { t } = useTranslation();
   const { control } = useRecipeForm();
   const weeks = useWatch({ control, name: 'weeks' });
@@ -15,16 +21,8 @@ export function ValidationSummary() {
   const hasErrors = Object.keys(errors).length > 0;
   if (flagCount === 0 && !hasErrors) return null;
 
-  const weekLabels = joinDetails(
-    ...weeks.map(
-      (week, index) =>
-        (countFlaggedCells([week]) > 0 || Boolean(errors.weeks?.[index])) &&
-        t('ai.stageWeek', {
-          stage: t(`common.stages.${week.stage}`),
-          week:
-            weeks.filter(({ stage }) => stage === week.stage).indexOf(week) + 1,
-        })
-    )
+  const invalidWeeks = weeks.filter(
+    (week, index) => countFlaggedCells([week]) > 0 || errors.weeks?.[index]
   );
   return (
     <Column>
@@ -38,16 +36,32 @@ export function ValidationSummary() {
           ? t('recipes.review.remaining', { count: flagCount })
           : t('recipes.editor.invalid')}
       </AppText>
-      {weekLabels ? (
-        <AppText
-          variant="caption"
-          color="muted"
-          align="center"
-          numberOfLines={2}
-        >
-          {weekLabels}
-        </AppText>
-      ) : null}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.weeks}
+      >
+        {invalidWeeks.map(week => (
+          <ChipButton
+            key={weeks.indexOf(week)}
+            label={t('recipes.review.showWeek')}
+            value={t('ai.stageWeek', {
+              stage: t(`common.stages.${week.stage}`),
+              week:
+                weeks
+                  .filter(({ stage }) => stage === week.stage)
+                  .indexOf(week) + 1,
+            })}
+            icon="arrow-forward"
+            onPress={() => onSelectWeek(weeks.indexOf(week))}
+          />
+        ))}
+      </ScrollView>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  weeks: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+});

@@ -1,15 +1,19 @@
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   AppButton,
   CollapsibleCard,
   Row,
   SwitchRow,
   TextButton,
+  type CollapsibleCardHandle,
 } from '@/components/ui';
 import { useConfirmDialog } from '@/contexts/ConfirmDialogContext';
 import { countFlaggedCells, type WeekInput } from '@/domain/recipes/recipeForm';
 import { useRecipeForm } from '@/hooks/recipes/useRecipeForm';
+import type { WeekCardHandle } from '@/hooks/recipes/useWeekReveal';
 import { DoseField, TargetRangeFields } from './CellFields';
 
 interface WeekCardProps {
@@ -18,6 +22,7 @@ interface WeekCardProps {
   weekNumber: number;
   shouldOpen: boolean;
   onRemove: () => void;
+  ref: Ref<WeekCardHandle>;
 }
 
 export function WeekCard({
@@ -25,6 +30,7 @@ export function WeekCard({
   weekNumber,
   shouldOpen,
   onRemove,
+  ref,
 }: WeekCardProps) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmDialog();
@@ -37,6 +43,12 @@ export function WeekCard({
   const weekErrors = errors.weeks?.[index];
   const flagCount = countFlaggedCells([week]);
   const doseCount = week.doses.filter(cell => cell.min).length;
+  const viewRef = useRef<View>(null);
+  const cardRef = useRef<CollapsibleCardHandle>(null);
+  useImperativeHandle(ref, () => ({
+    expandCard: () => cardRef.current?.expandCard(),
+    getView: () => viewRef.current,
+  }));
 
   function changeWeek(changes: Partial<WeekInput>): void {
     setValue(`weeks.${index}`, { ...week, ...changes }, { shouldDirty: true });
@@ -71,60 +83,65 @@ export function WeekCard({
   }
 
   return (
-    <CollapsibleCard
-      title={t('recipes.week', { week: weekNumber })}
-      summary={getSummary()}
-      shouldOpen={shouldOpen || flagCount > 0 || Boolean(weekErrors)}
-    >
-      {index > 0 && (
-        <AppButton
-          variant="tonal"
-          icon="copy-outline"
-          label={t('recipes.editor.sameAsLastWeek')}
-          onPress={copyPreviousWeek}
-        />
-      )}
-      {week.doses.map((cell, productIndex) => (
-        <DoseField
-          key={productIndex}
-          label={
-            products[productIndex]?.name.trim() ||
-            t('recipes.editor.unnamedDose', { number: productIndex + 1 })
-          }
-          cell={cell}
-          onChange={changedCell =>
-            changeWeek({
-              doses: week.doses.map((other, otherIndex) =>
-                otherIndex === productIndex ? changedCell : other
-              ),
-            })
-          }
-        />
-      ))}
-      {(['ph', 'ec'] as const).map(quantity => (
-        <TargetRangeFields
-          key={quantity}
-          quantity={quantity}
-          cell={week[quantity]}
-          isReversed={weekErrors?.[quantity]?.max?.message === 'rangeReversed'}
-          onChange={cell => changeWeek({ [quantity]: cell })}
-        />
-      ))}
-      {(week.stage === 'flowering' || week.isFlush) && (
-        <SwitchRow
-          title={t('recipes.editor.flush')}
-          subtitle={t('recipes.editor.flushHint')}
-          value={week.isFlush}
-          onChange={isFlush => changeWeek({ isFlush })}
-        />
-      )}
-      <Row>
-        <TextButton
-          color="red"
-          label={t('recipes.editor.removeWeek')}
-          onPress={confirmRemoval}
-        />
-      </Row>
-    </CollapsibleCard>
+    <View ref={viewRef} collapsable={false}>
+      <CollapsibleCard
+        ref={cardRef}
+        title={t('recipes.week', { week: weekNumber })}
+        summary={getSummary()}
+        shouldOpen={shouldOpen || flagCount > 0 || Boolean(weekErrors)}
+      >
+        {index > 0 && (
+          <AppButton
+            variant="tonal"
+            icon="copy-outline"
+            label={t('recipes.editor.sameAsLastWeek')}
+            onPress={copyPreviousWeek}
+          />
+        )}
+        {week.doses.map((cell, productIndex) => (
+          <DoseField
+            key={productIndex}
+            label={
+              products[productIndex]?.name.trim() ||
+              t('recipes.editor.unnamedDose', { number: productIndex + 1 })
+            }
+            cell={cell}
+            onChange={changedCell =>
+              changeWeek({
+                doses: week.doses.map((other, otherIndex) =>
+                  otherIndex === productIndex ? changedCell : other
+                ),
+              })
+            }
+          />
+        ))}
+        {(['ph', 'ec'] as const).map(quantity => (
+          <TargetRangeFields
+            key={quantity}
+            quantity={quantity}
+            cell={week[quantity]}
+            isReversed={
+              weekErrors?.[quantity]?.max?.message === 'rangeReversed'
+            }
+            onChange={cell => changeWeek({ [quantity]: cell })}
+          />
+        ))}
+        {(week.stage === 'flowering' || week.isFlush) && (
+          <SwitchRow
+            title={t('recipes.editor.flush')}
+            subtitle={t('recipes.editor.flushHint')}
+            value={week.isFlush}
+            onChange={isFlush => changeWeek({ isFlush })}
+          />
+        )}
+        <Row>
+          <TextButton
+            color="red"
+            label={t('recipes.editor.removeWeek')}
+            onPress={confirmRemoval}
+          />
+        </Row>
+      </CollapsibleCard>
+    </View>
   );
 }

@@ -12,14 +12,16 @@ import {
   type GrowingStage,
 } from '@/domain/stage';
 import { useRecipeForm } from '@/hooks/recipes/useRecipeForm';
+import type { WeekCardHandle } from '@/hooks/recipes/useWeekReveal';
 import { WeekCard } from './WeekCard';
 
 interface WeekListProps {
   /** Starts with the first week expanded. */
   isBlankRecipe: boolean;
+  registerWeek: (index: number, handle: WeekCardHandle | null) => void;
 }
 
-export function WeekList({ isBlankRecipe }: WeekListProps) {
+export function WeekList({ isBlankRecipe, registerWeek }: WeekListProps) {
   const { t } = useTranslation();
   const { control, getValues } = useRecipeForm();
   const { fields, insert, remove } = useFieldArray({ control, name: 'weeks' });
@@ -61,6 +63,7 @@ export function WeekList({ isBlankRecipe }: WeekListProps) {
             return (
               <WeekCard
                 key={week.id}
+                ref={handle => registerWeek(index, handle)}
                 index={index}
                 weekNumber={indexInStage + 1}
                 shouldOpen={index === addedIndex}

@@ -1,4 +1,9 @@
-import { useState, type PropsWithChildren } from 'react';
+import {
+  useImperativeHandle,
+  useState,
+  type PropsWithChildren,
+  type Ref,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
 import { AppText } from './AppText';
@@ -7,17 +12,23 @@ import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Touchable } from './Touchable';
 
+export interface CollapsibleCardHandle {
+  expandCard: () => void;
+}
+
 interface CollapsibleCardProps extends PropsWithChildren {
   title: string;
   summary?: string | undefined;
   /** Opens the card when it is or becomes true, for example on an error in a field inside. */
   shouldOpen?: boolean;
+  ref?: Ref<CollapsibleCardHandle>;
 }
 
 export function CollapsibleCard({
   title,
   summary,
   shouldOpen = false,
+  ref,
   children,
 }: CollapsibleCardProps) {
   const [isOpen, setIsOpen] = useState(shouldOpen);
@@ -26,6 +37,7 @@ export function CollapsibleCard({
     setPreviousShouldOpen(shouldOpen);
     if (shouldOpen) setIsOpen(true);
   }
+  useImperativeHandle(ref, () => ({ expandCard: () => setIsOpen(true) }), []);
 
   return (
     <Card gap="none" style={styles.card}>

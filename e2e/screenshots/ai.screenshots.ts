@@ -6,7 +6,7 @@ import {
   startDoctor,
   startRecipeImport,
 } from '../support/aiSteps';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenCapture';
 
 test('AI consent', async ({ app }) => {
@@ -105,6 +105,10 @@ test('recipe import', async ({ app }) => {
   await app.pressControl('Read chart');
   await app.getControl('Review recipe', 'heading').waitFor();
   await captureScreen(app, 'import-review');
-  await app.getControl('It is correct').scrollIntoViewIfNeeded();
+  await app
+    .getControl(/^Show week/)
+    .first()
+    .click();
+  await expect(app.getControl(/figures? to check/).first()).toBeInViewport();
   await captureScreen(app, 'import-review-flag');
 });
