@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
 import {
   pressControl,
@@ -45,6 +46,18 @@ it('shows the catalog credits and the educational notice in About', async () => 
   expect(await screen.findByText('For education only')).toBeOnTheScreen();
   expect(screen.getByText(/Database by Shannon Goddard/)).toBeOnTheScreen();
   expect(screen.getByText(/© 2026 Loyal9 LLC/)).toBeOnTheScreen();
+});
+
+it('opens the source of a credit from About', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderAppOnTab(await createSubscribedDevice(), 'Settings');
+  await pressControl('About Canoplan');
+
+  await pressControl('Strains: GitHub');
+
+  expect(openUrl).toHaveBeenCalledWith(
+    'https://github.com/Shannon-Goddard/ci-strains-pro'
+  );
 });
 
 it('deletes the account while the subscription is expired', async () => {

@@ -10,7 +10,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { ForecastDay } from './ForecastDay';
 import { WeatherAdviceRow } from './WeatherAdviceRow';
 
-const ATTRIBUTION_URL = 'https://open-meteo.com/';
+export const ATTRIBUTION_URL = 'https://open-meteo.com/';
 
 interface ForecastCardProps {
   location: GrowLocation;

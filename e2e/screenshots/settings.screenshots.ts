@@ -21,6 +21,8 @@ test('settings', async ({ app }) => {
   await captureScreen(app, 'settings-end');
   await app.pressControl('About Canoplan');
   await captureScreen(app, 'settings-about');
+  await app.getControl('Weather: CC BY 4.0').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'settings-about-credits');
   await app.pressControl('Back');
   await app.runDevAction('Deny notifications');
   await app.pressControl('Today', 'tab');

@@ -2,26 +2,59 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '@/components/billing/LegalLinks';
 import { StageIllustration } from '@/components/illustrations/StageIllustration';
-import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { CreditCard, type Credit } from '@/components/settings/CreditCard';
 import {
   AppText,
   Column,
   HeroCard,
-  ListRow,
   Notice,
   Row,
   Screen,
   ScreenHeader,
   ScrollBody,
+  SectionHeader,
 } from '@/components/ui';
+import { ATTRIBUTION_URL } from '@/components/weather/ForecastCard';
 
-const CREDIT_KEYS = [
-  'feeding',
-  'strains',
-  'lamps',
-  'treatments',
-  'weather',
-] as const;
+const CC_BY_LINK = {
+  label: 'CC BY 4.0',
+  url: 'https://creativecommons.org/licenses/by/4.0/',
+};
+
+const CREDITS: Credit[] = [
+  { name: 'feeding', icon: 'flask-outline', tone: 'violet' },
+  {
+    name: 'strains',
+    icon: 'leaf-outline',
+    tone: 'green',
+    links: [
+      {
+        label: 'GitHub',
+        url: 'https://github.com/Shannon-Goddard/ci-strains-pro',
+      },
+      CC_BY_LINK,
+    ],
+  },
+  {
+    name: 'lamps',
+    icon: 'bulb-outline',
+    tone: 'amber',
+    links: [
+      {
+        label: 'GitHub',
+        url: 'https://github.com/Shannon-Goddard/lighting-calculator',
+      },
+      CC_BY_LINK,
+    ],
+  },
+  { name: 'treatments', icon: 'medkit-outline', tone: 'red' },
+  {
+    name: 'weather',
+    icon: 'partly-sunny-outline',
+    tone: 'blue',
+    links: [{ label: 'Open-Meteo.com', url: ATTRIBUTION_URL }, CC_BY_LINK],
+  },
+];
 
 export function AboutScreen() {
   const { t } = useTranslation();
@@ -51,15 +84,10 @@ export function AboutScreen() {
           message={t('settings.about.notice.message')}
         />
         <LegalLinks />
-        <SettingsGroup title={t('settings.about.sources')}>
-          {CREDIT_KEYS.map(key => (
-            <ListRow
-              key={key}
-              title={t(`settings.about.credits.${key}.title`)}
-              subtitle={t(`settings.about.credits.${key}.text`)}
-            />
-          ))}
-        </SettingsGroup>
+        <SectionHeader title={t('settings.about.sources')} />
+        {CREDITS.map(credit => (
+          <CreditCard key={credit.name} {...credit} />
+        ))}
       </ScrollBody>
     </Screen>
   );
