@@ -17,6 +17,38 @@ test('read-only grow', async ({ app }) => {
   await captureScreen(app, 'read-only-pot');
 });
 
+test('read-only editor', async ({ app }) => {
+  await app.startWithSampleGrows();
+  await app.runDevAction('Expired');
+  await app.openGrow('Main tent', 'Journal');
+  await app.pressControl(/pH high/);
+  await captureScreen(app, 'read-only-entry-editor');
+});
+
+test('Today without pots', async ({ app }) => {
+  await app.startWithSampleGrows();
+  await app.openGrow('Main tent', 'Room');
+  for (const label of ['A', 'B', 'C', 'D']) {
+    await app.pressControl(new RegExp(`^Pot ${label}`));
+    await app.pressControl('Pot options');
+    await app.pressControl(/^Remove pot/);
+    await app.pressControl('Back');
+  }
+  await app.pressControl('Today', 'tab');
+  await app.getText('Pot D removed').waitFor({ state: 'hidden' });
+  await captureScreen(app, 'today-no-pots');
+});
+
+test('failing report', async ({ app }) => {
+  await app.startWithSampleGrows();
+  await app.openGrow('Main tent');
+  await app.pressControl('Grow options');
+  await app.runDevAction('Fail database');
+  await app.pressControl(/^Grow report/);
+  await app.getControl('Try again').waitFor();
+  await captureScreen(app, 'report-error');
+});
+
 test('failing database', async ({ app }) => {
   await app.startWithSampleGrows();
   await app.runDevAction('Fail database');
