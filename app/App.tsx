@@ -9,6 +9,7 @@ import {
 } from 'react-native-safe-area-context';
 import { AppThemeProvider } from '@/contexts/AppThemeContext';
 import { ConfirmDialogProvider } from '@/contexts/ConfirmDialogContext';
+import { CurrencyContext } from '@/contexts/CurrencyContext';
 import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
 import { AppScopeContext } from '@/contexts/ScopeContext';
 import { SnackbarProvider } from '@/contexts/SnackbarContext';
@@ -34,17 +35,19 @@ export function App({ adapters }: AppProps) {
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <AppScopeContext value={scope}>
-              <AppThemeProvider>
-                <ErrorBoundary crashReporter={adapters.crashReporter}>
-                  <SnackbarProvider>
-                    <ConfirmDialogProvider>
-                      <QueryCacheProvider>
-                        <SessionGuard />
-                      </QueryCacheProvider>
-                    </ConfirmDialogProvider>
-                  </SnackbarProvider>
-                </ErrorBoundary>
-              </AppThemeProvider>
+              <CurrencyContext value={adapters.currency}>
+                <AppThemeProvider>
+                  <ErrorBoundary crashReporter={adapters.crashReporter}>
+                    <SnackbarProvider>
+                      <ConfirmDialogProvider>
+                        <QueryCacheProvider>
+                          <SessionGuard />
+                        </QueryCacheProvider>
+                      </ConfirmDialogProvider>
+                    </SnackbarProvider>
+                  </ErrorBoundary>
+                </AppThemeProvider>
+              </CurrencyContext>
             </AppScopeContext>
           </I18nextProvider>
         </KeyboardProvider>

@@ -22,6 +22,8 @@ export interface Unit {
   offset?: number;
   /** True when values above 999 are plausible, so that "1,200" means 1200. */
   hasThousands?: boolean;
+  /** An amount in the user's currency, which the app never converts. */
+  isMoney?: boolean;
 }
 
 export const LITRES_PER_US_GALLON = 3.785411784;
@@ -82,10 +84,15 @@ const METRIC_UNITS = {
   efficacy: { symbol: 'µmol/J', decimals: 2 },
   co2: { symbol: 'ppm', decimals: 0, hasThousands: true },
   energy: { symbol: 'kWh', decimals: 1, hasThousands: true },
-  // Amounts of money are in the user's own currency, which the app never converts.
-  money: { symbol: '', decimals: 2, minDecimals: 2, hasThousands: true },
-  energyPrice: { symbol: '/kWh', decimals: 4, minDecimals: 2 },
-  weightPrice: { symbol: '/g', decimals: 2, minDecimals: 2 },
+  money: {
+    symbol: '',
+    decimals: 2,
+    minDecimals: 2,
+    hasThousands: true,
+    isMoney: true,
+  },
+  energyPrice: { symbol: '/kWh', decimals: 4, minDecimals: 2, isMoney: true },
+  weightPrice: { symbol: '/g', decimals: 2, minDecimals: 2, isMoney: true },
 } satisfies Record<string, Unit>;
 
 export type Quantity = keyof typeof METRIC_UNITS;
@@ -114,9 +121,8 @@ const IMPERIAL_UNITS: Partial<Record<Quantity, Unit>> = {
   roomVolume: { symbol: 'ft³', decimals: 1, factor: 1 / METRES_PER_FOOT ** 3 },
   gasVolume: { symbol: 'ft³', decimals: 3, factor: 1 / LITRES_PER_CUBIC_FOOT },
   weightPrice: {
+    ...METRIC_UNITS.weightPrice,
     symbol: '/oz',
-    decimals: 2,
-    minDecimals: 2,
     factor: GRAMS_PER_OUNCE,
   },
 };

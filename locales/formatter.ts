@@ -4,6 +4,7 @@ import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { nl } from 'date-fns/locale/nl';
+import type { Currency } from '@/domain/currency';
 import {
   countDaysBetween,
   parseLocalDate,
@@ -36,15 +37,17 @@ function getNumberFormat(
   language: Language,
   minDecimals: number,
   maxDecimals: number,
-  useGrouping: boolean
+  useGrouping: boolean,
+  currencyCode?: string
 ): Intl.NumberFormat {
-  const key = `${language}:${minDecimals}:${maxDecimals}:${useGrouping}`;
+  const key = `${language}:${minDecimals}:${maxDecimals}:${useGrouping}:${currencyCode}`;
   const numberFormat =
     numberFormats.get(key) ??
     new Intl.NumberFormat(language, {
       minimumFractionDigits: minDecimals,
       maximumFractionDigits: maxDecimals,
       useGrouping,
+      ...(currencyCode && { style: 'currency', currency: currencyCode }),
     });
   numberFormats.set(key, numberFormat);
   return numberFormat;
@@ -59,7 +62,8 @@ export function joinDetails(
 
 export function createFormatter(
   language: Language,
-  preferences: UnitPreferences
+  preferences: UnitPreferences,
+  currency: Currency | null = null
 ) {
   const t = i18n.getFixedT(language);
 
@@ -79,10 +83,10 @@ export function createFormatter(
     ).format(isZero ? 0 : value);
   }
 
-  function formatPrice(price: number, currency: string): string {
+  function formatPrice(price: number, currencyCode: string): string {
     return new Intl.NumberFormat(language, {
       style: 'currency',
-      currency,
+      currency: currencyCode,
     }).format(price);
   }
 
@@ -90,7 +94,13 @@ export function createFormatter(
     return getUnit(quantity, preferences).symbol;
   }
 
-  /** Converts a stored value or range to the user's unit: "2.2", "22–28". */
+  /** The symbol beside a field, whose text has no currency: "L", "€/kWh". */
+  function getFieldSymbol(quantity: Quantity): string {
+    const { symbol, isMoney } = getUnit(quantity, preferences);
+    return isMoney && currency ? currency.symbol + symbol : symbol;
+  }
+
+  /** Converts a stored value or range to the user's unit: "2.2", "22–28", "€0.65". */
   function formatValue(value: number | Range, quantity: Quantity): string {
     if (typeof value !== 'number') {
       const minText = formatValue(value.min, quantity);
@@ -98,6 +108,14 @@ export function createFormatter(
       return minText === maxText ? minText : minText + NO_BREAK_DASH + maxText;
     }
     const unit = getUnit(quantity, preferences);
+    if (unit.isMoney && currency)
+      return getNumberFormat(
+        language,
+        unit.minDecimals ?? 0,
+        unit.decimals,
+        true,
+        currency.code
+      ).format(toDisplayValue(value, unit));
     return formatNumber(
       toDisplayValue(value, unit),
       unit.decimals,
@@ -116,9 +134,11 @@ export function createFormatter(
     );
   }
 
-  /** `formatValue` with the unit, after a no-break space: "2.2 L". */
+  /** `formatValue` with the unit: "2.2 L" with a no-break space, or "€0.65/g". */
   function formatQuantity(value: number | Range, quantity: Quantity): string {
-    return `${formatValue(value, quantity)}\u00a0${getUnitSymbol(quantity)}`.trim();
+    const { symbol, isMoney } = getUnit(quantity, preferences);
+    const separator = isMoney && currency ? '' : '\u00a0';
+    return `${formatValue(value, quantity)}${separator}${symbol}`.trim();
   }
 
   /** "pH 6.4", "EC 1.2", or "600 ppm" on a ppm scale. */
@@ -181,9 +201,11 @@ export function createFormatter(
   }
 
   return {
+    hasCurrency: currency !== null,
     formatNumber,
     formatPrice,
     getUnitSymbol,
+    getFieldSymbol,
     formatValue,
     formatEditableValue,
     formatQuantity,

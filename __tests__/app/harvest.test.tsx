@@ -5,6 +5,7 @@ import {
   saveHarvestWeights,
 } from '@/services/harvest/harvest.service';
 import { useSettingsStore } from '@/stores/settings.store';
+import { setPhoneCurrency } from '../support/fakeLocalization';
 import {
   createJournalDevice,
   type JournalDevice,
@@ -131,6 +132,23 @@ describe('report', () => {
     await openReport(device);
 
     expect(await screen.findByText('14.17 /oz')).toBeOnTheScreen();
+  });
+
+  it("shows costs in the phone's currency", async () => {
+    setPhoneCurrency('GBP', '£');
+
+    await openReport(await createHarvestedDevice());
+
+    expect(await screen.findByText('£0.50 /g')).toBeOnTheScreen();
+  });
+
+  it('updates the total while a cost is typed', async () => {
+    await openReport(await createHarvestedDevice());
+
+    await pressControl('Edit costs');
+    await fillField('Other costs', '150');
+
+    expect(await screen.findByText('150.00')).toBeOnTheScreen();
   });
 
   it('is read-only after the subscription expires', async () => {

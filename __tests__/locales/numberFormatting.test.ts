@@ -20,6 +20,36 @@ it('drops the sign of a negative value that rounds to zero', () => {
   expect(formatter.formatValue(-0.04, 'temperature')).toBe('0');
 });
 
+describe('money', () => {
+  const euro = { code: 'EUR', symbol: '€' };
+  const euroFormatter = createFormatter('en', DEFAULT_SETTINGS, euro);
+
+  it.each([
+    ['en', '€0.65/g'],
+    ['de', '0,65\u00a0€/g'],
+    ['nl', '€\u00a00,65/g'],
+  ] as const)('positions the currency symbol in %s', (language, expected) => {
+    const { formatQuantity } = createFormatter(
+      language,
+      DEFAULT_SETTINGS,
+      euro
+    );
+    expect(formatQuantity(0.65, 'weightPrice')).toBe(expected);
+  });
+
+  it('is a plain number without a currency', () => {
+    expect(formatter.formatQuantity(0.65, 'weightPrice')).toBe('0.65\u00a0/g');
+  });
+
+  it('has no currency in the text of a field', () => {
+    expect(euroFormatter.formatEditableValue(45, 'money')).toBe('45.00');
+  });
+
+  it('has the currency in the symbol of a field', () => {
+    expect(euroFormatter.getFieldSymbol('energyPrice')).toBe('€/kWh');
+  });
+});
+
 it('parses the text of a field limit back to that limit, in any language and unit', () => {
   const caseArbitrary = fc.record({
     rule: fc.constantFrom(...Object.values(NUMBER_RULES)),

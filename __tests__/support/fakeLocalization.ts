@@ -19,3 +19,12 @@ export function setPhoneLocale(
 ) {
   useLocaleStore.setState({ locales: [{ languageCode, measurementSystem }] });
 }
+
+export function setPhoneCurrency(
+  currencyCode: string | null,
+  currencySymbol: string | null
+) {
+  useLocaleStore.setState(({ locales }) => ({
+    locales: [{ ...locales[0], currencyCode, currencySymbol }],
+  }));
+}

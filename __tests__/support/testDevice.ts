@@ -14,6 +14,7 @@ import { SqlJsDatabaseStorage } from '@/dev/fakes/sqlJsDatabaseStorage';
 import type { Entitlement } from '@/domain/billing/entitlement';
 import { openAccountScope } from '@/services/accountScope';
 import type { Adapters } from '@/services/adapters/adapters';
+import { readDeviceCurrency } from '@/services/adapters/currency';
 import type { DatabaseStorage } from '@/services/adapters/databaseStorage';
 import {
   createAppScope,
@@ -43,6 +44,7 @@ export function createDeviceWithStorage<Storage extends DatabaseStorage>(
     billing: new FakeBilling(clock),
     clock,
     crashReporter: new FakeCrashReporter(),
+    currency: readDeviceCurrency(),
     databaseStorage,
     documentPicker: new FakeDocumentPicker(fileStorage),
     fileStorage,

@@ -33,9 +33,14 @@ interface ResultHeroProps {
 
 export function ResultHero({ result }: ResultHeroProps) {
   const { t } = useTranslation();
-  const { formatValue, formatQuantity, getUnitSymbol } = useFormatter();
+  const { formatValue, formatQuantity, getUnitSymbol, hasCurrency } =
+    useFormatter();
   const { main, verdict } = result;
   const { code, amount } = result.message;
+  const messageKey =
+    hasCurrency && (code === 'energyCost' || code === 'ownCurrency')
+      ? (`calculators.messagesWithCurrency.${code}` as const)
+      : (`calculators.messages.${code}` as const);
 
   return (
     <HeroCard>
@@ -65,7 +70,7 @@ export function ResultHero({ result }: ResultHeroProps) {
           )}
         </Row>
         <AppText color={main ? 'onHeroMuted' : 'onHero'} style={styles.message}>
-          {t(`calculators.messages.${code}`, {
+          {t(messageKey, {
             amount: amount && formatQuantity(amount.value, amount.quantity),
           })}
         </AppText>

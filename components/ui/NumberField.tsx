@@ -43,8 +43,13 @@ export function NumberField({
 }: NumberFieldProps) {
   const { t } = useTranslation();
   const preferences = useUnitPreferences();
-  const { formatEditableValue, formatNumber, formatValue, formatQuantity } =
-    useFormatter();
+  const {
+    formatEditableValue,
+    formatNumber,
+    formatValue,
+    formatQuantity,
+    getFieldSymbol,
+  } = useFormatter();
   const unit = getUnit(rule.quantity, preferences);
   const text =
     typeof value === 'number'
@@ -86,7 +91,7 @@ export function NumberField({
       style={styles.input}
       trailing={
         <AppText variant="label" color="muted" style={styles.unit}>
-          {unitLabel ?? unit.symbol}
+          {unitLabel ?? getFieldSymbol(rule.quantity)}
         </AppText>
       }
     />

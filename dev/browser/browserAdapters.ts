@@ -39,6 +39,8 @@ export async function createBrowserAdapters({
     billing,
     clock: systemClock,
     crashReporter: new FakeCrashReporter(),
+    // A browser reports no currency.
+    currency: { code: 'EUR', symbol: '€' },
     databaseStorage: await createDatabaseStorage(),
     documentPicker: expoDocumentPicker,
     fileStorage,

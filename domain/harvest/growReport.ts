@@ -118,7 +118,7 @@ function calculateRatio(
   return dividend !== null && divisor ? dividend / divisor : null;
 }
 
-function calculateCostFigures(
+export function calculateCostFigures(
   costs: GrowCosts | null,
   energyKwh: number | null,
   dryWeightG: number | null

@@ -1,3 +1,4 @@
+import type { Currency } from '@/domain/currency';
 import type { ApiTransport } from './apiTransport';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
@@ -18,6 +19,7 @@ export interface Adapters {
   billing: Billing;
   clock: Clock;
   crashReporter: CrashReporter;
+  currency: Currency | null;
   databaseStorage: DatabaseStorage;
   documentPicker: DocumentPicker;
   fileStorage: FileStorage;

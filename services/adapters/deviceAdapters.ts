@@ -4,6 +4,7 @@ import { createApiTransport } from './apiTransport';
 import type { Billing } from './billing';
 import { systemClock } from './clock';
 import { createSentryCrashReporter } from './crashReporter';
+import { readDeviceCurrency } from './currency';
 import { ExpoDatabaseStorage } from './databaseStorage';
 import { expoDocumentPicker } from './documentPicker';
 import { ExpoFileStorage } from './fileStorage';
@@ -29,6 +30,7 @@ export function createDeviceAdapters({
     billing,
     clock: systemClock,
     crashReporter: createSentryCrashReporter(environment.sentryDsn),
+    currency: readDeviceCurrency(),
     databaseStorage: new ExpoDatabaseStorage(),
     documentPicker: expoDocumentPicker,
     fileStorage: new ExpoFileStorage(),

@@ -2,12 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { SubscriptionBanner } from '@/components/billing/SubscriptionBanner';
 import { CostForm } from '@/components/harvest/CostForm';
 import { QueryView, Screen, ScreenHeader } from '@/components/ui';
-import { useHarvestDetail } from '@/hooks/harvest/useHarvestQueries';
+import {
+  useGrowReport,
+  useHarvestDetail,
+} from '@/hooks/harvest/useHarvestQueries';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function CostEditorScreen({ route }: RootScreenProps<'CostEditor'>) {
   const { t } = useTranslation();
   const query = useHarvestDetail(route.params.growId);
+  const reportQuery = useGrowReport(route.params.growId);
   return (
     <Screen>
       <ScreenHeader
@@ -17,7 +21,13 @@ export function CostEditorScreen({ route }: RootScreenProps<'CostEditor'>) {
       />
       <SubscriptionBanner />
       <QueryView query={query}>
-        {({ state, costs }) => <CostForm state={state} costs={costs} />}
+        {({ state, costs }) => (
+          <QueryView query={reportQuery}>
+            {({ figures }) => (
+              <CostForm state={state} costs={costs} figures={figures} />
+            )}
+          </QueryView>
+        )}
       </QueryView>
     </Screen>
   );
