@@ -1,6 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { listGrowSummaries } from '@/database/grows/grow.repository';
 import { createSampleGrow } from '@/dev/samples/sampleGrow';
-import { deleteTokens } from '@/services/api/tokenStorage';
 import { restoreSession, signOut } from '@/services/auth/session.service';
 import { useEntitlementStore } from '@/stores/entitlement.store';
 import { useSettingsStore } from '@/stores/settings.store';
@@ -55,16 +55,27 @@ describe('an account that signs in again', () => {
   });
 });
 
-it('has no AI consent after the phone is restored from a system backup', async () => {
-  const device = await createSubscribedDevice();
-  useSettingsStore.setState({ aiConsentAt: '2027-06-01T00:00:00Z' });
-  await deleteTokens(device.adapters.secureStorage);
+it.each([
+  ['signed in', false],
+  ['signed out', true],
+])(
+  'has no AI consent from a system backup made while %s',
+  async (_state, isSignedOut) => {
+    const device = await createSubscribedDevice();
+    useSettingsStore.setState({ aiConsentAt: '2027-06-01T00:00:00Z' });
+    if (isSignedOut) await signOut(device.scope);
+    // A system backup holds nothing from secure storage.
+    const keys = await AsyncStorage.getAllKeys();
+    await AsyncStorage.multiRemove(
+      keys.filter(key => key.startsWith('secure:'))
+    );
 
-  await restoreSession(device.adapters);
-  await signInOnDevice(device);
+    await restoreSession(device.adapters);
+    await signInOnDevice(device);
 
-  expect(useSettingsStore.getState().aiConsentAt).toBeNull();
-});
+    expect(useSettingsStore.getState().aiConsentAt).toBeNull();
+  }
+);
 
 it('refuses a write while the subscription is expired', async () => {
   const device = await createSubscribedDevice();

@@ -15,6 +15,7 @@ import { hasErrorCode } from '../errors';
 import { getPhotoDirectoryUri } from '../photos/photoFile.service';
 import { deleteTemporaryFiles } from '../temporaryFiles';
 import { endSession, postRefreshToken } from './sessionEnd.service';
+import { deleteSignInMarker } from './signInMarker';
 
 /** Every step is repeatable, and an id is dropped last, so the next start finishes an interrupted erasure. */
 export async function eraseDeletedAccounts({
@@ -30,6 +31,7 @@ export async function eraseDeletedAccounts({
     await Promise.all(
       ACCOUNT_STORES.map(store => store.eraseAccount(accountId))
     );
+    await deleteSignInMarker(secureStorage, accountId);
     if ((await readDeletionTokens(secureStorage))?.accountId === accountId)
       await deleteDeletionTokens(secureStorage);
     await useSessionStore.setState(({ deletedAccountIds }) => ({

@@ -2,7 +2,7 @@ import type { Language } from '@/domain/settings';
 import { useSessionStore } from '@/stores/session.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import type { ApiSchemas } from '@/types/api';
-import { loadAccountStores, type AppScope } from '../accountScope';
+import type { AppScope } from '../accountScope';
 import type { Adapters } from '../adapters/adapters';
 import { ApiClient } from '../api/apiClient';
 import { readTokens, writeTokens } from '../api/tokenStorage';
@@ -13,6 +13,7 @@ import {
   resolveUnconfirmedDeletion,
 } from './accountDeletion.service';
 import { endSession, postRefreshToken } from './sessionEnd.service';
+import { hasSignInMarker, writeSignInMarker } from './signInMarker';
 
 export function createAppScope(adapters: Adapters): AppScope {
   const api = new ApiClient(adapters, error => {
@@ -36,11 +37,6 @@ export async function restoreSession(adapters: Adapters): Promise<void> {
     account !== null &&
     !deletedAccountIds.includes(account.id) &&
     (await readTokens(adapters.secureStorage)) !== null;
-  if (account && !isSignedIn) {
-    // A system backup holds the settings, but must not restore AI consent.
-    await loadAccountStores(account.id);
-    useSettingsStore.setState({ aiConsentAt: null });
-  }
   if (!isSignedIn) await endSession(adapters);
   // A failed erasure must not block the start; the next one repeats it.
   await deleteTemporaryFiles(adapters.fileStorage)
@@ -64,6 +60,17 @@ export function requestSignInCode(
   });
 }
 
+/** At an account's first sign-in on this phone, stored AI consent can only come from a system backup. */
+async function clearRestoredConsent(
+  { secureStorage }: Adapters,
+  accountId: string
+): Promise<void> {
+  if (await hasSignInMarker(secureStorage, accountId)) return;
+  await useSettingsStore.loadAccount(accountId);
+  await useSettingsStore.setState({ aiConsentAt: null });
+  await writeSignInMarker(secureStorage, accountId);
+}
+
 export async function verifySignInCode(
   { adapters, api }: AppScope,
   data: ApiSchemas['VerifyCodeRequest']
@@ -71,6 +78,7 @@ export async function verifySignInCode(
   const session = await api.sendAnonymousRequest<ApiSchemas['SessionResponse']>(
     { method: 'POST', url: '/auth/verify', data }
   );
+  await clearRestoredConsent(adapters, session.account.id);
   await writeTokens(adapters.secureStorage, session);
   useSessionStore.setState({ account: session.account });
 }
